@@ -35,7 +35,9 @@ export function mixColours(from: string, to: string, ratio: number): string {
 
 /** Darkens towards a warm brown, so that shadows never turn grey. */
 export function darkenColour(colour: string, ratio = 0.12): string {
-  return mixColours(colour, isDarkColour(colour) ? '#000000' : '#5C2410', ratio)
+  if (isDarkColour(colour)) return mixColours(colour, '#000000', ratio)
+  if (getBrightness(colour) > 230) return mixColours(colour, '#A8682C', ratio * 1.5)
+  return mixColours(colour, '#5C2410', ratio)
 }
 
 export function lightenColour(colour: string, ratio = 0.3): string {
@@ -43,6 +45,10 @@ export function lightenColour(colour: string, ratio = 0.3): string {
 }
 
 export function isDarkColour(colour: string): boolean {
-  const greenChannel = parseInt(colour.slice(3, 5), 16)
-  return greenChannel < 90
+  return getBrightness(colour) < 90
+}
+
+/** Approximates brightness, from 0 to 255, by the green channel. */
+function getBrightness(colour: string): number {
+  return parseInt(colour.slice(3, 5), 16)
 }

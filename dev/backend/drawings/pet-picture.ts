@@ -1,10 +1,12 @@
 import type { Colour, Species } from '@pulang/shared/rules/pets'
 import sharp from 'sharp'
 import { createAppearance, type Expression, type Pose } from './appearance'
+import { HOME_SCENES } from './home-scenes'
+import { OUTDOOR_SCENES } from './outdoor-scenes'
 import { PALETTE } from './palette'
 import { drawPet } from './pet'
 import { getCyclicItem, hashTrait, pickTrait, type NonEmptyList } from './random'
-import { SCENES } from './scenes'
+import type { Scene } from './scene'
 import { isUprightPose } from './small-pets'
 import { applyTransform, createSvg, fillEllipse, fillRect, joinLayers } from './svg'
 
@@ -25,6 +27,7 @@ const WIDTH = 1200
 const HEIGHT = 900
 const GROUND_Y = 810
 
+const SCENES: NonEmptyList<Scene> = [...HOME_SCENES, ...OUTDOOR_SCENES]
 const POSES: NonEmptyList<Pose> = ['sit', 'lie', 'wave', 'stand', 'play']
 const UPRIGHT_POSES: NonEmptyList<Pose> = ['sit', 'wave']
 const EXPRESSIONS: NonEmptyList<Expression> = [
@@ -43,7 +46,7 @@ const WALL_COLOURS = [
   '#F7D587',
   '#C9BAE6',
   '#F3B5BE',
-  '#BFDA9F',
+  '#A9DDE0',
 ] as const
 const ACCENT_COLOURS = [PALETTE.teal, PALETTE.blue, PALETTE.darkTeal, '#D9605A', '#8672BF'] as const
 

@@ -189,8 +189,8 @@ export function drawBird(
   return joinLayers(
     applyTransform(
       `rotate(${headTilt / 2} 0 -80)`,
-      strokePath('M40 -140 L250 -62', wingColour, 40),
-      strokePath('M40 -160 L280 -110', pet.coatColour, 40),
+      fillPath('M60 -190 Q220 -160 290 -70 Q160 -60 60 -110Z', wingColour),
+      fillPath('M60 -180 Q220 -200 316 -140 Q190 -96 60 -130Z', pet.coatColour),
       pet.ears !== 'floppy' &&
         fillPath(
           'M-30 -540 Q-50 -590 -22 -616 Q-18 -584 0 -570 Q0 -620 44 -636 Q24 -596 28 -570 Q46 -592 74 -588 Q48 -566 40 -536Z',
@@ -204,7 +204,11 @@ export function drawBird(
         fillEllipse(0, -180, 100, 120, lightenColour(pet.coatColour, 0.25)),
         fillEllipse(0, -450, 160, 132, faceColour),
       ),
-      strokePath('M-50 -240 q16 20 32 0 M18 -240 q16 20 32 0 M-16 -192 q16 20 32 0', wingColour, 6),
+      strokePath(
+        'M-48 -246 q16 20 32 0 q16 20 32 0 q16 20 32 0 M-32 -212 q16 20 32 0 q16 20 32 0',
+        wingColour,
+        6,
+      ),
       drawWing(pose === 'wave' || pose === 'play' ? -112 : 4),
       applyTransform('scale(-1 1)', drawWing(pose === 'play' ? -112 : 4)),
       drawMirrored(fillEllipse(94, -388, 27, 23, PALETTE.coral, 0.8)),
