@@ -1,0 +1,55 @@
+import { mkdir, readdir, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import sharp, { type Sharp } from 'sharp'
+import { readSource } from './source'
+
+const MOBILE_ASSETS = 'apps/mobile/assets'
+const BACKEND_CONTENT = 'apps/backend/content'
+const WEBP_QUALITIES = [92, 88, 84, 80, 75, 70]
+
+async function writeOutput(outputPath: string, content: Buffer | string): Promise<void> {
+  const absolutePath = path.join(import.meta.dirname, '..', outputPath)
+  await mkdir(path.dirname(absolutePath), { recursive: true })
+  await writeFile(absolutePath, content)
+}
+
+/** Writes `image` at the highest quality that fits `maxBytes`. */
+async function writeWebp(outputPath: string, image: Sharp, maxBytes: number): Promise<void> {
+  for (const quality of WEBP_QUALITIES) {
+    const webp = await image.webp({ quality, effort: 5, smartSubsample: true }).toBuffer()
+    if (webp.length <= maxBytes) return writeOutput(outputPath, webp)
+  }
+  throw new Error(`${outputPath} exceeds maxBytes (${maxBytes}) at the lowest quality`)
+}
+
+async function writePng(outputPath: string, image: Sharp): Promise<void> {
+  await writeOutput(outputPath, await image.png({ compressionLevel: 9 }).toBuffer())
+}
+
+async function renderBrand(): Promise<void> {
+  const icon = await readSource('brand/icon.svg')
+  const adaptiveIcon = await readSource('brand/adaptive-icon.svg')
+  const mark = await readSource('brand/mark.svg')
+  await writePng(`${MOBILE_ASSETS}/icon.png`, sharp(icon).removeAlpha())
+  await writePng(`${MOBILE_ASSETS}/adaptive-icon.png`, sharp(adaptiveIcon))
+  await writePng(`${MOBILE_ASSETS}/splash-icon.png`, sharp(mark).resize(512))
+  await writePng(`${MOBILE_ASSETS}/favicon.png`, sharp(mark).resize(48))
+  await writeWebp(`${MOBILE_ASSETS}/illustrations/mark.webp`, sharp(mark).resize(192), 20_000)
+  await writeWebp(`${BACKEND_CONTENT}/brand/mark.webp`, sharp(mark).resize(192), 20_000)
+}
+
+async function renderDirectory(
+  sourceDirectory: string,
+  outputDirectory: string,
+  maxBytes: number,
+): Promise<void> {
+  for (const fileName of await readdir(path.join(import.meta.dirname, sourceDirectory))) {
+    const { name, ext } = path.parse(fileName)
+    if (ext !== '.svg') continue
+    const svg = await readSource(`${sourceDirectory}/${fileName}`)
+    await writeWebp(`${outputDirectory}/${name}.webp`, sharp(svg), maxBytes)
+  }
+}
+
+await renderBrand()
+await renderDirectory('illustrations', `${MOBILE_ASSETS}/illustrations`, 20_000)
