@@ -1,7 +1,8 @@
-import { mkdir, readdir, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import sharp, { type Sharp } from 'sharp'
 import { readSource } from './source'
+import { composeSticker } from './sticker'
 
 const MOBILE_ASSETS = 'apps/mobile/assets'
 const BACKEND_CONTENT = 'apps/backend/content'
@@ -51,5 +52,26 @@ async function renderDirectory(
   }
 }
 
+async function renderStickerPack(packName: string): Promise<void> {
+  const sourceDirectory = `stickers/${packName}`
+  const outputDirectory = `${BACKEND_CONTENT}/${sourceDirectory}`
+  const manifest = await readFile(
+    path.join(import.meta.dirname, sourceDirectory, 'pack.json'),
+    'utf8',
+  )
+  const { stickers } = JSON.parse(manifest) as { stickers: { file: string; caption: string }[] }
+  for (const [index, { file, caption }] of stickers.entries()) {
+    const svg = await readSource(`${sourceDirectory}/${path.parse(file).name}.svg`)
+    const png = await composeSticker(svg, caption, index)
+    await writeWebp(`${outputDirectory}/${file}`, sharp(png), 36_000)
+  }
+  const tray = await readSource(`${sourceDirectory}/tray.svg`)
+  await writePng(`${outputDirectory}/tray.png`, sharp(tray))
+  await writeOutput(`${outputDirectory}/pack.json`, manifest)
+}
+
 await renderBrand()
 await renderDirectory('illustrations', `${MOBILE_ASSETS}/illustrations`, 20_000)
+await renderDirectory('guides', `${BACKEND_CONTENT}/guides/pictures`, 25_000)
+await renderStickerPack('adopt')
+await renderStickerPack('jom')
