@@ -67,6 +67,7 @@ export const accountApi = {
     path: '/auth/sign-out',
     summary: 'Revoke the bearer token, its sockets and its push registrations',
     access: 'member',
+    allowsPendingDeletion: true,
   }),
   getAccount: defineEndpoint({
     method: 'get',

@@ -20,10 +20,12 @@ export interface Endpoint {
   readonly path: string
   readonly summary: string
   readonly access: Access
+  /** An account awaiting deletion is read-only, except for the endpoints that set this. */
+  readonly allowsPendingDeletion?: true
   readonly params?: z.ZodObject
   readonly query?: z.ZodObject
   readonly body?: z.ZodType
-  /** The request is multipart, with one part named `file`. */
+  /** The request is multipart: one part named `file`, and the fields of `body` as text. */
   readonly upload?: { readonly maxBytes: number }
   /** The response is `{data}`. */
   readonly data?: z.ZodType

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { defineEndpoint } from './endpoint'
-import { createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './fields'
+import { idSchema, pageQuerySchema, timestampSchema } from './fields'
 
 /** Push can be muted per category; the in-app list always receives every notification. */
 export const NOTIFICATION_CATEGORIES = [

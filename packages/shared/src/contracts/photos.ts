@@ -41,7 +41,7 @@ export const photosApi = {
     path: '/photos',
     summary: 'Upload a JPEG, PNG or HEIC photo',
     access: 'member',
-    query: z.object({ id: idSchema.optional() }),
+    body: z.object({ id: idSchema.optional() }),
     upload: { maxBytes: MAX_PHOTO_BYTES },
     data: ownPhotoSchema,
     status: 201,

@@ -25,7 +25,8 @@ export function estimateBirthDay(ageMonths: number, now: Date): number {
 }
 
 export function computeAgeMonths(birthDay: number, now: Date): number {
-  return Math.max(0, Math.floor((getEpochDay(now) - birthDay) / DAYS_PER_MONTH))
+  const ageMonths = Math.floor((getEpochDay(now) - birthDay) / DAYS_PER_MONTH)
+  return Math.min(MAX_AGE_MONTHS, Math.max(0, ageMonths))
 }
 
 /** Returns the inclusive range of birth days whose age at `now` lies in `ageBand`. */

@@ -1,0 +1,3 @@
+import { buildWorkers, bundleEntryPoints } from './bundler'
+
+await Promise.all([buildWorkers(), bundleEntryPoints(['src/index.ts', 'src/admin.ts'])])

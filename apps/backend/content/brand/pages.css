@@ -1,0 +1,174 @@
+/* The palette of the app's theme, for the server-rendered pages. */
+:root {
+  color-scheme: light dark;
+  --page: #fff9f0;
+  --card: #ffffff;
+  --tint: #fff2e1;
+  --text: #1f2933;
+  --secondary: #69707e;
+  --action: #ff715b;
+  --on-action: #1f2933;
+  --link: #c63c2a;
+  --outline: #9d8f80;
+  --danger: #d1212b;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #0d1117;
+    --card: #161b22;
+    --tint: #21262d;
+    --text: #f0f6fc;
+    --secondary: #8b949e;
+    --action: #e89d5c;
+    --on-action: #0d1117;
+    --link: #e89d5c;
+    --outline: #60676e;
+    --danger: #fa554c;
+  }
+}
+* {
+  box-sizing: border-box;
+}
+body {
+  max-width: 512px;
+  margin: 0 auto;
+  padding: 16px;
+  background: var(--page);
+  color: var(--text);
+  font:
+    1rem/1.5 system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+a {
+  color: var(--link);
+}
+header a {
+  display: inline-flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 48px;
+  color: inherit;
+  font-size: 1.25rem;
+  font-weight: 700;
+  text-decoration: none;
+}
+main,
+form {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 12px;
+}
+main {
+  margin: 12px 0 16px;
+  padding: 24px;
+  border-radius: 16px;
+  background: var(--card);
+  box-shadow: 0 4px 12px rgb(0 0 0 / 10%);
+  overflow: hidden;
+}
+h1,
+h2,
+p,
+ul,
+ol {
+  margin: 0;
+}
+h1 {
+  font-size: 1.5rem;
+  font-weight: 600;
+  line-height: 1.33;
+}
+h2 {
+  margin-top: 12px;
+  font-size: 1.125rem;
+  font-weight: 600;
+}
+label {
+  margin: 8px 0 -6px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+input,
+select,
+textarea {
+  width: 100%;
+  min-height: 48px;
+  padding: 11px 12px;
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  background: var(--card);
+  color: inherit;
+  font: inherit;
+}
+:focus-visible {
+  outline: 2px solid var(--link);
+  outline-offset: 1px;
+}
+button,
+.button {
+  display: grid;
+  place-items: center;
+  min-height: 48px;
+  padding: 8px 16px;
+  border: 1px solid transparent;
+  border-radius: 12px;
+  background: var(--action);
+  color: var(--on-action);
+  font: inherit;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+  cursor: pointer;
+}
+.outline {
+  border-color: var(--outline);
+  background: none;
+  color: var(--link);
+}
+.cover {
+  width: calc(100% + 48px);
+  height: auto;
+  aspect-ratio: 4 / 3;
+  margin: -24px -24px 8px;
+  background: var(--tint);
+  object-fit: cover;
+}
+.tags {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 0;
+  list-style: none;
+}
+.tags li {
+  padding: 4px 10px;
+  border-radius: 8px;
+  background: var(--tint);
+  font-size: 0.875rem;
+  font-weight: 500;
+}
+.secondary {
+  color: var(--secondary);
+}
+.error {
+  color: var(--danger);
+  font-size: 0.875rem;
+}
+.user-text {
+  white-space: pre-line;
+}
+.code {
+  font-size: 1.5rem;
+  letter-spacing: 0.3em;
+  text-align: center;
+}
+footer {
+  color: var(--secondary);
+  font-size: 0.875rem;
+  text-align: center;
+}
+footer a {
+  display: inline-block;
+  padding: 14px 10px;
+}

@@ -1,0 +1,12 @@
+import { Command } from 'commander'
+import { grantCommand } from './cli/grant-command'
+
+const program = new Command('admin')
+  .description('Operator commands for Pulang')
+  .addCommand(grantCommand)
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  program.error(error instanceof Error ? error.message : String(error))
+}

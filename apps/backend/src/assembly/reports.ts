@@ -1,0 +1,5 @@
+import type { Core, Feature } from './feature'
+
+export function assembleReports(_core: Core): Feature {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { Core, Feature } from './feature'
+
+export function assembleTrust(_core: Core): Feature {
+  return {}
+}

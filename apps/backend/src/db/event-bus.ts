@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto'
+import { EventEmitter } from 'node:events'
+import type { ServerEvent } from '@pulang/shared/contracts/socket'
+import pg from 'pg'
+import type { Logger } from 'pino'
+
+interface BusEvents {
+  /** An event for every socket of a user. */
+  userEvent: [userId: string, event: ServerEvent]
+  /** A user's sessions, role or account state changed; cached authentication is stale. */
+  sessionsChanged: [userId: string]
+}
+
+interface LocalEvents extends BusEvents {
+  /** The connection was restored; events from other processes may have been missed. */
+  reconnected: []
+}
+
+type BusMessage = { [Name in keyof BusEvents]: [Name, ...BusEvents[Name]] }[keyof BusEvents]
+
+const CHANNEL = 'pulang_events'
+const MAX_CHUNK_LENGTH = 7900 // NOTIFY payloads end at 8,000 bytes.
+const RECONNECT_DELAY_MS = 500
+
+/**
+ * Broadcasts events to every server process through LISTEN/NOTIFY. Delivery is at most once.
+ * Events are sent in batches outside the callers' transactions, as NOTIFY serialises commits.
+ */
+export class EventBus extends EventEmitter<LocalEvents> {
+  private readonly processId = randomUUID()
+  private client: pg.Client | undefined
+  private pendingMessages: BusMessage[] = []
+  private receivedChunks: string[] = []
+  private activeFlush: Promise<void> | undefined
+  private reconnectTimer: NodeJS.Timeout | undefined
+  private isClosed = false
+
+  constructor(
+    private readonly databaseUrl: string,
+    private readonly logger: Logger,
+  ) {
+    super()
+  }
+
+  get isConnected(): boolean {
+    return this.client !== undefined
+  }
+
+  async connect(): Promise<void> {
+    const client = new pg.Client({ connectionString: this.databaseUrl, keepAlive: true })
+    client.on('notification', ({ payload = '' }) => this.receiveChunk(payload))
+    client.on('error', (error) => this.logger.warn({ error }, 'event bus connection lost'))
+    client.once('end', () => this.scheduleReconnect())
+    await client.connect()
+    await client.query(`SET synchronous_commit = off; LISTEN ${CHANNEL}`)
+    if (this.isClosed) return client.end()
+    this.client = client
+    this.startFlush()
+  }
+
+  /** Delivers to this process synchronously, and to the others shortly afterwards. */
+  publish(...message: BusMessage): void {
+    this.deliverMessage(message)
+    this.pendingMessages.push(message)
+    this.startFlush()
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true
+    clearTimeout(this.reconnectTimer)
+    while (this.activeFlush) await this.activeFlush
+    await this.client?.end()
+  }
+
+  private deliverMessage([name, ...parameters]: BusMessage): void {
+    this.emit(name, ...parameters)
+  }
+
+  private scheduleReconnect(): void {
+    this.client = undefined
+    if (this.isClosed) return
+    clearTimeout(this.reconnectTimer)
+    this.reconnectTimer = setTimeout(() => {
+      this.connect().then(
+        () => this.emit('reconnected'),
+        () => this.scheduleReconnect(),
+      )
+    }, RECONNECT_DELAY_MS)
+  }
+
+  private startFlush(): void {
+    if (this.activeFlush || !this.client || this.pendingMessages.length === 0) return
+    this.activeFlush = this.sendBatch(this.client, this.pendingMessages.splice(0))
+      .catch((error: unknown) => this.logger.warn({ error }, 'event batch dropped'))
+      .finally(() => {
+        this.activeFlush = undefined
+        this.startFlush()
+      })
+  }
+
+  // PostgreSQL delivers the notifications of one statement contiguously and in order.
+  private async sendBatch(client: pg.Client, messages: BusMessage[]): Promise<void> {
+    const text = Buffer.from(JSON.stringify(messages)).toString('base64')
+    const chunkCount = Math.ceil(text.length / MAX_CHUNK_LENGTH)
+    const payloads = Array.from({ length: chunkCount }, (_unused, index) => {
+      const chunk = text.slice(index * MAX_CHUNK_LENGTH, (index + 1) * MAX_CHUNK_LENGTH)
+      return `${this.processId} ${chunkCount - index - 1} ${chunk}`
+    })
+    await client.query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads])
+  }
+
+  private receiveChunk(payload: string): void {
+    const [senderId, remainingCount, chunk = ''] = payload.split(' ')
+    if (senderId === this.processId) return
+    this.receivedChunks.push(chunk)
+    if (remainingCount !== '0') return
+    const json = Buffer.from(this.receivedChunks.splice(0).join(''), 'base64').toString()
+    for (const message of JSON.parse(json) as BusMessage[]) this.deliverMessage(message)
+  }
+}

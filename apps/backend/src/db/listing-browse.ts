@@ -1,0 +1,63 @@
+import type { ListingFilters } from '@pulang/shared/contracts/listings'
+import { projectToMercator, type Point } from '@pulang/shared/geo/distance'
+import { computeBirthDayRange } from '@pulang/shared/rules/age'
+import sql, { type Sql } from 'sql-template-tag'
+import { buildSearchQuery } from '../lib/listings/search-text'
+import type { DistanceCursor, TimeCursor } from '../lib/pagination'
+import type { Queryable } from './database'
+import { buildOlderThanCondition, joinConditions } from './fragments'
+import { CARD_COLUMNS, type SortedCardRow } from './listing-cards'
+
+interface BrowseOptions {
+  filters: ListingFilters
+  now: Date
+  rowCount: number
+}
+
+function buildFilterCondition(filters: ListingFilters, now: Date): Sql {
+  const { species, gender, ageBand, state, vaccinated, spayed, q } = filters
+  const birthDays = ageBand && computeBirthDayRange(ageBand, now)
+  return joinConditions([
+    sql`visible_status = 'available'`,
+    species && sql`species = ${species}`,
+    gender && sql`gender = ${gender}`,
+    state && sql`state = ${state}`,
+    birthDays && sql`birth_day BETWEEN ${birthDays.min} AND ${birthDays.max}`,
+    vaccinated !== undefined && sql`vaccinated = ${vaccinated}`,
+    spayed !== undefined && sql`spayed = ${spayed}`,
+    q && sql`search_vector @@ to_tsquery('pet_search', ${buildSearchQuery(q)})`,
+  ])
+}
+
+export function listNewestCards(
+  database: Queryable,
+  { filters, now, rowCount }: BrowseOptions,
+  cursor: TimeCursor | undefined,
+): Promise<SortedCardRow[]> {
+  return database.queryRows(sql`
+    SELECT ${CARD_COLUMNS}, published_at AS sort_key FROM listings
+    WHERE ${buildFilterCondition(filters, now)}
+      AND ${buildOlderThanCondition(sql`published_at, id`, cursor)}
+    ORDER BY published_at DESC, id DESC LIMIT ${rowCount}`)
+}
+
+// Ordering by (distance, id) would lose the index order, so the inner query takes ties instead.
+export function listNearestCards(
+  database: Queryable,
+  { filters, now, rowCount }: BrowseOptions,
+  origin: Point,
+  cursor: DistanceCursor | undefined,
+): Promise<SortedCardRow[]> {
+  const { x, y } = projectToMercator(origin)
+  const distance = sql`sort_point <-> point(${x}, ${y})`
+  const conditions = joinConditions([
+    buildFilterCondition(filters, now),
+    cursor && sql`(${distance}, id) > (${cursor[0]}::float8, ${cursor[1]}::uuid)`,
+  ])
+  return database.queryRows(sql`
+    SELECT * FROM (
+      SELECT ${CARD_COLUMNS}, ${distance} AS sort_key FROM listings WHERE ${conditions}
+      ORDER BY sort_key FETCH FIRST (${rowCount}) ROWS WITH TIES
+    ) AS nearest
+    ORDER BY sort_key, id LIMIT ${rowCount}`)
+}

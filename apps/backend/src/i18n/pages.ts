@@ -1,0 +1,43 @@
+import { createTranslator } from './translator'
+
+export const translatePage = createTranslator({
+  en: {
+    tagline: 'Pet adoption, lost-and-found and pet care for Malaysia',
+    language: 'Language',
+    openInApp: 'Open in Pulang',
+    openInBrowser: 'Continue in the browser',
+    notFoundTitle: 'This page is not available',
+    notFoundBody: 'It may have been removed, or the link may be incomplete.',
+    invalidRequestTitle: 'This link does not work',
+    invalidRequestBody: 'Go back to Pulang and start again.',
+    failureTitle: 'Something went wrong',
+    failureBody: 'Please wait a moment and try again.',
+    home: 'Go to Pulang',
+  },
+  ms: {
+    tagline: 'Adopsi, haiwan hilang dan dijumpai, serta penjagaan haiwan untuk Malaysia',
+    language: 'Bahasa',
+    openInApp: 'Buka dalam Pulang',
+    openInBrowser: 'Teruskan dalam pelayar',
+    notFoundTitle: 'Halaman ini tidak tersedia',
+    notFoundBody: 'Halaman ini mungkin telah dibuang, atau pautannya tidak lengkap.',
+    invalidRequestTitle: 'Pautan ini tidak berfungsi',
+    invalidRequestBody: 'Kembali ke Pulang dan mulakan semula.',
+    failureTitle: 'Ada masalah',
+    failureBody: 'Sila tunggu sebentar dan cuba lagi.',
+    home: 'Pergi ke Pulang',
+  },
+  zh: {
+    tagline: '马来西亚的宠物领养、寻宠与照护平台',
+    language: '语言',
+    openInApp: '在 Pulang 中打开',
+    openInBrowser: '在浏览器中继续',
+    notFoundTitle: '无法显示此页面',
+    notFoundBody: '内容可能已被移除，或链接不完整。',
+    invalidRequestTitle: '此链接无效',
+    invalidRequestBody: '请返回 Pulang 重新开始。',
+    failureTitle: '出了点问题',
+    failureBody: '请稍候再试。',
+    home: '前往 Pulang',
+  },
+})

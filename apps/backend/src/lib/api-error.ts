@@ -1,0 +1,37 @@
+import { ERRORS, type ErrorCode } from '@pulang/shared/errors/codes'
+import type { z } from 'zod'
+
+/** An expected failure whose code and message are returned to the caller. */
+export class ApiError extends Error {
+  readonly code: ErrorCode
+  readonly status: number
+  readonly fields?: Record<string, string>
+
+  constructor(
+    code: ErrorCode,
+    details: { message?: string; fields?: Record<string, string> } = {},
+  ) {
+    super(details.message ?? ERRORS[code].message)
+    this.code = code
+    this.status = ERRORS[code].status
+    this.fields = details.fields
+  }
+}
+
+const MAX_REPORTED_ISSUES = 20
+
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input)
+  if (result.success) return result.data
+  const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUES)
+  const fields = Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]))
+  throw new ApiError('VALIDATION_FAILED', { fields })
+}
+
+export function requireFound<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new ApiError('NOT_FOUND')
+  return value
+}

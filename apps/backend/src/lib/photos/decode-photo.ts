@@ -1,0 +1,52 @@
+import { MAX_PHOTO_EDGE } from '@pulang/shared/rules/photos'
+import { Piscina } from 'piscina'
+import sharp, { type Sharp } from 'sharp'
+import { resolveWorkerPath } from '../../paths'
+import type { RgbaImage } from '../../workers/heic.worker'
+import { ApiError } from '../api-error'
+
+const MAX_INPUT_PIXELS = 52_000_000 // Admits "50 MP" phone sensors, which have up to 50.4 million.
+
+// sharp cannot decode HEVC. The WebAssembly decoder needs about 390 MB for 12 megapixels, so it
+// runs on a single thread that exits when idle.
+const heicPool = new Piscina<Uint8Array, RgbaImage>({
+  filename: resolveWorkerPath('heic'),
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 2000,
+})
+
+async function openImage(content: Buffer): Promise<Sharp> {
+  const header = await sharp(content, { limitInputPixels: false }).metadata()
+  const isHeic = header.format === 'heif' && header.compression === 'hevc'
+  if (!isHeic && header.format !== 'jpeg' && header.format !== 'png') {
+    throw new ApiError('PHOTO_UNREADABLE')
+  }
+  if (header.width * header.height > MAX_INPUT_PIXELS) throw new ApiError('PHOTO_TOO_MANY_PIXELS')
+  // Some phone cameras write JPEGs that raise decoder warnings but display correctly.
+  if (!isHeic) return sharp(content, { autoOrient: true, failOn: 'truncated' })
+
+  const { data, width, height } = await heicPool.run(content)
+  return sharp(data, { raw: { width, height, channels: 4 } })
+}
+
+/** Runs the pipeline once, so that several encoders can share its pixels. */
+export async function shrinkToPixels(image: Sharp, maxEdge: number): Promise<Sharp> {
+  const { data, info } = await image
+    .clone()
+    .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
+}
+
+/** Returns upright, opaque sRGB pixels with no metadata. The format is judged by content. */
+export async function decodePhoto(content: Buffer): Promise<Sharp> {
+  try {
+    const image = await openImage(content)
+    const opaqueImage = image.flatten({ background: 'white' }).toColourspace('srgb')
+    return await shrinkToPixels(opaqueImage, MAX_PHOTO_EDGE)
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError('PHOTO_UNREADABLE')
+  }
+}

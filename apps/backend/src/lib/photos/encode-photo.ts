@@ -1,0 +1,48 @@
+import { PHOTO_FILE_NAMES } from '@pulang/shared/rules/photos'
+import sharp, { type Sharp } from 'sharp'
+import { rgbaToThumbHash } from 'thumbhash'
+import { decodePhoto, shrinkToPixels } from './decode-photo'
+
+const LARGE_EDGE = 1080
+const CARD_EDGE = 560
+const PLACEHOLDER_EDGE = 32
+
+export const LINK_PREVIEW = { fileName: 'preview.jpg', width: 1200, height: 630 } as const
+
+interface EncodedPhoto {
+  width: number
+  height: number
+  placeholder: string
+  /** File contents by file name. */
+  files: Record<string, Buffer>
+}
+
+async function computePlaceholder(image: Sharp): Promise<string> {
+  const thumbnail = await shrinkToPixels(image, PLACEHOLDER_EDGE)
+  const { data, info } = await thumbnail.ensureAlpha().raw().toBuffer({ resolveWithObject: true })
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64')
+}
+
+export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
+  const full = await decodePhoto(content)
+  const large = await shrinkToPixels(full, LARGE_EDGE)
+  const card = await shrinkToPixels(large, CARD_EDGE)
+  const { width, height } = await full.metadata()
+  return {
+    width,
+    height,
+    placeholder: await computePlaceholder(card),
+    files: {
+      [PHOTO_FILE_NAMES.full]: await full.jpeg({ quality: 84 }).toBuffer(),
+      [PHOTO_FILE_NAMES.large]: await large.webp({ quality: 74, effort: 2 }).toBuffer(),
+      [PHOTO_FILE_NAMES.card]: await card.webp({ quality: 62, effort: 3 }).toBuffer(),
+    },
+  }
+}
+
+export function encodeLinkPreview(content: Buffer): Promise<Buffer> {
+  return sharp(content)
+    .resize(LINK_PREVIEW.width, LINK_PREVIEW.height, { position: sharp.strategy.attention })
+    .jpeg({ quality: 72 })
+    .toBuffer()
+}

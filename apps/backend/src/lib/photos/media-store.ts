@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto'
+import { existsSync } from 'node:fs'
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+
+/** The files of each photo, in one directory per photo key. */
+export class MediaStore {
+  private readonly rootDirectory: string
+
+  constructor(rootDirectory: string) {
+    this.rootDirectory = path.resolve(rootDirectory)
+  }
+
+  // Sharded by key prefix to keep directories small.
+  resolveDirectory(key: string): string {
+    return path.join(this.rootDirectory, key.slice(0, 2), key)
+  }
+
+  hasFile(key: string, fileName: string): boolean {
+    return existsSync(path.join(this.resolveDirectory(key), fileName))
+  }
+
+  readFile(key: string, fileName: string): Promise<Buffer> {
+    return readFile(path.join(this.resolveDirectory(key), fileName))
+  }
+
+  /** Writes through a rename, so a concurrent reader never receives a partial file. */
+  async writeFile(key: string, fileName: string, content: Buffer): Promise<void> {
+    const directory = this.resolveDirectory(key)
+    const temporaryPath = path.join(directory, `${randomUUID()}.tmp`)
+    await mkdir(directory, { recursive: true })
+    await writeFile(temporaryPath, content, { flush: true })
+    await rename(temporaryPath, path.join(directory, fileName))
+  }
+
+  deleteFiles(key: string): Promise<void> {
+    return rm(this.resolveDirectory(key), { recursive: true, force: true })
+  }
+
+  async assertWritable(): Promise<void> {
+    const probePath = path.join(this.rootDirectory, `${randomUUID()}.tmp`)
+    await mkdir(this.rootDirectory, { recursive: true })
+    await writeFile(probePath, 'probe')
+    await rm(probePath)
+  }
+}

@@ -1,0 +1,66 @@
+import type { Locale } from '@pulang/shared/rules/locale'
+import { buildPhotoPath } from '@pulang/shared/rules/photos'
+import { truncateText } from '@pulang/shared/rules/text'
+import { translatePage } from '../i18n/pages'
+import { buildAppUrl, buildShareUrl } from '../lib/links'
+import { LINK_PREVIEW } from '../lib/photos/encode-photo'
+import { html, type Markup } from './html'
+import type { PageContent } from './layout'
+
+const MAX_PREVIEW_DESCRIPTION_LENGTH = 200
+
+interface SharePage {
+  publicUrl: string
+  locale: Locale
+  /** The deep-link path of the matching screen, for example `/pets/{id}`. */
+  appPath: string
+  title: string
+  description: string
+  photoKey: string | undefined
+  /** Shown between the title and the "Open in Pulang" button. */
+  summary: Markup
+  /** Shown below the buttons. */
+  details?: Markup
+}
+
+function renderPreviewImage(publicUrl: string, photoKey: string): Markup {
+  return html`
+    <meta property="og:image" content="${publicUrl}/media/${photoKey}/${LINK_PREVIEW.fileName}" />
+    <meta property="og:image:width" content=${LINK_PREVIEW.width} />
+    <meta property="og:image:height" content=${LINK_PREVIEW.height} />
+    <meta name="twitter:card" content="summary_large_image" />
+  `
+}
+
+/** A public page with a link preview and links into the app. */
+export function buildSharePage(page: SharePage): PageContent {
+  const { publicUrl, locale, appPath, title, photoKey } = page
+  const description = truncateText(page.description, MAX_PREVIEW_DESCRIPTION_LENGTH)
+  const coverPath = photoKey && buildPhotoPath(photoKey, 'large')
+  return {
+    title,
+    head: html`
+      <meta name="description" content=${description} />
+      <meta property="og:site_name" content="Pulang" />
+      <meta property="og:type" content="website" />
+      <meta property="og:title" content=${title} />
+      <meta property="og:description" content=${description} />
+      <meta property="og:url" content=${buildShareUrl(publicUrl, appPath)} />
+      ${photoKey && renderPreviewImage(publicUrl, photoKey)}
+    `,
+    body: html`
+      ${coverPath && html`<img class="cover" src=${coverPath} alt="" />`}
+      <h1>${title}</h1>
+      ${page.summary}
+      <a class="button" href=${buildAppUrl(appPath)}>${translatePage(locale, 'openInApp')}</a>
+      <a class="button outline" href=${appPath}>${translatePage(locale, 'openInBrowser')}</a>
+      ${page.details}
+    `,
+  }
+}
+
+export function renderTags(tags: (string | false | null)[]): Markup {
+  return html`<ul class="tags">
+    ${tags.filter(Boolean).map((tag) => html`<li>${tag}</li>`)}
+  </ul>`
+}

@@ -1,0 +1,60 @@
+import type { Page } from '@pulang/shared/contracts/endpoint'
+import type { ListingCard, OwnListing, PublicListing } from '@pulang/shared/contracts/listings'
+import type { ListingCardRow, SortedCardRow } from '../db/listing-cards'
+import type { ListingRow } from '../db/listings'
+import { buildShareUrl } from '../lib/links'
+import { toAgeMonths } from '../lib/listings/listing-record'
+import { buildPage } from '../lib/pagination'
+import { addPhotoUrl } from '../lib/photos/photo-url'
+import type { Context } from './context'
+
+// Views name each field, so a column added to a row cannot reach a response by accident.
+
+export function toListingCard(row: ListingCardRow, now: Date): ListingCard {
+  const { areaLat, areaLng, coverKey, coverPlaceholder } = row
+  return {
+    id: row.id,
+    status: row.visibleStatus,
+    name: row.name,
+    species: row.species,
+    breed: row.breed,
+    ageMonths: toAgeMonths(row.birthDay, now),
+    gender: row.gender,
+    vaccinated: row.vaccinated,
+    spayed: row.spayed,
+    groupSize: row.groupSize,
+    state: row.state,
+    city: row.city,
+    area: areaLat === null || areaLng === null ? null : { lat: areaLat, lng: areaLng },
+    cover: coverKey && coverPlaceholder ? { key: coverKey, placeholder: coverPlaceholder } : null,
+  }
+}
+
+export function toCardPage(rows: SortedCardRow[], limit: number, now: Date): Page<ListingCard> {
+  return buildPage(rows, limit, {
+    getCursor: (row) => [row.sortKey, row.id],
+    toItem: (row) => toListingCard(row, now),
+  })
+}
+
+export function toPublicListing(row: ListingRow, { settings, clock }: Context): PublicListing {
+  return {
+    ...toListingCard(row, clock.now()),
+    ownerId: row.ownerId,
+    lister: row.lister,
+    colours: row.colours,
+    feeSen: row.feeSen,
+    description: row.description,
+    summaryPoints: row.summaryPoints,
+    photoIds: row.photoIds,
+    photos: row.photos.map((photo) => addPhotoUrl(settings.PUBLIC_URL, photo)),
+    shareUrl: buildShareUrl(settings.PUBLIC_URL, `/pets/${row.id}`),
+    createdAt: row.createdAt,
+    publishedAt: row.publishedAt,
+  }
+}
+
+export function toOwnListing(row: ListingRow, context: Context): OwnListing {
+  const { lat, lng, version, updatedAt } = row
+  return { ...toPublicListing(row, context), lat, lng, version, updatedAt }
+}

@@ -1,0 +1,80 @@
+import type { Page } from '@pulang/shared/contracts/endpoint'
+import type { PageQuery } from '@pulang/shared/contracts/fields'
+import type { Notification } from '@pulang/shared/contracts/notifications'
+import { LOCALES, type Locale } from '@pulang/shared/rules/locale'
+import { truncateText } from '@pulang/shared/rules/text'
+import { subDays } from 'date-fns/subDays'
+import type { Transaction } from '../db/database'
+import { enqueueJob } from '../db/job-queue'
+import {
+  countUnreadNotifications,
+  deleteNotificationsBefore,
+  insertNotifications,
+  listNotifications,
+  markNotificationsRead,
+  type NotificationTarget,
+} from '../db/notifications'
+import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import type { Actor, Context } from './context'
+import { DELIVER_PUSH_JOB } from './push-service'
+
+// At four bytes a code point, these keep a payload well under the 4,096 bytes of APNs and FCM.
+const MAX_TITLE_LENGTH = 100
+const MAX_BODY_LENGTH = 240
+const PUSH_BATCH_SIZE = 500
+const RETENTION_DAYS = 90
+
+interface NotificationRequest extends NotificationTarget {
+  renderText: (locale: Locale) => { title: string; body: string }
+}
+
+export class NotificationService {
+  constructor(private readonly context: Context) {}
+
+  /** Stores the notifications and their push jobs in `transaction`; sockets hear after the commit. */
+  async notifyUsers(transaction: Transaction, request: NotificationRequest): Promise<void> {
+    const { clock, eventBus, gateways } = this.context
+    const texts = LOCALES.map((locale) => {
+      const { title, body } = request.renderText(locale)
+      return {
+        locale,
+        title: truncateText(title, MAX_TITLE_LENGTH),
+        body: truncateText(body, MAX_BODY_LENGTH),
+      }
+    })
+    const rows = await insertNotifications(transaction, request, texts, clock.now())
+
+    const pushIds = gateways.push ? rows.map((row) => row.id) : []
+    for (let offset = 0; offset < pushIds.length; offset += PUSH_BATCH_SIZE) {
+      const notificationIds = pushIds.slice(offset, offset + PUSH_BATCH_SIZE)
+      await enqueueJob(transaction, DELIVER_PUSH_JOB, { notificationIds })
+    }
+    transaction.runAfterCommit(() => {
+      for (const { userId, ...notification } of rows) {
+        eventBus.publish('userEvent', userId, { type: 'notification.new', notification })
+      }
+    })
+  }
+
+  async listNotifications(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<Notification>> {
+    const after = decodeCursor(cursor, timeCursorSchema)
+    const rows = await listNotifications(this.context.database, actor.id, after, limit + 1)
+    return buildPage(rows, limit, {
+      getCursor: (row) => [row.createdAt, row.id],
+      toItem: (row) => row,
+    })
+  }
+
+  countUnread(actor: Actor): Promise<{ count: number }> {
+    return countUnreadNotifications(this.context.database, actor.id)
+  }
+
+  markRead(actor: Actor, until: string): Promise<void> {
+    return markNotificationsRead(this.context.database, actor.id, new Date(until))
+  }
+
+  purgeOldNotifications(): Promise<void> {
+    const { database, clock } = this.context
+    return deleteNotificationsBefore(database, subDays(clock.now(), RETENTION_DAYS))
+  }
+}

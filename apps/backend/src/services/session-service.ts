@@ -1,0 +1,73 @@
+import type { Session, TokenRequest } from '@pulang/shared/contracts/account'
+import { addDays } from 'date-fns/addDays'
+import { subMinutes } from 'date-fns/subMinutes'
+import { LRUCache } from 'lru-cache'
+import { deleteExpiredSessions, deleteSession, findActor, insertSession } from '../db/sessions'
+import { consumeAuthorizationCode } from '../db/sign-in'
+import { findUser } from '../db/users'
+import { ApiError, requireFound } from '../lib/api-error'
+import { generateSecret, hashSecret } from '../lib/secrets'
+import type { Actor, Context } from './context'
+
+const AUTHORIZATION_CODE_MINUTES = 5
+const SESSION_DAYS = 180
+const ACTOR_CACHE = { max: 20_000, ttl: 5000 }
+
+export class SessionService {
+  private readonly actorsByToken = new LRUCache<string, Actor>(ACTOR_CACHE)
+  private cacheGeneration = 0
+
+  constructor(private readonly context: Context) {
+    context.eventBus.on('sessionsChanged', () => this.clearCache())
+    context.eventBus.on('reconnected', () => this.clearCache())
+  }
+
+  async createSession({ code, codeVerifier, redirectUri }: TokenRequest): Promise<Session> {
+    const { database, clock } = this.context
+    const now = clock.now()
+    const createdAfter = subMinutes(now, AUTHORIZATION_CODE_MINUTES)
+    const grant = await consumeAuthorizationCode(database, hashSecret(code), createdAfter)
+    const codeChallenge = hashSecret(codeVerifier).toString('base64url')
+    if (grant?.codeChallenge !== codeChallenge || grant.redirectUri !== redirectUri) {
+      throw new ApiError('INVALID_GRANT')
+    }
+
+    const token = generateSecret()
+    await insertSession(database, {
+      tokenHash: hashSecret(token),
+      userId: grant.userId,
+      createdAt: now,
+      expiresAt: addDays(now, SESSION_DAYS),
+    })
+    const user = requireFound(await findUser(database, grant.userId))
+    return { token, user, isNewUser: grant.isNewUser }
+  }
+
+  /** `allowCached` saves a query on reads. Publishing `sessionsChanged` empties the cache. */
+  async authenticateToken(token: string, { allowCached = false } = {}): Promise<Actor> {
+    const cachedActor = allowCached ? this.actorsByToken.get(token) : undefined
+    if (cachedActor) return cachedActor
+
+    const { database, clock } = this.context
+    const generation = this.cacheGeneration
+    const actor = await findActor(database, hashSecret(token), clock.now())
+    if (!actor) throw new ApiError('UNAUTHENTICATED')
+    // A revocation during the query means that the row may already be stale.
+    if (generation === this.cacheGeneration) this.actorsByToken.set(token, actor)
+    return actor
+  }
+
+  async endSession(actor: Actor): Promise<void> {
+    await deleteSession(this.context.database, actor.sessionId)
+    this.context.eventBus.publish('sessionsChanged', actor.id)
+  }
+
+  purgeExpiredSessions(): Promise<void> {
+    return deleteExpiredSessions(this.context.database, this.context.clock.now())
+  }
+
+  private clearCache(): void {
+    this.cacheGeneration += 1
+    this.actorsByToken.clear()
+  }
+}

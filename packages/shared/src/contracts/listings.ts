@@ -1,0 +1,202 @@
+import { z } from 'zod'
+import { AGE_BANDS, MAX_AGE_MONTHS } from '../rules/age'
+import { LIFECYCLE_STATUSES, LISTING_LIMITS, LISTING_STATUSES } from '../rules/listing-lifecycle'
+import { publicUserSchema } from './account'
+import { defineEndpoint } from './endpoint'
+import {
+  baseVersionSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  pointQuerySchema,
+  pointSchema,
+  queryBooleanSchema,
+  stateSchema,
+  timestampSchema,
+} from './fields'
+import { coloursSchema, genderSchema, speciesSchema } from './pets'
+import { createPhotoIdsSchema, photoReferenceSchema, photoSchema } from './photos'
+
+export const listingFieldsSchema = z.object({
+  name: createTextSchema(0, LISTING_LIMITS.maxNameLength),
+  species: speciesSchema.nullable(),
+  breed: createTextSchema(0, LISTING_LIMITS.maxBreedLength).nullable(),
+  ageMonths: z.int().min(0).max(MAX_AGE_MONTHS).nullable(),
+  gender: genderSchema,
+  colours: coloursSchema,
+  vaccinated: z.boolean().nullable(),
+  spayed: z.boolean().nullable(),
+  groupSize: z.int().min(1).max(LISTING_LIMITS.maxGroupSize),
+  feeSen: z.int().min(0).max(LISTING_LIMITS.maxFeeSen),
+  state: stateSchema.nullable(),
+  city: createTextSchema(0, LISTING_LIMITS.maxCityLength),
+  lat: pointSchema.shape.lat.nullable(),
+  lng: pointSchema.shape.lng.nullable(),
+  description: createTextSchema(0, LISTING_LIMITS.maxDescriptionLength),
+  summaryPoints: z
+    .array(createTextSchema(1, LISTING_LIMITS.maxSummaryPointLength))
+    .max(LISTING_LIMITS.maxSummaryPointCount),
+  photoIds: createPhotoIdsSchema(0, LISTING_LIMITS.maxPhotoCount),
+})
+export type ListingFields = z.output<typeof listingFieldsSchema>
+
+export const EMPTY_LISTING_FIELDS: ListingFields = {
+  name: '',
+  species: null,
+  breed: null,
+  ageMonths: null,
+  gender: 'unknown',
+  colours: [],
+  vaccinated: null,
+  spayed: null,
+  groupSize: 1,
+  feeSen: 0,
+  state: null,
+  city: '',
+  lat: null,
+  lng: null,
+  description: '',
+  summaryPoints: [],
+  photoIds: [],
+}
+
+export const listingCardSchema = listingFieldsSchema
+  .pick({
+    name: true,
+    species: true,
+    breed: true,
+    ageMonths: true,
+    gender: true,
+    vaccinated: true,
+    spayed: true,
+    groupSize: true,
+    state: true,
+    city: true,
+  })
+  .extend({
+    id: idSchema,
+    status: z.enum(LISTING_STATUSES),
+    area: pointSchema.nullable().describe('The centre of the 2 km grid cell'),
+    cover: photoReferenceSchema.nullable(),
+  })
+export type ListingCard = z.output<typeof listingCardSchema>
+
+const publicListingSchema = listingCardSchema.extend({
+  ...listingFieldsSchema.omit({ lat: true, lng: true }).shape,
+  ownerId: idSchema,
+  lister: publicUserSchema,
+  photos: z.array(photoSchema),
+  shareUrl: z.url(),
+  createdAt: timestampSchema,
+  publishedAt: timestampSchema.nullable(),
+})
+export type PublicListing = z.output<typeof publicListingSchema>
+
+const ownListingSchema = publicListingSchema.extend({
+  ...listingFieldsSchema.pick({ lat: true, lng: true }).shape,
+  version: z.int().describe('Increases with each change of fields, but not of status'),
+  updatedAt: timestampSchema,
+})
+export type OwnListing = z.output<typeof ownListingSchema>
+
+export const listingFiltersSchema = z
+  .object({
+    species: speciesSchema,
+    gender: genderSchema,
+    ageBand: z.enum(AGE_BANDS),
+    state: stateSchema,
+    vaccinated: queryBooleanSchema,
+    spayed: queryBooleanSchema,
+    q: createTextSchema(0, 100),
+  })
+  .partial()
+export type ListingFilters = z.output<typeof listingFiltersSchema>
+
+const browseQuerySchema = listingFiltersSchema.extend({
+  sort: z.enum(['newest', 'nearest']).default('newest'),
+  ...pointQuerySchema.partial().shape,
+  ...pageQuerySchema.shape,
+})
+export type BrowseQuery = z.output<typeof browseQuerySchema>
+
+const ownListingsQuerySchema = pageQuerySchema.extend({
+  status: z.enum(LISTING_STATUSES).optional(),
+})
+export type OwnListingsQuery = z.output<typeof ownListingsQuerySchema>
+
+export const listingsApi = {
+  browseListings: defineEndpoint({
+    method: 'get',
+    path: '/listings',
+    summary: 'Browse available pets; sort=nearest requires lat and lng',
+    access: 'public',
+    query: browseQuerySchema,
+    page: listingCardSchema,
+  }),
+  listJustAdopted: defineEndpoint({
+    method: 'get',
+    path: '/adoptions',
+    summary: 'List the pets adopted in the last 7 days',
+    access: 'public',
+    data: z.array(listingCardSchema),
+  }),
+  getListing: defineEndpoint({
+    method: 'get',
+    path: '/listings/:id',
+    summary: 'Get a listing; only its owner receives the exact coordinates',
+    access: 'public',
+    params: idParamsSchema,
+    data: z.union([ownListingSchema, publicListingSchema]),
+  }),
+  createListing: defineEndpoint({
+    method: 'post',
+    path: '/listings',
+    summary: 'Create a draft listing',
+    access: 'member',
+    body: listingFieldsSchema.extend({ id: idSchema }).partial(),
+    data: ownListingSchema,
+    status: 201,
+    rateLimit: { requestCount: 300, windowSeconds: 3600 },
+  }),
+  updateListing: defineEndpoint({
+    method: 'patch',
+    path: '/listings/:id',
+    summary: 'Update the fields of a listing',
+    access: 'member',
+    params: idParamsSchema,
+    body: listingFieldsSchema.partial().extend({ baseVersion: baseVersionSchema }),
+    data: ownListingSchema,
+  }),
+  changeListingStatus: defineEndpoint({
+    method: 'patch',
+    path: '/listings/:id/status',
+    summary: 'Publish, reserve, mark adopted or archive a listing',
+    access: 'member',
+    params: idParamsSchema,
+    body: z.object({ status: z.enum(LIFECYCLE_STATUSES) }),
+    data: ownListingSchema,
+  }),
+  deleteListing: defineEndpoint({
+    method: 'delete',
+    path: '/listings/:id',
+    summary: 'Delete a listing',
+    access: 'member',
+    params: idParamsSchema,
+  }),
+  listOwnListings: defineEndpoint({
+    method: 'get',
+    path: '/me/listings',
+    summary: "List the caller's listings, newest first",
+    access: 'member',
+    query: ownListingsQuerySchema,
+    page: listingCardSchema,
+  }),
+  countOwnListings: defineEndpoint({
+    method: 'get',
+    path: '/me/listings/counts',
+    summary: "Count the caller's listings by status",
+    access: 'member',
+    data: z.partialRecord(z.enum(LISTING_STATUSES), z.int()),
+  }),
+}

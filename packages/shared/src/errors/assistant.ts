@@ -1,0 +1,1 @@
+export const assistantErrors = {} as const
