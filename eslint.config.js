@@ -65,7 +65,7 @@ export default defineConfig(
   javascript.configs.recommended,
   typescript.configs.recommended,
   {
-    plugins: { import: importPlugin },
+    plugins: importPlugin.flatConfigs.recommended.plugins,
     languageOptions: { globals: globals.node },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: {

@@ -36,7 +36,10 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    1rem/1.5 system-ui,
+    1rem/1.5 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
     sans-serif;
   overflow-wrap: anywhere;
 }

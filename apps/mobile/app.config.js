@@ -1,0 +1,77 @@
+const path = require('node:path')
+const { version } = require('./package.json')
+
+const BUNDLE_ID = 'my.pulang.app'
+
+// Share links open the app only on the https host that serves its association files.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL
+const linkHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).host] : []
+
+module.exports = ({ projectRoot }) => {
+  // Relative to the project being built, which may be a workspace that re-exports this file.
+  const resolveAsset = (name) =>
+    `./${path.relative(projectRoot, require.resolve(`./assets/${name}`))}`
+
+  return {
+    name: 'Pulang',
+    slug: 'pulang',
+    scheme: 'pulang',
+    description: 'Pet adoption, lost-and-found and pet care for Malaysia',
+    version,
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'automatic',
+    icon: resolveAsset('icon.png'),
+    ios: {
+      bundleIdentifier: BUNDLE_ID,
+      supportsTablet: true,
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    },
+    android: {
+      package: BUNDLE_ID,
+      adaptiveIcon: {
+        foregroundImage: resolveAsset('adaptive-icon.png'),
+        backgroundColor: '#FF715B',
+      },
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/share/' }],
+      })),
+    },
+    web: { output: 'single', favicon: resolveAsset('favicon.png'), themeColor: '#FFF9F0' },
+    plugins: [
+      'expo-web-browser',
+      ['expo-localization', { supportedLocales: ['en', 'ms', 'zh-Hans'] }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: resolveAsset('splash-icon.png'),
+          imageWidth: 128,
+          backgroundColor: '#FFF9F0',
+          dark: { backgroundColor: '#0D1117' },
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Pulang uses the camera to photograph pets.',
+          photosPermission:
+            'Pulang uses the photos that you choose for listings, reports and chats.',
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: 'Pulang uses your location to show pets and vets near you.',
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+    ],
+  }
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+import { Platform } from 'react-native'
+import { App } from '@/App'
+import { setServerUrl } from '@/lib/server-url'
+
+// The server hosts the web build, so only the phone builds need its address.
+const serverUrl =
+  Platform.OS === 'web' ? window.location.origin : process.env.EXPO_PUBLIC_SERVER_URL
+if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL must be set when building the phone app')
+setServerUrl(serverUrl)
+
+// An operator with a push provider passes its PushGateway as the `push` prop.
+registerRootComponent(() => createElement(App, {}))

@@ -1,0 +1,43 @@
+// Packages that ship untranspiled ES modules or React Native source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@rnmapbox',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'marked',
+  'p-timeout',
+  'standard-navigation',
+  'uuid',
+]
+
+function defineProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
+    resolver: '<rootDir>/test/resolver.js',
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup.ts',
+      '<rootDir>/../../packages/shared/test/seed-properties.ts',
+    ],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The presets have no network, so axios uses Node's to reach the real server.
+      '^axios$': require.resolve('axios'),
+    },
+  }
+}
+
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android')],
+  globalSetup: '<rootDir>/test/global-setup.js',
+  globalTeardown: '<rootDir>/test/global-teardown.js',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+}

@@ -1,0 +1,5 @@
+import type { PublicListing } from '@pulang/shared/contracts/listings'
+
+export function EnquireButton(_props: { readonly listing: PublicListing }): null {
+  return null
+}

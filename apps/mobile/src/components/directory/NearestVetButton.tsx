@@ -1,0 +1,3 @@
+export function NearestVetButton(): null {
+  return null
+}

@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check'
+import type { JSX } from 'react'
+import { StyleSheet } from 'react-native'
+import { Chip } from '../ui/Chip'
+import { Row } from '../ui/Layout'
+import type { Option } from '../ui/option'
+import { Field, type FieldProps } from './Field'
+import type { SingleChoiceProps } from './OptionSheet'
+
+/** One choice from a few, as chips. */
+export function ChoiceField<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: FieldProps & SingleChoiceProps<Value>): JSX.Element {
+  return (
+    <Field {...fieldProps}>
+      <Row wrap role="radiogroup" aria-label={fieldProps.label} style={styles.chips}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  )
+}
+
+interface MultiChoiceFieldProps<Value> extends FieldProps {
+  readonly options: readonly Option<Value>[]
+  readonly values: readonly Value[]
+  readonly maxCount?: number
+  readonly onChange: (values: Value[]) => void
+}
+
+export function MultiChoiceField<Value>({
+  options,
+  values,
+  maxCount = Infinity,
+  onChange,
+  ...fieldProps
+}: MultiChoiceFieldProps<Value>): JSX.Element {
+  return (
+    <Field {...fieldProps}>
+      <Row wrap role="group" aria-label={fieldProps.label} style={styles.chips}>
+        {options.map(({ value, label, icon }) => {
+          const isSelected = values.includes(value)
+          const toggledValues = isSelected
+            ? values.filter((other) => other !== value)
+            : [...values, value]
+          return (
+            <Chip
+              key={String(value)}
+              role="checkbox"
+              label={label}
+              icon={isSelected ? Check : icon}
+              selected={isSelected}
+              disabled={!isSelected && values.length >= maxCount}
+              onPress={() => onChange(toggledValues)}
+            />
+          )
+        })}
+      </Row>
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  // Each chip's touch target already separates the rows.
+  chips: { rowGap: 0 },
+})

@@ -1,0 +1,34 @@
+import type { JSX } from 'react'
+import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
+import { TextField, type TextFieldProps } from './TextField'
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  readonly control: Control<Values, unknown, Output>
+  readonly name: FieldPath<Values>
+  /** Replaces the generic validation message, for a field with a format of its own. */
+  readonly invalidMessage?: string
+}
+
+/** A `TextField` bound to a string field of a `useZodForm` form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  invalidMessage,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): JSX.Element {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState: { error } }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value ?? ''}
+          onChangeText={field.onChange}
+          error={error && (invalidMessage ?? error.message)}
+          {...fieldProps}
+        />
+      )}
+    />
+  )
+}

@@ -1,0 +1,83 @@
+import type { PublicListing } from '@pulang/shared/contracts/listings'
+import { formatRinggit } from '@pulang/shared/rules/money'
+import Cake from 'lucide-react-native/icons/cake'
+import HandCoins from 'lucide-react-native/icons/hand-coins'
+import Palette from 'lucide-react-native/icons/palette'
+import Stethoscope from 'lucide-react-native/icons/stethoscope'
+import Syringe from 'lucide-react-native/icons/syringe'
+import VenusAndMars from 'lucide-react-native/icons/venus-and-mars'
+import type { ComponentProps, JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { formatAge } from '@/lib/format'
+import { Card } from '../ui/Card'
+import { IconTile } from '../ui/IconTile'
+import { Column, Row } from '../ui/Layout'
+import { Text } from '../ui/Text'
+
+interface FactProps extends ComponentProps<typeof IconTile> {
+  readonly label: string
+  readonly value: string
+}
+
+function Fact({ label, value, icon, tone = 'neutral' }: FactProps): JSX.Element {
+  return (
+    <Row accessible style={styles.fact}>
+      <IconTile icon={icon} tone={tone} size={36} />
+      <Column gap="none" fill>
+        <Text variant="caption" tone="secondary">
+          {label}
+        </Text>
+        <Text variant="label">{value}</Text>
+      </Column>
+    </Row>
+  )
+}
+
+export function PetFacts({ listing }: { readonly listing: PublicListing }): JSX.Element {
+  const { t } = useTranslation()
+  const { ageMonths, vaccinated, spayed, feeSen } = listing
+  const notSure = t('common.notSure')
+  const colours = listing.colours.map((colour) => t(`pets.colours.${colour}`)).join(', ')
+  const formatAnswer = (answer: boolean | null): string =>
+    answer === null ? notSure : t(answer ? 'common.yes' : 'common.no')
+
+  return (
+    <Card>
+      <Row wrap gap="md">
+        <Fact
+          icon={Cake}
+          label={t('pets.fields.age')}
+          value={ageMonths === null ? notSure : formatAge(ageMonths)}
+        />
+        <Fact
+          icon={VenusAndMars}
+          label={t('pets.fields.gender')}
+          value={t(`pets.gender.${listing.gender}`)}
+        />
+        <Fact
+          icon={Syringe}
+          tone={vaccinated ? 'success' : 'neutral'}
+          label={t('pets.fields.vaccinated')}
+          value={formatAnswer(vaccinated)}
+        />
+        <Fact
+          icon={Stethoscope}
+          tone={spayed ? 'success' : 'neutral'}
+          label={t('pets.fields.spayed')}
+          value={formatAnswer(spayed)}
+        />
+        <Fact
+          icon={HandCoins}
+          label={t('pets.fields.fee')}
+          value={feeSen > 0 ? formatRinggit(feeSen) : t('listings.detail.noFee')}
+        />
+        {colours !== '' && <Fact icon={Palette} label={t('pets.fields.colours')} value={colours} />}
+      </Row>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  fact: { flexGrow: 1, flexBasis: '40%' },
+})

@@ -1,0 +1,3 @@
+export function HomeNewsSection(): null {
+  return null
+}

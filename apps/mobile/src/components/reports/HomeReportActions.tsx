@@ -1,0 +1,3 @@
+export function HomeReportActions(): null {
+  return null
+}

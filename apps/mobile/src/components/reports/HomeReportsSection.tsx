@@ -1,0 +1,3 @@
+export function HomeReportsSection(): null {
+  return null
+}

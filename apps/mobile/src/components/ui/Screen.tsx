@@ -1,0 +1,121 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import {
+  use,
+  useMemo,
+  useState,
+  type JSX,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react'
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useColors } from '@/theme/theme'
+import { maxWidths, spacing, type ContentWidth } from '@/theme/tokens'
+import { ConnectionBanner } from '../sync/ConnectionBanner'
+import { ScreenLayoutContext, useScreenLayout } from './screen-layout'
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
+
+interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  readonly width?: ContentWidth
+  /** Pinned below the header, for a search field or filters. */
+  readonly toolbar?: ReactNode
+  /** Pinned above the keyboard and the home indicator, for the main action. */
+  readonly footer?: ReactNode
+}
+
+/** The frame of every screen: safe areas, header, offline banner and keyboard avoidance. */
+export function Screen({
+  width = 'regular',
+  toolbar,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): JSX.Element {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const [screenWidth, setScreenWidth] = useState(useWindowDimensions().width)
+  // Inside a tab, the tab bar already covers the bottom inset.
+  const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom
+  const minGutter = spacing.lg + Math.max(insets.left, insets.right)
+  const gutter = Math.max(minGutter, Math.floor((screenWidth - maxWidths[width]) / 2))
+  const bottomPadding = spacing.xl + (footer ? 0 : bottomInset)
+  const layout = useMemo(
+    () => ({ gutter, bottomPadding, contentWidth: screenWidth - 2 * gutter }),
+    [gutter, bottomPadding, screenWidth],
+  )
+  const footerStyle = {
+    paddingHorizontal: gutter,
+    paddingBottom: spacing.md + bottomInset,
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+  }
+
+  function measureScreen({ nativeEvent }: LayoutChangeEvent): void {
+    // On the web, a screen behind another has no size.
+    if (nativeEvent.layout.width > 0) setScreenWidth(nativeEvent.layout.width)
+  }
+
+  return (
+    <ScreenLayoutContext value={layout}>
+      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        onLayout={measureScreen}
+        style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.page }]}
+      >
+        <ScreenHeader {...headerProps} />
+        <ConnectionBanner />
+        {toolbar && <View style={[styles.toolbar, { paddingHorizontal: gutter }]}>{toolbar}</View>}
+        <View style={styles.fill}>{children}</View>
+        {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </ScreenLayoutContext>
+  )
+}
+
+type ScrollContentProps = PropsWithChildren<{ readonly scrollRef?: Ref<ScrollView> }>
+
+function ScrollContent({ scrollRef, children }: ScrollContentProps): JSX.Element {
+  const { gutter, bottomPadding } = useScreenLayout()
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal: gutter, paddingBottom: bottomPadding },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
+/** A `Screen` whose children scroll in one centred, evenly spaced column. */
+export function ScrollScreen({
+  scrollRef,
+  children,
+  ...screenProps
+}: ScreenProps & ScrollContentProps): JSX.Element {
+  return (
+    <Screen {...screenProps}>
+      <ScrollContent scrollRef={scrollRef}>{children}</ScrollContent>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: { gap: spacing.sm, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1 },
+})

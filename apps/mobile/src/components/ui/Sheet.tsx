@@ -1,0 +1,104 @@
+import X from 'lucide-react-native/icons/x'
+import { useEffect, type JSX, type PropsWithChildren, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useColors } from '@/theme/theme'
+import { maxWidths, radii, spacing, springs } from '@/theme/tokens'
+import { IconButton } from './IconButton'
+import { Row } from './Layout'
+import { Text } from './Text'
+
+const ENTRY_OFFSET = 320
+
+interface SheetProps extends PropsWithChildren {
+  readonly visible: boolean
+  readonly title: string
+  readonly onClose: () => void
+  /** iOS and web only: the sheet has left the screen. */
+  readonly onDismiss?: () => void
+  /** No padding, for list rows. */
+  readonly flush?: boolean
+  /** Keeps the full height, so that filtering its content does not resize it. */
+  readonly tall?: boolean
+  readonly footer?: ReactNode
+}
+
+function SheetPanel({ title, onClose, flush, tall, footer, children }: SheetProps): JSX.Element {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const offset = useSharedValue(ENTRY_OFFSET)
+  useEffect(() => offset.set(withSpring(0, springs.sheet)), [offset])
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
+  const panelStyle = {
+    flexGrow: tall ? 1 : 0,
+    marginTop: insets.top + spacing.xxxl,
+    paddingBottom: insets.bottom,
+    backgroundColor: colors.card,
+  }
+
+  return (
+    <Animated.View style={[styles.panel, panelStyle, slideStyle]}>
+      <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
+      <Row justify="space-between" style={styles.header}>
+        <Text variant="title" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !flush && styles.padded]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
+    </Animated.View>
+  )
+}
+
+/** A bottom sheet. Its children mount when it opens, so their state starts fresh each time. */
+export function Sheet(props: SheetProps): JSX.Element {
+  const { visible, title, onClose, onDismiss } = props
+  const backgroundColor = useColors().scrim
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      visible={visible}
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor }]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <SheetPanel {...props} />
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: maxWidths.regular,
+    borderTopLeftRadius: radii.pill,
+    borderTopRightRadius: radii.pill,
+  },
+  handle: { alignSelf: 'center', width: 40, height: 4, marginTop: spacing.sm, borderRadius: 2 },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  padded: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1 },
+})

@@ -1,0 +1,60 @@
+export const listings = {
+  home: {
+    rehome: 'Rehome a pet',
+    headline: "Who's coming home with you?",
+    newest: 'Looking for a home',
+    empty: 'No pets are listed yet. Have one that needs a home?',
+  },
+  listPet: 'List a pet',
+  browse: {
+    title: 'Adopt',
+    all: 'Browse all',
+    search: 'Search name, breed or town',
+    filters: 'Filters',
+    clearFilters: 'Clear filters',
+    showPets: 'Show pets',
+    sort: 'Sort',
+    newest: 'Newest',
+    nearest: 'Nearest',
+    showGrid: 'Show as grid',
+    showList: 'Show as list',
+    emptyTitle: 'No pets match these filters',
+    emptyBody: 'Try fewer filters, or look again soon.',
+    justAdopted: 'Just adopted',
+  },
+  status: {
+    draft: 'Draft',
+    available: 'Available',
+    reserved: 'Reserved',
+    adopted: 'Adopted',
+    archived: 'Archived',
+    hidden: 'Hidden',
+  },
+  unnamed: 'Unnamed pet',
+  removed: 'No longer listed',
+  groupSize: 'Group of {{size}}',
+  nearby: 'Nearby',
+  detail: {
+    title: 'Pet details',
+    about: 'About {{name}}',
+    summary: 'At a glance',
+    noFee: 'None',
+    listed: 'Listed {{timeAgo}}',
+    safety: 'Meet the animal before you pay anything.',
+    shareMessage: 'Meet {{name}} on Pulang',
+    edit: 'Edit listing',
+  },
+  favourites: {
+    title: 'Favourites',
+    add: 'Add {{name}} to favourites',
+    remove: 'Remove {{name}} from favourites',
+    emptyTitle: 'No favourites yet',
+    emptyBody: 'Tap the heart on a pet to keep it here.',
+  },
+}
+
+export const listingErrors = {
+  LISTING_INCOMPLETE:
+    'To publish, add a photo, a name, a species and a description of at least 50 characters.',
+  FAVOURITE_LIMIT_REACHED: 'You have 500 favourites. Remove one to add another.',
+}

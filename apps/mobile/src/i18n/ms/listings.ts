@@ -1,0 +1,60 @@
+export const listings = {
+  home: {
+    rehome: 'Carikan rumah baharu',
+    headline: 'Siapa mahu pulang bersama anda?',
+    newest: 'Mencari keluarga',
+    empty: 'Belum ada haiwan disenaraikan. Ada yang perlukan rumah?',
+  },
+  listPet: 'Senaraikan haiwan',
+  browse: {
+    title: 'Adopsi',
+    all: 'Lihat semua',
+    search: 'Cari nama, baka atau bandar',
+    filters: 'Penapis',
+    clearFilters: 'Kosongkan penapis',
+    showPets: 'Tunjukkan haiwan',
+    sort: 'Susun',
+    newest: 'Terbaharu',
+    nearest: 'Terdekat',
+    showGrid: 'Papar sebagai grid',
+    showList: 'Papar sebagai senarai',
+    emptyTitle: 'Tiada haiwan sepadan dengan penapis ini',
+    emptyBody: 'Kurangkan penapis, atau cuba lagi nanti.',
+    justAdopted: 'Baru diadopsi',
+  },
+  status: {
+    draft: 'Draf',
+    available: 'Tersedia',
+    reserved: 'Ditempah',
+    adopted: 'Diadopsi',
+    archived: 'Diarkibkan',
+    hidden: 'Disembunyikan',
+  },
+  unnamed: 'Haiwan tanpa nama',
+  removed: 'Tidak lagi disenaraikan',
+  groupSize: '{{size}} ekor',
+  nearby: 'Dekat',
+  detail: {
+    title: 'Butiran haiwan',
+    about: 'Tentang {{name}}',
+    summary: 'Sekilas pandang',
+    noFee: 'Tiada',
+    listed: 'Disenaraikan {{timeAgo}}',
+    safety: 'Jumpa haiwan itu dahulu sebelum membayar apa-apa.',
+    shareMessage: 'Kenali {{name}} di Pulang',
+    edit: 'Sunting senarai',
+  },
+  favourites: {
+    title: 'Kegemaran',
+    add: 'Tambah {{name}} ke kegemaran',
+    remove: 'Buang {{name}} daripada kegemaran',
+    emptyTitle: 'Belum ada kegemaran',
+    emptyBody: 'Ketik ikon hati pada haiwan untuk menyimpannya di sini.',
+  },
+}
+
+export const listingErrors = {
+  LISTING_INCOMPLETE:
+    'Untuk menerbitkan, tambah foto, nama, jenis haiwan dan penerangan sekurang-kurangnya 50 aksara.',
+  FAVOURITE_LIMIT_REACHED: 'Anda sudah ada 500 kegemaran. Buang satu untuk menambah yang lain.',
+}

@@ -1,0 +1,30 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import { createURL } from 'expo-linking'
+import type { StackParamList } from '@/lib/navigation'
+import { getServerUrl } from '@/lib/server-url'
+import { BROWSER_RETURN_PATH } from '@/services/browser-return'
+import { STACK_ROUTES } from './stack-routes'
+
+export function createLinkingOptions(): LinkingOptions<StackParamList> {
+  return {
+    prefixes: ['pulang://', createURL('/'), `${getServerUrl()}/share`],
+    // The browser session that is waiting for this address handles it.
+    filter: (url) => !url.includes(BROWSER_RETURN_PATH),
+    config: {
+      // Places the tabs beneath a linked screen, so that it can always go back.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Adopt: { initialRouteName: 'Home', screens: { Home: '', Browse: 'pets' } },
+            LostFound: 'lost-found',
+            Directory: 'directory',
+            Learn: 'learn',
+            Account: 'account',
+          },
+        },
+        ...Object.fromEntries(STACK_ROUTES.map(([name, { path }]) => [name, path])),
+      },
+    },
+  }
+}

@@ -1,0 +1,10 @@
+import type { RouteDefinitions } from '../route-definition'
+
+declare module '@/lib/navigation' {
+  interface ScreenParams {
+    Directory: undefined
+    Manage: undefined
+  }
+}
+
+export const directoryRoutes: RouteDefinitions = {}

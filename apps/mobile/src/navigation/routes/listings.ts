@@ -1,0 +1,18 @@
+import type { ListingFilters } from '@pulang/shared/contracts/listings'
+import { FavouritesScreen } from '@/screens/listings/FavouritesScreen'
+import { PetDetailScreen } from '@/screens/listings/PetDetailScreen'
+import type { RouteDefinitions } from '../route-definition'
+
+declare module '@/lib/navigation' {
+  interface ScreenParams {
+    Home: undefined
+    Browse: (ListingFilters & { focus?: 'search' }) | undefined
+    PetDetail: { id: string }
+    Favourites: undefined
+  }
+}
+
+export const listingRoutes: RouteDefinitions = {
+  PetDetail: { component: PetDetailScreen, path: 'pets/:id' },
+  Favourites: { component: FavouritesScreen, path: 'favourites', requiredRole: 'member' },
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native'
+import { focusManager } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { useAccountSync } from '@/hooks/api/use-account'
+import { useDraftQueueSync } from '@/hooks/use-draft-queue-sync'
+import { useRealtime } from '@/hooks/use-realtime'
+import { monitorConnectivity } from '@/services/connectivity'
+import { refreshUserLocation } from '@/services/device-location'
+import { useSessionStore } from '@/store/session-store'
+
+/** The work that runs for as long as the app is open, whichever screen is shown. */
+export function BackgroundTasks(): null {
+  const navigation = useNavigation()
+  const hasSessionExpired = useSessionStore((session) => session.hasExpired)
+
+  useEffect(() => monitorConnectivity(), [])
+  useAccountSync()
+  useRealtime()
+  useDraftQueueSync()
+
+  useEffect(() => {
+    void refreshUserLocation()
+    return focusManager.subscribe((isFocused) => isFocused && void refreshUserLocation())
+  }, [])
+
+  useEffect(() => {
+    if (hasSessionExpired) navigation.navigate('SignIn')
+  }, [hasSessionExpired, navigation])
+
+  return null
+}

@@ -1,0 +1,3 @@
+export function LostFoundScreen(): null {
+  return null
+}

@@ -1,0 +1,12 @@
+import { makeRedirectUri } from 'expo-auth-session'
+import { maybeCompleteAuthSession } from 'expo-web-browser'
+
+export const BROWSER_RETURN_PATH = 'browser-return'
+
+/** True in the web popup that has just passed its result to the window that opened it. */
+export const isReturningPopup = maybeCompleteAuthSession().type === 'success'
+
+/** Where a browser hand-off (sign-in or payment) returns to. The server has it on its allow-list. */
+export function getBrowserReturnUri(): string {
+  return makeRedirectUri({ scheme: 'pulang', path: BROWSER_RETURN_PATH })
+}

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { render } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+import { App } from '@/App'
+import type { Gateways } from '@/gateways/gateways'
+import { setServerUrl } from '@/lib/server-url'
+import { beginSession, endSession } from '@/services/session'
+import { setUserLocation } from '@/store/preferences-store'
+
+const { url, users } = JSON.parse(process.env.SAMPLE_SERVER)
+setServerUrl(url)
+
+/** Signs in as one of the sample accounts, so that `callApi` can look up the ids a test needs. */
+export function signInAs(accountName: string) {
+  const { token, account } = users[accountName]
+  return beginSession({ token, user: account, isNewUser: false })
+}
+
+/** Cold-starts the whole app from a link: a full URL, or a path of the app's own scheme. */
+export function renderApp(link: string, gateways: Gateways = {}) {
+  setUserLocation({
+    lat: 3.1412,
+    lng: 101.68653,
+    state: 'Kuala Lumpur',
+    city: 'Kuala Lumpur',
+    source: 'town',
+  })
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(link.replace(/^\//, 'pulang://'))
+  render(<App {...gateways} />)
+}
+
+beforeEach(async () => {
+  await endSession({ hasExpired: false })
+  await AsyncStorage.clear()
+})
+
+// Real responses arrive at any time, so React is not told to expect every update inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+})

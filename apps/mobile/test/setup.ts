@@ -1,0 +1,49 @@
+import { configure } from '@testing-library/react-native'
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map()
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  }
+})
+
+jest.mock('expo-crypto', () => {
+  const crypto = jest.requireActual('node:crypto')
+  return {
+    ...jest.requireActual('expo-crypto'),
+    getRandomValues: crypto.randomFillSync,
+    digestStringAsync: async (_algorithm, text) => crypto.hash('sha256', text, 'base64'),
+  }
+})
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'pulang' } },
+}))
+
+// There is no layout engine here, so lists are given the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screenLayout = { x: 0, y: 0, width: 390, height: 844 }
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => screenLayout,
+    measureFirstChildLayout: () => screenLayout,
+    measureItemLayout: () => ({ ...screenLayout, height: 100 }),
+  }
+})
+
+configure({ asyncUtilTimeout: 30_000 })

@@ -1,0 +1,1 @@
+module.exports = require('@pulang/mobile/app.config')

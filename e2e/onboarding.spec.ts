@@ -1,0 +1,34 @@
+import { GEORGE_TOWN, SINGAPORE } from '@pulang/backend/test/builders/points'
+import { getButton, getVisibleText } from './support/actions'
+import { expect, test } from './support/fixtures'
+
+test('allowing location sets the nearest town', async ({ page, context, openApp }) => {
+  await context.grantPermissions(['geolocation'])
+  await context.setGeolocation({ latitude: GEORGE_TOWN.lat, longitude: GEORGE_TOWN.lng })
+  await openApp('/', { preferences: null })
+  await getButton(page, 'Use my location').click()
+  await getButton(page, 'Browse all').click()
+  await expect(getButton(page, 'Change location: George Town')).toBeVisible()
+})
+
+test('a GPS fix abroad falls back to the town picker', async ({ page, context, openApp }) => {
+  await context.grantPermissions(['geolocation'])
+  await context.setGeolocation({ latitude: SINGAPORE.lat, longitude: SINGAPORE.lng })
+  await openApp('/', { preferences: null })
+  await getButton(page, 'Use my location').click()
+  await expect(getVisibleText(page, /outside Malaysia/)).toBeVisible()
+
+  await page.getByLabel('Search for a town').fill('kluang')
+  await getButton(page, /^Kluang/).click()
+  await getButton(page, 'Browse all').click()
+  await expect(getButton(page, 'Change location: Kluang')).toBeVisible()
+})
+
+test('the chosen language survives a restart', async ({ page, openApp }) => {
+  await openApp('/', { preferences: null })
+  await page.getByRole('radio', { name: '中文' }).click()
+  await getButton(page, '选择州属或城镇').click()
+  await getButton(page, '槟城').click()
+  await page.reload()
+  await expect(getVisibleText(page, '谁会跟你回家？')).toBeVisible()
+})
