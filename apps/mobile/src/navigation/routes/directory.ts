@@ -4,6 +4,7 @@ declare module '@/lib/navigation' {
   interface ScreenParams {
     Directory: undefined
     Manage: undefined
+    ImportListings: undefined
   }
 }
 

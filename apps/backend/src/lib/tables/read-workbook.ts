@@ -1,0 +1,37 @@
+import { unzipSync, zipSync, type Unzipped } from 'fflate'
+import readExcelFile, { type CellValue } from 'read-excel-file/node'
+import { ApiError } from '../api-error'
+import type { Sheet } from './sheet'
+
+const MAX_DECOMPRESSED_BYTES = 50 * 1024 * 1024
+
+// fflate never inflates an entry past its declared size, so a false size cannot exceed the limit.
+function extractXmlEntries(content: Buffer): Unzipped {
+  let totalBytes = 0
+  return unzipSync(content, {
+    filter: ({ name, size, originalSize }) => {
+      if (!/\.(xml|rels)$/.test(name)) return false
+      totalBytes += Math.max(size, originalSize)
+      if (totalBytes > MAX_DECOMPRESSED_BYTES) throw new ApiError('TABLE_TOO_LARGE')
+      return true
+    },
+  })
+}
+
+function formatCell(value: CellValue | null): string {
+  return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '')
+}
+
+/** Returns the worksheets of an .xlsx file. Dates become YYYY-MM-DD. */
+export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
+  try {
+    const boundedArchive = zipSync(extractXmlEntries(content), { level: 0 })
+    const worksheets = await readExcelFile(Buffer.from(boundedArchive))
+    return worksheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.map(formatCell)),
+    }))
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError('TABLE_UNREADABLE')
+  }
+}
