@@ -14,7 +14,7 @@ interface BrowseOptions {
   rowCount: number
 }
 
-function buildFilterCondition(filters: ListingFilters, now: Date): Sql {
+export function buildFilterCondition(filters: ListingFilters, now: Date): Sql {
   const { species, gender, ageBand, state, vaccinated, spayed, q } = filters
   const birthDays = ageBand && computeBirthDayRange(ageBand, now)
   return joinConditions([
