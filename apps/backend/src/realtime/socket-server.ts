@@ -1,5 +1,4 @@
 import type { IncomingMessage, Server } from 'node:http'
-import { API_PREFIX } from '@pulang/shared/contracts/endpoint'
 import { SOCKET_PATH, SOCKET_SUBPROTOCOL } from '@pulang/shared/contracts/socket'
 import { WebSocketServer, type WebSocket } from 'ws'
 import { readBearerToken } from '../middleware/authenticate'
@@ -20,7 +19,7 @@ export function attachSocketServer(
   sessions: SessionService,
   _routes: SocketRoute[],
 ): () => Promise<void> {
-  const server = new WebSocketServer({ noServer: true, path: `${API_PREFIX}${SOCKET_PATH}` })
+  const server = new WebSocketServer({ noServer: true, path: SOCKET_PATH })
   const userIds = new Map<WebSocket, string>()
 
   httpServer.on('upgrade', (request, stream, head) => {

@@ -2,7 +2,8 @@ import type { RouteDefinitions } from '../route-definition'
 
 declare module '@/lib/navigation' {
   interface ScreenParams {
-    Inbox: undefined
+    Inbox: { subjectId?: string } | undefined
+    Chat: { id: string }
   }
 }
 
