@@ -1,1 +1,23 @@
-export function useDraftQueueSync(): void {}
+import { focusManager } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { cancelQueueRetry, flushQueue } from '@/services/queue/draft-queue'
+import { useSessionStore } from '@/store/session-store'
+import { useIsOnline } from './use-is-online'
+
+/** Sends the queue at start, on reconnect, after sign-in and on return to the foreground. */
+export function useDraftQueueSync(): void {
+  const isOnline = useIsOnline()
+  const token = useSessionStore((session) => session.token)
+
+  useEffect(() => {
+    if (!isOnline || !token) return
+    void flushQueue()
+    const unsubscribe = focusManager.subscribe((isFocused) => {
+      if (isFocused) void flushQueue()
+    })
+    return () => {
+      unsubscribe()
+      cancelQueueRetry()
+    }
+  }, [isOnline, token])
+}

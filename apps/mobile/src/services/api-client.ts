@@ -38,19 +38,25 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
   }
 }
 
+/** Like `sendRequest`, for a response in the API's `{data}` envelope. */
+export async function requestEnvelope<Data>(config: AxiosRequestConfig): Promise<{ data: Data }> {
+  const body = await sendRequest<{ data: Data } | null>(config)
+  // A captive portal answers with status 200 and a page of its own.
+  if (body?.data === undefined) throw new RequestError('NETWORK')
+  return body
+}
+
 async function requestEndpoint<E extends Endpoint>(
   endpoint: E,
   input: RequestParts,
   config: AxiosRequestConfig,
 ): Promise<EndpointResult<E>> {
-  const body = await sendRequest<{ data: unknown }>({
+  const body = await requestEnvelope({
     method: endpoint.method,
     url: buildRequestPath(endpoint, input),
     data: input.body,
     ...config,
   })
-  // A captive portal answers with status 200 and a page of its own.
-  if (body.data === undefined) throw new RequestError('NETWORK')
   return (endpoint.page ? body : body.data) as EndpointResult<E>
 }
 

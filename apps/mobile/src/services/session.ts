@@ -1,4 +1,5 @@
 import type { Session } from '@pulang/shared/contracts/account'
+import { openPrivateData } from '@/store/private-store'
 import { useAccountStore, useSessionStore } from '@/store/session-store'
 import { queryClient } from './query-client'
 import { clearQueryCache } from './query-persistence'
@@ -11,11 +12,18 @@ export async function restoreSession(): Promise<void> {
     useAccountStore.persist.rehydrate(),
   ])
   // The iOS keychain outlives a reinstall, so a token without a stored account is ignored.
-  if (token && useAccountStore.getState().user) useSessionStore.setState({ token })
-  else useAccountStore.setState({ user: null })
+  const { user } = useAccountStore.getState()
+  if (token && user) {
+    await openPrivateData(user.id)
+    useSessionStore.setState({ token })
+  } else {
+    useAccountStore.setState({ user: null })
+  }
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {
+  // Before the token is set, so that another account's queue is never sent with it.
+  await openPrivateData(user.id)
   await writeToken(token)
   useSessionStore.setState({ token, hasExpired: false })
   useAccountStore.setState({ user })

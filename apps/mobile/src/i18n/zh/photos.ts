@@ -1,1 +1,18 @@
-export const photos = {}
+export const photos = {
+  photo: '照片',
+  addOne: '添加照片',
+  addMany: '添加照片',
+  library: '从相册选择',
+  camera: '拍照',
+  cover: '封面',
+  makeCover: '设为封面',
+  moveEarlier: '往前移',
+  moveLater: '往后移',
+  remove: '移除照片',
+  uploading: '正在上传照片',
+  retry: '重新上传',
+  uploadInterrupted: '有照片未能上传。照片已保留，保存时会再次发送。',
+  tooMany: '只能再添加 {{limit}} 张。',
+  importFailed: '无法添加 {{name}}。请使用 JPEG、PNG 或 HEIC 照片，并确认存储空间充足。',
+  cameraUnavailable: '无法打开相机，请改从相册选择照片。',
+}

@@ -1,0 +1,90 @@
+import { onlineManager } from '@tanstack/react-query'
+import { t } from 'i18next'
+import { generateId } from '@/lib/id'
+import { isUnsent, type QueuedWrite, type WriteContent } from '@/lib/queued-write'
+import { translateError } from '@/lib/request-error'
+import { useQueueStore, useSendingStore } from '@/store/draft-store'
+import { showToast } from '@/store/overlay-store'
+import { useSessionStore } from '@/store/session-store'
+import { requestEnvelope } from '../api-client'
+import { ensurePhotoUploaded } from '../photos/photo-upload'
+import { queryClient } from '../query-client'
+import { QueueEngine } from './queue-engine'
+
+const MIN_RETRY_DELAY_MS = 1000
+const MAX_RETRY_DELAY_MS = 60_000
+
+let retryTimer: ReturnType<typeof setTimeout> | undefined
+
+function canSend(): boolean {
+  return onlineManager.isOnline() && useSessionStore.getState().token !== null
+}
+
+async function refreshCache({ invalidates }: QueuedWrite): Promise<void> {
+  await Promise.all(
+    invalidates.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })),
+  )
+}
+
+const engine = new QueueEngine({
+  getState: useQueueStore.getState,
+  saveState: async (changes) => {
+    await useQueueStore.setState(changes)
+  },
+  canSend,
+  uploadPhoto: ensurePhotoUploaded,
+  sendRequest: async ({ method, url, body }) =>
+    (await requestEnvelope<{ version?: number } | null>({ method, url, data: body })).data,
+  onSendingChange: (writeId) => useSendingStore.setState({ writeId }),
+  onSent: refreshCache,
+  onRefused: (write, error) => {
+    showToast(t('sync.refusedToast', { title: write.title, reason: translateError(error) }))
+    void refreshCache(write)
+  },
+})
+
+/** Sends what can be sent now, and retries the rest with exponential backoff. */
+export async function flushQueue(retryDelayMs = MIN_RETRY_DELAY_MS): Promise<void> {
+  await engine.sendWrites()
+  cancelQueueRetry()
+  if (!canSend() || !engine.hasSendableWrite()) return
+  const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS)
+  retryTimer = setTimeout(() => void flushQueue(nextDelayMs), retryDelayMs)
+}
+
+export function cancelQueueRetry(): void {
+  clearTimeout(retryTimer)
+}
+
+/** Resolves to the write's id once it is in durable storage. Sending continues in the background. */
+export async function enqueueWrite(content: WriteContent): Promise<string> {
+  const writeId = generateId()
+  const invalidates = content.invalidates.map(({ path }) => ({ path }))
+  await engine.addWrite(writeId, { ...content, invalidates })
+  void flushQueue()
+  return writeId
+}
+
+/** Waits for the current attempt. While offline it resolves to `waiting` at once. */
+export async function waitForWrite(writeId: string): Promise<'sent' | 'waiting' | 'refused'> {
+  await flushQueue()
+  const write = engine.findWrite(writeId)
+  if (!write || !isUnsent(write)) return 'sent'
+  return write.refusal ? 'refused' : 'waiting'
+}
+
+export async function retryWrite(writeId: string): Promise<void> {
+  await engine.clearRefusal(writeId)
+  await flushQueue()
+}
+
+export async function overwriteWithWrite(writeId: string): Promise<void> {
+  await engine.allowOverwrite(writeId)
+  await flushQueue()
+}
+
+export async function discardWrite(write: QueuedWrite): Promise<void> {
+  await engine.removeWrite(write.id)
+  // Its first requests may have been applied.
+  await refreshCache(write)
+}
