@@ -1,3 +1,132 @@
-export const learn = {}
+export const learn = {
+  guides: {
+    title: 'Panduan',
+    search: 'Cari panduan',
+    all: 'Semua',
+    category: 'Kategori',
+    categories: {
+      first_aid: 'Pertolongan Cemas',
+      rescue_rehome: 'Selamatkan & Cari Rumah',
+      adoption: 'Ambil Angkat',
+      care: 'Penjagaan Haiwan',
+    },
+    alwaysOffline: 'Boleh dibaca luar talian',
+    readingTime: 'Bacaan {{minutes}} min',
+    noMatchTitle: 'Tiada panduan yang sepadan',
+    noMatchBody: 'Cuba perkataan lain, atau lihat semua panduan.',
+    showAll: 'Lihat semua panduan',
+    onlyFirstAid:
+      'Pertolongan cemas sentiasa ada dalam peranti ini. Sambung ke Internet sekali untuk menyimpan panduan lain juga.',
+    otherLanguage: 'Panduan ini belum tersedia dalam bahasa anda.',
+    disclaimer:
+      'Maklumat umum sahaja. Panduan ini belum disemak oleh doktor haiwan atau peguam, dan tidak menggantikan nasihat mereka.',
+    related: 'Baca seterusnya',
+  },
+  news: {
+    title: 'Berita',
+    latest: 'Berita terkini',
+    all: 'Semua berita',
+    emptyTitle: 'Belum ada berita',
+    emptyBody:
+      'Berita daripada pertubuhan kebajikan haiwan akan dipaparkan di sini. Singgah lagi nanti.',
+    readOriginal: 'Baca di {{host}}',
+  },
+  linkFailed: 'Tiada aplikasi dalam peranti ini yang dapat membuka pautan itu.',
+  stickers: {
+    title: 'Pelekat',
+    intro:
+      'Sebarkan mesej dalam setiap perbualan. Ketik pelekat untuk berkongsi, atau ambil seluruh pek.',
+    count: '{{total}} pelekat · Percuma',
+    add: 'Tambah ke aplikasi mesej',
+    share: 'Kongsi pelekat ini',
+    whatsAppHint: 'Memuat turun fail .wastickers',
+    linkHint: 'Membuka pek dalam {{messenger}}',
+    whatsAppSteps:
+      'Untuk WhatsApp, buka fail yang dimuat turun dengan aplikasi pelekat yang boleh mengimport fail .wastickers, kemudian pilih “Add to WhatsApp” di situ.',
+  },
+  manage: {
+    view: 'Paparan',
+    write: 'Tulis',
+    preview: 'Pratonton',
+    title: 'Tajuk',
+    body: 'Teks',
+    bodyHint:
+      'Markdown: ## Tajuk, **tebal**, - senarai, 1. langkah, [pautan](https://…), ![gambar](https://…). Mulakan petikan dengan > [!WARNING] atau > [!TIP] untuk kotak berwarna.',
+    published: 'Diterbitkan',
+    publishedHint: 'Matikan untuk menyembunyikannya daripada pembaca.',
+    unpublished: 'Tidak diterbitkan',
+    invalidUrl: 'Masukkan alamat penuh yang bermula dengan https://',
+    deleteBody: 'Pembaca tidak akan melihatnya lagi. Tindakan ini tidak boleh dibatalkan.',
+    incomplete: 'Ada ruangan yang perlu disemak.',
+    guides: {
+      new: 'Panduan baharu',
+      edit: 'Sunting panduan',
+      emptyTitle: 'Belum ada panduan',
+      emptyBody: 'Tulis panduan pertama untuk pembaca anda.',
+      origins: {
+        bundled: 'Terbina dalam',
+        edited: 'Disunting',
+        custom: 'Tulisan sendiri',
+      },
+      missing: 'Tiada {{language}}',
+      language: 'Bahasa',
+      translationHint: 'Biarkan ketiga-tiga ruangan kosong untuk memaparkan teks bahasa Inggeris.',
+      summary: 'Ringkasan',
+      picture: 'Gambar',
+      deleteTitle: 'Padam panduan ini?',
+      restore: 'Pulihkan versi asal',
+      restoreTitle: 'Pulihkan versi asal?',
+      restoreBody:
+        'Suntingan anda dalam semua bahasa akan hilang, dan panduan ini akan menerima kemas kini Pulang semula.',
+    },
+    articles: {
+      title: 'Artikel',
+      new: 'Artikel baharu',
+      edit: 'Sunting artikel',
+      emptyTitle: 'Belum ada artikel',
+      emptyBody: 'Tulis artikel, atau tambah suapan sesebuah pertubuhan.',
+      organisation: 'Pertubuhan',
+      sourceUrl: 'Pautan ke artikel asal (pilihan)',
+      imageUrl: 'Alamat gambar (pilihan)',
+      imported:
+        'Artikel ini datang daripada suapan. Selepas anda mengubahnya, suapan tidak lagi mengemas kininya.',
+      deleteTitle: 'Padam artikel ini?',
+    },
+    feeds: {
+      title: 'Suapan',
+      new: 'Tambah suapan',
+      submit: 'Tambah dan import',
+      rename: 'Tukar nama',
+      emptyTitle: 'Belum ada suapan',
+      emptyBody: 'Tambah suapan RSS atau Atom, dan Pulang akan menyemaknya setiap jam.',
+      url: 'Alamat suapan',
+      urlHint: 'RSS atau Atom. Di laman WordPress, alamatnya berakhir dengan /feed.',
+      organisationHint: 'Dipaparkan sebagai sumber setiap artikel.',
+      permission:
+        'Artikelnya akan dipaparkan sepenuhnya dalam Pulang. Minta kebenaran pertubuhan itu dahulu.',
+      articleCount: 'Artikel: {{total}}',
+      checked: 'Disemak {{time}}',
+      working: 'Berfungsi',
+      failing: 'Gagal',
+      paused: 'Dijeda',
+      refresh: 'Semak sekarang',
+      pause: 'Jeda',
+      resume: 'Sambung semula',
+      deleteTitle: 'Padam suapan ini?',
+      deleteBody: 'Artikelnya turut dipadam. Untuk menyimpannya, jeda suapan ini sahaja.',
+    },
+  },
+}
 
-export const learnErrors = {}
+export const learnErrors = {
+  GUIDE_IS_BUNDLED: 'Panduan terbina dalam tidak boleh dipadam. Nyahterbitkannya sahaja.',
+  GUIDE_LIMIT_REACHED: 'Had ialah 50 panduan. Padam satu dahulu.',
+  ARTICLE_IS_IMPORTED: 'Artikel daripada suapan tidak boleh dipadam. Nyahterbitkannya sahaja.',
+  FEED_ALREADY_ADDED: 'Suapan ini sudah ada dalam senarai.',
+  FEED_LIMIT_REACHED: 'Had ialah 50 suapan. Padam satu dahulu.',
+  FEED_ADDRESS_BLOCKED:
+    'Alamat ini berada dalam rangkaian peribadi. Gunakan alamat awam suapan itu.',
+  FEED_UNREACHABLE: 'Laman itu tidak menghantar suapannya. Semak alamatnya, atau cuba lagi nanti.',
+  FEED_TOO_LARGE: 'Suapan ini melebihi 5 MB. Minta suapan yang lebih pendek daripada laman itu.',
+  FEED_UNREADABLE: 'Ini bukan suapan RSS atau Atom. Gunakan alamat suapan, bukan alamat laman.',
+}
