@@ -1,3 +1,3 @@
-import { buildWorkers, bundleEntryPoints } from './bundler'
+import { buildServer } from './bundler'
 
-await Promise.all([buildWorkers(), bundleEntryPoints(['src/index.ts', 'src/admin.ts'])])
+await buildServer()

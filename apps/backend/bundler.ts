@@ -7,7 +7,7 @@ const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter(
   (name) => !name.startsWith('@pulang/'),
 )
 
-export async function bundleEntryPoints(entryPoints: string[]): Promise<void> {
+async function bundleEntryPoints(entryPoints: string[]): Promise<void> {
   await build({
     absWorkingDir: import.meta.dirname,
     entryPoints,
@@ -24,4 +24,8 @@ export async function bundleEntryPoints(entryPoints: string[]): Promise<void> {
 
 export function buildWorkers(): Promise<void> {
   return bundleEntryPoints(['src/workers/*.worker.ts'])
+}
+
+export async function buildServer(): Promise<void> {
+  await Promise.all([buildWorkers(), bundleEntryPoints(['src/index.ts', 'src/admin.ts'])])
 }

@@ -7,9 +7,11 @@ const TRANSFORMED_PACKAGES = [
   '@rnmapbox',
   '@shopify/flash-list',
   'lucide-react-native',
+  'kdbush',
   'marked',
   'p-timeout',
   'standard-navigation',
+  'supercluster',
   'uuid',
 ]
 
