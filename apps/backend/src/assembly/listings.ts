@@ -1,18 +1,38 @@
+import { defineScheduledJob } from '../jobs/job'
+import { createListerPage } from '../pages/lister-page'
 import { createListingPage } from '../pages/listing-page'
 import { createFavouriteRoutes } from '../routes/favourite-routes'
+import { createListerRoutes } from '../routes/lister-routes'
 import { createListingRoutes } from '../routes/listing-routes'
+import { createOwnListingRoutes } from '../routes/own-listing-routes'
+import { AvailabilityService } from '../services/availability-service'
 import { CatalogueService } from '../services/catalogue-service'
 import { FavouriteService } from '../services/favourite-service'
+import { ListerService } from '../services/lister-service'
 import { ListingService } from '../services/listing-service'
+import { OwnListingService } from '../services/own-listing-service'
 import type { Core, Feature } from './feature'
 
-export function assembleListings({ context, photos }: Core): Feature {
+// 10:00 in Malaysia.
+const REMINDER_SCHEDULE = '0 2 * * *'
+
+export function assembleListings({ context, photos, notifications }: Core): Feature {
+  const { PUBLIC_URL } = context.settings
   const catalogue = new CatalogueService(context)
+  const listers = new ListerService(context)
+  const availability = new AvailabilityService(context, notifications)
   return {
     routes: [
       ...createListingRoutes(catalogue, new ListingService(context, photos)),
+      ...createOwnListingRoutes(new OwnListingService(context), availability),
       ...createFavouriteRoutes(new FavouriteService(context)),
+      ...createListerRoutes(listers),
     ],
-    routers: [createListingPage(context.settings.PUBLIC_URL, catalogue)],
+    routers: [createListingPage(PUBLIC_URL, catalogue), createListerPage(PUBLIC_URL, listers)],
+    jobs: [
+      defineScheduledJob('send_availability_reminders', REMINDER_SCHEDULE, () =>
+        availability.sendReminders(),
+      ),
+    ],
   }
 }

@@ -1,5 +1,6 @@
 import type { PublicUser } from '@pulang/shared/contracts/account'
-import type { LifecycleStatus } from '@pulang/shared/rules/listing-lifecycle'
+import type { ListingStatusChange } from '@pulang/shared/contracts/listings'
+import { getPhotoVisibility } from '@pulang/shared/rules/listing-lifecycle'
 import sql, { type Sql } from 'sql-template-tag'
 import type { ListingRecord, StoredListingFields } from '../lib/listings/listing-record'
 import type { Queryable, Transaction } from './database'
@@ -65,11 +66,14 @@ export async function updateListings(
     WHERE listings.id = input.id`)
 }
 
-// published_at is set once, so toggling "reserved" cannot move a pet back to the top of Browse.
-export async function updateListingStatus(
+/**
+ * Also updates the visibility of the listings' photos. published_at is set once, so toggling
+ * "reserved" cannot move a pet back to the top of Browse.
+ */
+export async function updateListingStatuses(
   transaction: Transaction,
-  listingId: string,
-  status: LifecycleStatus,
+  listingIds: string[],
+  { status, adopterId }: ListingStatusChange,
   now: Date,
 ): Promise<void> {
   await transaction.execute(sql`
@@ -77,8 +81,15 @@ export async function updateListingStatus(
       status = ${status},
       updated_at = ${now},
       published_at = coalesce(published_at, ${status === 'available' ? now : null}),
-      adopted_at = coalesce(adopted_at, ${status === 'adopted' ? now : null})
-    WHERE id = ${listingId}`)
+      adopted_at = coalesce(adopted_at, ${status === 'adopted' ? now : null}),
+      adopter_id = coalesce(adopter_id, ${adopterId})
+    WHERE id = ANY(${listingIds}::uuid[])`)
+
+  const visibility = getPhotoVisibility(status)
+  await transaction.execute(sql`
+    UPDATE photo_attachments SET visibility = ${visibility}
+    WHERE subject_type = 'listing' AND subject_id = ANY(${listingIds}::uuid[])
+      AND visibility NOT IN (${visibility}, 'hidden')`)
 }
 
 export async function markListingDeleted(

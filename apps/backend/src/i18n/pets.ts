@@ -1,3 +1,4 @@
+import type { Locale } from '@pulang/shared/rules/locale'
 import { createTranslator } from './translator'
 
 export const translatePet = createTranslator({
@@ -86,3 +87,9 @@ export const translatePet = createTranslator({
     'headline.adopted': '{{name}} 已找到家',
   },
 })
+
+export function formatAge(locale: Locale, months: number): string {
+  if (months === 0) return translatePet(locale, 'ageNewborn')
+  if (months < 12) return translatePet(locale, 'ageMonths', { months })
+  return translatePet(locale, 'ageYears', { years: Math.floor(months / 12) })
+}

@@ -3,19 +3,13 @@ import type { PublicListing } from '@pulang/shared/contracts/listings'
 import type { Locale } from '@pulang/shared/rules/locale'
 import { formatRinggit } from '@pulang/shared/rules/money'
 import { Router } from 'express'
-import { translatePet } from '../i18n/pets'
+import { formatAge, translatePet } from '../i18n/pets'
 import { requireFound } from '../lib/api-error'
 import { SHARE_PREFIX } from '../lib/links'
 import type { CatalogueService } from '../services/catalogue-service'
 import { html } from './html'
 import { getPageLocale, sendPage } from './layout'
 import { buildSharePage, renderTags } from './share'
-
-function formatAge(locale: Locale, months: number): string {
-  if (months === 0) return translatePet(locale, 'ageNewborn')
-  if (months < 12) return translatePet(locale, 'ageMonths', { months })
-  return translatePet(locale, 'ageYears', { years: Math.floor(months / 12) })
-}
 
 function formatHeadline(locale: Locale, { status, name }: PublicListing): string {
   const headline = status === 'reserved' || status === 'adopted' ? status : 'available'

@@ -13,10 +13,6 @@ export function createListingRoutes(
     defineRoute(listingsApi.getListing, ({ actor, params }) =>
       catalogue.getListing(actor, params.id),
     ),
-    defineRoute(listingsApi.listOwnListings, ({ actor, query }) =>
-      catalogue.listOwnListings(actor, query),
-    ),
-    defineRoute(listingsApi.countOwnListings, ({ actor }) => catalogue.countOwnListings(actor)),
     defineRoute(listingsApi.createListing, ({ actor, body }) =>
       listings.createListing(actor, body),
     ),
@@ -24,7 +20,7 @@ export function createListingRoutes(
       listings.updateListing(actor, params.id, body),
     ),
     defineRoute(listingsApi.changeListingStatus, ({ actor, params, body }) =>
-      listings.changeStatus(actor, params.id, body.status),
+      listings.changeStatus(actor, params.id, body),
     ),
     defineRoute(listingsApi.deleteListing, ({ actor, params }) =>
       listings.deleteListing(actor, params.id),

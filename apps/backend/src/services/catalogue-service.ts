@@ -4,22 +4,12 @@ import type {
   BrowseQuery,
   ListingCard,
   OwnListing,
-  OwnListingsQuery,
   PublicListing,
 } from '@pulang/shared/contracts/listings'
-import {
-  isPublicStatus,
-  JUST_ADOPTED_DAYS,
-  type ListingStatus,
-} from '@pulang/shared/rules/listing-lifecycle'
+import { isPublicStatus, JUST_ADOPTED_DAYS } from '@pulang/shared/rules/listing-lifecycle'
 import { subDays } from 'date-fns/subDays'
 import { listNearestCards, listNewestCards } from '../db/listing-browse'
-import {
-  countOwnListings,
-  listCardsAdoptedSince,
-  listOwnCards,
-  type SortedCardRow,
-} from '../db/listing-cards'
+import { listCardsAdoptedSince, type SortedCardRow } from '../db/listing-cards'
 import { findListing } from '../db/listings'
 import { ApiError, parseInput, requireFound } from '../lib/api-error'
 import { decodeCursor, distanceCursorSchema, timeCursorSchema } from '../lib/pagination'
@@ -52,21 +42,6 @@ export class CatalogueService {
     if (row.ownerId === actor?.id) return toOwnListing(row, this.context)
     if (!isPublicStatus(row.visibleStatus)) throw new ApiError('NOT_FOUND')
     return toPublicListing(row, this.context)
-  }
-
-  async listOwnListings(actor: Actor, query: OwnListingsQuery): Promise<Page<ListingCard>> {
-    const rows = await listOwnCards(this.context.database, {
-      ownerId: actor.id,
-      status: query.status,
-      cursor: decodeCursor(query.cursor, timeCursorSchema),
-      rowCount: query.limit + 1,
-    })
-    return toCardPage(rows, query.limit, this.context.clock.now())
-  }
-
-  async countOwnListings(actor: Actor): Promise<Partial<Record<ListingStatus, number>>> {
-    const rows = await countOwnListings(this.context.database, actor.id)
-    return Object.fromEntries(rows.map(({ status, count }) => [status, count]))
   }
 
   private queryBrowseRows(query: BrowseQuery, now: Date): Promise<SortedCardRow[]> {

@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto'
 import {
   EMPTY_LISTING_FIELDS,
   type ListingFields,
+  type ListingStatusChange,
   type OwnListing,
 } from '@pulang/shared/contracts/listings'
 import {
   canChangeStatus,
   findMissingRequirements,
+  getPhotoVisibility,
   isPublicStatus,
   LISTING_LIMITS,
-  type LifecycleStatus,
   type ListingStatus,
   type PublishRequirement,
 } from '@pulang/shared/rules/listing-lifecycle'
@@ -20,7 +21,7 @@ import {
   lockListing,
   markListingDeleted,
   updateListings,
-  updateListingStatus,
+  updateListingStatuses,
   type ListingRow,
 } from '../db/listings'
 import { findUser } from '../db/users'
@@ -102,7 +103,8 @@ export class ListingService {
     })
   }
 
-  changeStatus(actor: Actor, listingId: string, status: LifecycleStatus): Promise<OwnListing> {
+  changeStatus(actor: Actor, listingId: string, change: ListingStatusChange): Promise<OwnListing> {
+    const { status } = change
     return this.modifyListing(actor, listingId, async (transaction, row) => {
       assertNotHidden(row)
       if (row.visibleStatus === status) return
@@ -112,8 +114,7 @@ export class ListingService {
       }
       if (isPublicStatus(status)) assertPublishable(row)
 
-      await updateListingStatus(transaction, listingId, status, this.context.clock.now())
-      await this.attachPhotos(transaction, actor, row, status)
+      await updateListingStatuses(transaction, [listingId], change, this.context.clock.now())
     })
   }
 
@@ -160,7 +161,7 @@ export class ListingService {
       ownerId: owner.id,
       subject: { type: 'listing', id },
       photoIds,
-      visibility: isPublicStatus(status) ? 'public' : 'private',
+      visibility: getPhotoVisibility(status),
     })
   }
 }

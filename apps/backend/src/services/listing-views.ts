@@ -1,7 +1,14 @@
 import type { Page } from '@pulang/shared/contracts/endpoint'
-import type { ListingCard, OwnListing, PublicListing } from '@pulang/shared/contracts/listings'
+import type {
+  ListingCard,
+  OwnListing,
+  OwnListingCard,
+  PublicListing,
+} from '@pulang/shared/contracts/listings'
+import { checkCompleteness } from '@pulang/shared/rules/listing-lifecycle'
 import type { ListingCardRow, SortedCardRow } from '../db/listing-cards'
 import type { ListingRow } from '../db/listings'
+import type { OwnCardRow } from '../db/own-listings'
 import { buildShareUrl } from '../lib/links'
 import { toAgeMonths } from '../lib/listings/listing-record'
 import { buildPage } from '../lib/pagination'
@@ -28,6 +35,12 @@ export function toListingCard(row: ListingCardRow, now: Date): ListingCard {
     area: areaLat === null || areaLng === null ? null : { lat: areaLat, lng: areaLng },
     cover: coverKey && coverPlaceholder ? { key: coverKey, placeholder: coverPlaceholder } : null,
   }
+}
+
+export function toOwnListingCard(row: OwnCardRow, now: Date): OwnListingCard {
+  const { enquiryCount, favouriteCount, isQuiet } = row
+  const missingRequirements = checkCompleteness(row)
+  return { ...toListingCard(row, now), missingRequirements, enquiryCount, favouriteCount, isQuiet }
 }
 
 export function toCardPage(rows: SortedCardRow[], limit: number, now: Date): Page<ListingCard> {

@@ -1,6 +1,12 @@
 import { z } from 'zod'
 import { AGE_BANDS, MAX_AGE_MONTHS } from '../rules/age'
-import { LIFECYCLE_STATUSES, LISTING_LIMITS, LISTING_STATUSES } from '../rules/listing-lifecycle'
+import {
+  LIFECYCLE_STATUSES,
+  LISTING_LIMITS,
+  LISTING_STATUSES,
+  OWN_LISTING_GROUPS,
+  PUBLISH_REQUIREMENTS,
+} from '../rules/listing-lifecycle'
 import { publicUserSchema } from './account'
 import { defineEndpoint } from './endpoint'
 import {
@@ -82,6 +88,16 @@ export const listingCardSchema = listingFieldsSchema
   })
 export type ListingCard = z.output<typeof listingCardSchema>
 
+const requirementSchema = z.enum(PUBLISH_REQUIREMENTS)
+
+const ownListingCardSchema = listingCardSchema.extend({
+  missingRequirements: z.array(requirementSchema).describe('What publishing still needs'),
+  enquiryCount: z.int(),
+  favouriteCount: z.int(),
+  isQuiet: z.boolean().describe('The owner has yet to answer "still available?"'),
+})
+export type OwnListingCard = z.output<typeof ownListingCardSchema>
+
 const publicListingSchema = listingCardSchema.extend({
   ...listingFieldsSchema.omit({ lat: true, lng: true }).shape,
   ownerId: idSchema,
@@ -120,10 +136,59 @@ const browseQuerySchema = listingFiltersSchema.extend({
 })
 export type BrowseQuery = z.output<typeof browseQuerySchema>
 
-const ownListingsQuerySchema = pageQuerySchema.extend({
-  status: z.enum(LISTING_STATUSES).optional(),
-})
+export const ownListingFiltersSchema = listingFiltersSchema
+  .pick({ q: true })
+  .extend({ status: z.enum(OWN_LISTING_GROUPS).optional() })
+export type OwnListingFilters = z.output<typeof ownListingFiltersSchema>
+
+const ownListingsQuerySchema = pageQuerySchema.extend(ownListingFiltersSchema.shape)
 export type OwnListingsQuery = z.output<typeof ownListingsQuerySchema>
+
+const ownListingCountsSchema = z.partialRecord(z.enum(OWN_LISTING_GROUPS), z.int())
+export type OwnListingCounts = z.output<typeof ownListingCountsSchema>
+
+const statusChangeSchema = z
+  .object({
+    status: z.enum(LIFECYCLE_STATUSES),
+    adopterId: idSchema.optional().describe('The enquirer who adopted the pet, if one did'),
+  })
+  .refine(({ status, adopterId }) => adopterId === undefined || status === 'adopted', {
+    path: ['adopterId'],
+    message: 'Expected adopterId only with status adopted',
+  })
+export type ListingStatusChange = z.output<typeof statusChangeSchema>
+
+const MAX_SELECTED_ID_COUNT = 5000
+const selectedIdsSchema = z.array(idSchema).max(MAX_SELECTED_ID_COUNT)
+
+// Strict, so that a misspelled key is rejected instead of selecting every listing.
+const listingSelectionSchema = z.union([
+  z.strictObject({ ids: selectedIdsSchema }),
+  z.strictObject({ filters: ownListingFiltersSchema.strict(), excludedIds: selectedIdsSchema }),
+])
+export type ListingSelection = z.output<typeof listingSelectionSchema>
+
+const bulkStatusChangeSchema = z.object({
+  status: z.enum(['available', 'archived']),
+  selection: listingSelectionSchema,
+})
+export type BulkStatusChange = z.output<typeof bulkStatusChangeSchema>
+
+export const MAX_REPORTED_DRAFT_COUNT = 20
+
+const bulkStatusResultSchema = z.object({
+  changedCount: z.int(),
+  skippedCount: z.int().describe('Listings that had the status already or cannot change to it'),
+  incompleteCount: z.int().describe('Drafts that are not ready to publish'),
+  missingCounts: z.partialRecord(requirementSchema, z.int()),
+  incompleteDrafts: z
+    .array(ownListingCardSchema.pick({ id: true, name: true, missingRequirements: true }))
+    .max(MAX_REPORTED_DRAFT_COUNT),
+})
+export type BulkStatusResult = z.output<typeof bulkStatusResultSchema>
+
+const enquirerSchema = publicUserSchema.extend({ lastMessageAt: timestampSchema })
+export type Enquirer = z.output<typeof enquirerSchema>
 
 export const listingsApi = {
   browseListings: defineEndpoint({
@@ -174,7 +239,7 @@ export const listingsApi = {
     summary: 'Publish, reserve, mark adopted or archive a listing',
     access: 'member',
     params: idParamsSchema,
-    body: z.object({ status: z.enum(LIFECYCLE_STATUSES) }),
+    body: statusChangeSchema,
     data: ownListingSchema,
   }),
   deleteListing: defineEndpoint({
@@ -187,16 +252,43 @@ export const listingsApi = {
   listOwnListings: defineEndpoint({
     method: 'get',
     path: '/me/listings',
-    summary: "List the caller's listings, newest first",
+    summary: "List the caller's listings by status, newest first within each",
     access: 'member',
     query: ownListingsQuerySchema,
-    page: listingCardSchema,
+    page: ownListingCardSchema,
   }),
   countOwnListings: defineEndpoint({
     method: 'get',
     path: '/me/listings/counts',
     summary: "Count the caller's listings by status",
     access: 'member',
-    data: z.partialRecord(z.enum(LISTING_STATUSES), z.int()),
+    query: ownListingFiltersSchema.pick({ q: true }),
+    data: ownListingCountsSchema,
+  }),
+  changeListingStatuses: defineEndpoint({
+    method: 'patch',
+    path: '/me/listings/status',
+    summary: "Publish or archive many of the caller's listings, and report the incomplete drafts",
+    access: 'member',
+    body: bulkStatusChangeSchema,
+    data: bulkStatusResultSchema,
+    rateLimit: { requestCount: 120, windowSeconds: 3600 },
+  }),
+  confirmAvailability: defineEndpoint({
+    method: 'post',
+    path: '/me/listings/confirmation',
+    summary: 'Confirm that quiet listings are still available',
+    access: 'member',
+    body: z.object({ selection: listingSelectionSchema }),
+    data: z.object({ confirmedCount: z.int() }),
+  }),
+  listEnquirers: defineEndpoint({
+    method: 'get',
+    path: '/listings/:id/enquirers',
+    summary: "List who enquired about one of the caller's listings, latest message first",
+    access: 'member',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    page: enquirerSchema,
   }),
 }

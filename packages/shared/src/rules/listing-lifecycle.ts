@@ -7,6 +7,10 @@ export type LifecycleStatus = (typeof LIFECYCLE_STATUSES)[number]
 export const LISTING_STATUSES = [...LIFECYCLE_STATUSES, 'hidden'] as const
 export type ListingStatus = (typeof LISTING_STATUSES)[number]
 
+/** `quiet` is the subset of `available` whose owner has yet to answer "still available?". */
+export const OWN_LISTING_GROUPS = [...LISTING_STATUSES, 'quiet'] as const
+export type OwnListingGroup = (typeof OWN_LISTING_GROUPS)[number]
+
 const NEXT_STATUSES: Record<ListingStatus, readonly LifecycleStatus[]> = {
   draft: ['available', 'archived'],
   available: ['reserved', 'adopted', 'archived'],
@@ -25,11 +29,18 @@ export function isPublicStatus(status: ListingStatus): boolean {
   return status === 'available' || status === 'reserved' || status === 'adopted'
 }
 
+export function getPhotoVisibility(status: ListingStatus): 'public' | 'private' {
+  return isPublicStatus(status) ? 'public' : 'private'
+}
+
 export function acceptsEnquiries(status: ListingStatus): boolean {
   return status === 'available' || status === 'reserved'
 }
 
 export const JUST_ADOPTED_DAYS = 7
+
+/** The days without an edit, status change or message after which the owner is asked to confirm. */
+export const QUIET_DAYS = 30
 
 export const LISTING_LIMITS = {
   maxNameLength: 30,
@@ -44,24 +55,38 @@ export const LISTING_LIMITS = {
   maxFeeSen: 500_000,
 } as const
 
-export type PublishRequirement = 'name' | 'species' | 'photo' | 'description' | 'location'
+export const PUBLISH_REQUIREMENTS = ['photo', 'name', 'species', 'description', 'location'] as const
+export type PublishRequirement = (typeof PUBLISH_REQUIREMENTS)[number]
 
-interface PublishCandidate {
+/** What publish readiness depends on. Lists query these instead of the full description. */
+export interface ListingCompleteness {
   name: string
   species: string | null
-  description: string
   state: string | null
+  photoCount: number
+  descriptionLength: number
+}
+
+export function checkCompleteness(listing: ListingCompleteness): PublishRequirement[] {
+  const isMet: Record<PublishRequirement, boolean> = {
+    photo: listing.photoCount > 0,
+    name: listing.name.trim() !== '',
+    species: listing.species !== null,
+    description: listing.descriptionLength >= LISTING_LIMITS.minDescriptionLength,
+    location: listing.state !== null,
+  }
+  return PUBLISH_REQUIREMENTS.filter((requirement) => !isMet[requirement])
+}
+
+interface PublishCandidate extends Pick<ListingCompleteness, 'name' | 'species' | 'state'> {
+  description: string
   photoIds: readonly string[]
 }
 
 export function findMissingRequirements(listing: PublishCandidate): PublishRequirement[] {
-  const missing: PublishRequirement[] = []
-  if (listing.photoIds.length === 0) missing.push('photo')
-  if (listing.name.trim() === '') missing.push('name')
-  if (listing.species === null) missing.push('species')
-  if (countCodePoints(listing.description.trim()) < LISTING_LIMITS.minDescriptionLength) {
-    missing.push('description')
-  }
-  if (listing.state === null) missing.push('location')
-  return missing
+  return checkCompleteness({
+    ...listing,
+    photoCount: listing.photoIds.length,
+    descriptionLength: countCodePoints(listing.description.trim()),
+  })
 }

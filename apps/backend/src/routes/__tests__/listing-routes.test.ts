@@ -126,7 +126,10 @@ test('own listings are counted by status, without deleted ones', async ({ user }
   await publishListing(user)
   const { id } = await publishListing(user)
   await user.call(listingsApi.deleteListing, { params: { id } })
-  expect(await user.call(listingsApi.countOwnListings)).toEqual({ draft: 1, available: 1 })
+  expect(await user.call(listingsApi.countOwnListings, { query: {} })).toEqual({
+    draft: 1,
+    available: 1,
+  })
 })
 
 test('own listings are paged, newest first', async ({ user }) => {

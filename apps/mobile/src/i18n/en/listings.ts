@@ -51,10 +51,34 @@ export const listings = {
     emptyTitle: 'No favourites yet',
     emptyBody: 'Tap the heart on a pet to keep it here.',
   },
+  lister: {
+    title: 'Lister',
+    seePets: 'See all their pets',
+    available: 'Looking for a home',
+    adopted: 'Rehomed',
+    since: 'Listing since',
+    shareMessage: 'Adopt a pet from {{name}} on Pulang',
+    emptyTitle: 'No pets waiting here right now',
+    emptyBody: 'Other pets are still looking for a home.',
+  },
+  savedSearches: {
+    title: 'Saved searches',
+    save: 'Save this search',
+    invitation: 'Hear about new matches, at most once a day.',
+    saved: "Search saved. We'll tell you about new matches.",
+    allPets: 'All pets',
+    newCount: '{{total}} new',
+    nothingNew: 'Nothing new since you last looked',
+    digestNote: 'New matches arrive together in one evening notification.',
+    emptyTitle: 'No saved searches yet',
+    emptyBody: 'Search or filter the pets, then tap Save this search.',
+  },
 }
 
 export const listingErrors = {
   LISTING_INCOMPLETE:
     'To publish, add a photo, a name, a species and a description of at least 50 characters.',
   FAVOURITE_LIMIT_REACHED: 'You have 500 favourites. Remove one to add another.',
+  ADOPTER_NOT_ENQUIRER: 'That person is no longer among the enquirers. Choose who adopted again.',
+  SAVED_SEARCH_LIMIT_REACHED: 'You have 10 saved searches. Remove one to save another.',
 }

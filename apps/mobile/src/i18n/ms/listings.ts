@@ -51,10 +51,36 @@ export const listings = {
     emptyTitle: 'Belum ada kegemaran',
     emptyBody: 'Ketik ikon hati pada haiwan untuk menyimpannya di sini.',
   },
+  lister: {
+    title: 'Penyenarai',
+    seePets: 'Lihat semua haiwannya',
+    available: 'Mencari keluarga',
+    adopted: 'Sudah diadopsi',
+    since: 'Menyenarai sejak',
+    shareMessage: 'Adopsi haiwan daripada {{name}} di Pulang',
+    emptyTitle: 'Tiada haiwan menunggu di sini sekarang',
+    emptyBody: 'Haiwan lain masih mencari keluarga.',
+  },
+  savedSearches: {
+    title: 'Carian disimpan',
+    save: 'Simpan carian ini',
+    invitation: 'Terima makluman padanan baharu, paling kerap sekali sehari.',
+    saved: 'Carian disimpan. Kami akan maklumkan padanan baharu.',
+    allPets: 'Semua haiwan',
+    newCount: '{{total}} baharu',
+    nothingNew: 'Tiada yang baharu sejak kali terakhir',
+    digestNote: 'Padanan baharu dihantar bersama dalam satu pemberitahuan pada waktu petang.',
+    emptyTitle: 'Belum ada carian disimpan',
+    emptyBody: 'Cari atau tapis haiwan, kemudian ketik Simpan carian ini.',
+  },
 }
 
 export const listingErrors = {
   LISTING_INCOMPLETE:
     'Untuk menerbitkan, tambah foto, nama, jenis haiwan dan penerangan sekurang-kurangnya 50 aksara.',
   FAVOURITE_LIMIT_REACHED: 'Anda sudah ada 500 kegemaran. Buang satu untuk menambah yang lain.',
+  ADOPTER_NOT_ENQUIRER:
+    'Orang itu tiada lagi dalam senarai pertanyaan. Pilih semula siapa yang mengadopsi.',
+  SAVED_SEARCH_LIMIT_REACHED:
+    'Anda sudah ada 10 carian disimpan. Buang satu untuk menyimpan yang lain.',
 }

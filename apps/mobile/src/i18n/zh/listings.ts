@@ -51,9 +51,33 @@ export const listings = {
     emptyTitle: '还没有收藏',
     emptyBody: '点击宠物上的爱心即可收藏。',
   },
+  lister: {
+    title: '发布者',
+    seePets: '查看全部宠物',
+    available: '正在找家',
+    adopted: '已找到家',
+    since: '开始发布于',
+    shareMessage: '来 Pulang 向{{name}}领养宠物',
+    emptyTitle: '这里目前没有待领养的宠物',
+    emptyBody: '还有其他宠物正在找家。',
+  },
+  savedSearches: {
+    title: '已保存的搜索',
+    save: '保存这个搜索',
+    invitation: '有新宠物符合时通知你，每天最多一次。',
+    saved: '搜索已保存，有新宠物符合时会通知你。',
+    allPets: '全部宠物',
+    newCount: '{{total}} 只新宠物',
+    nothingNew: '上次查看后没有新宠物',
+    digestNote: '符合条件的新宠物会在傍晚合并为一则通知。',
+    emptyTitle: '还没有保存的搜索',
+    emptyBody: '搜索或筛选宠物后，点击“保存这个搜索”。',
+  },
 }
 
 export const listingErrors = {
   LISTING_INCOMPLETE: '发布前需要照片、名字、种类和至少 50 个字的介绍。',
   FAVOURITE_LIMIT_REACHED: '收藏已达 500 个，请先移除一些。',
+  ADOPTER_NOT_ENQUIRER: '此人已不在咨询者名单中，请重新选择领养人。',
+  SAVED_SEARCH_LIMIT_REACHED: '已保存 10 个搜索，请先移除一个。',
 }

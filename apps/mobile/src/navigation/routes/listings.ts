@@ -1,7 +1,7 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
 import { FavouritesScreen } from '@/screens/listings/FavouritesScreen'
 import { PetDetailScreen } from '@/screens/listings/PetDetailScreen'
-import type { RouteDefinitions } from '../route-definition'
+import { createLazyScreen, type RouteDefinitions } from '../route-definition'
 
 declare module '@/lib/navigation' {
   interface ScreenParams {
@@ -9,10 +9,17 @@ declare module '@/lib/navigation' {
     Browse: (ListingFilters & { focus?: 'search' }) | undefined
     PetDetail: { id: string }
     Favourites: undefined
+    Lister: { id: string }
   }
 }
 
 export const listingRoutes: RouteDefinitions = {
   PetDetail: { component: PetDetailScreen, path: 'pets/:id' },
   Favourites: { component: FavouritesScreen, path: 'favourites', requiredRole: 'member' },
+  Lister: {
+    component: createLazyScreen(
+      async () => (await import('@/screens/listings/ListerScreen')).ListerScreen,
+    ),
+    path: 'listers/:id',
+  },
 }

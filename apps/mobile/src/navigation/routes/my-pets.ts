@@ -1,9 +1,18 @@
-import type { RouteDefinitions } from '../route-definition'
+import type { OwnListingGroup } from '@pulang/shared/rules/listing-lifecycle'
+import { createLazyScreen, type RouteDefinitions } from '../route-definition'
 
 declare module '@/lib/navigation' {
   interface ScreenParams {
-    MyPets: undefined
+    MyPets: { status?: OwnListingGroup } | undefined
   }
 }
 
-export const myPetRoutes: RouteDefinitions = {}
+export const myPetRoutes: RouteDefinitions = {
+  MyPets: {
+    component: createLazyScreen(
+      async () => (await import('@/screens/my-pets/MyPetsScreen')).MyPetsScreen,
+    ),
+    path: 'my-pets',
+    requiredRole: 'member',
+  },
+}

@@ -1,6 +1,6 @@
 import type { PublicListing } from '@pulang/shared/contracts/listings'
 import { acceptsEnquiries, isPublicStatus } from '@pulang/shared/rules/listing-lifecycle'
-import Pencil from 'lucide-react-native/icons/pencil'
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import Share2 from 'lucide-react-native/icons/share-2'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { JSX, ReactNode } from 'react'
@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next'
 import { EnquireButton } from '@/components/chat/EnquireButton'
 import { FavouriteButton } from '@/components/listings/FavouriteButton'
 import { PetProfile } from '@/components/listings/PetProfile'
+import { OwnerActions } from '@/components/my-pets/OwnerActions'
 import { FlagButton } from '@/components/trust/FlagButton'
-import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
@@ -34,7 +34,7 @@ function HeaderActions({ listing }: { readonly listing: PublicListing }): JSX.El
   )
 }
 
-export function PetDetailScreen({ route, navigation }: ScreenProps<'PetDetail'>): JSX.Element {
+export function PetDetailScreen({ route }: ScreenProps<'PetDetail'>): JSX.Element {
   const { t } = useTranslation()
   const user = useCurrentUser()
   const { id } = route.params
@@ -43,15 +43,9 @@ export function PetDetailScreen({ route, navigation }: ScreenProps<'PetDetail'>)
   const isOwner = user !== null && listing?.ownerId === user.id
 
   function renderFooter(): ReactNode {
-    if (!listing || listing.status === 'hidden') return null
-    if (!isOwner) return acceptsEnquiries(listing.status) && <EnquireButton listing={listing} />
-    return (
-      <Button
-        icon={Pencil}
-        label={t('listings.detail.edit')}
-        onPress={() => navigation.navigate('PetEditor', { id })}
-      />
-    )
+    if (!listing) return null
+    if (isOwner) return <OwnerActions listing={listing} />
+    return acceptsEnquiries(listing.status) && <EnquireButton listing={listing} />
   }
 
   return (
@@ -60,6 +54,9 @@ export function PetDetailScreen({ route, navigation }: ScreenProps<'PetDetail'>)
       actions={listing && isPublicStatus(listing.status) && <HeaderActions listing={listing} />}
       footer={renderFooter()}
     >
+      {listing?.status === 'hidden' && (
+        <Notice tone="warning" icon={EyeOff} message={t('myPets.hiddenLong')} />
+      )}
       <QueryView query={query}>{(data) => <PetProfile listing={data} />}</QueryView>
       {listing && !isOwner && (
         <>

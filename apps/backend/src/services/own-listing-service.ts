@@ -1,0 +1,95 @@
+import type { Page } from '@pulang/shared/contracts/endpoint'
+import {
+  MAX_REPORTED_DRAFT_COUNT,
+  type BulkStatusChange,
+  type BulkStatusResult,
+  type OwnListingCard,
+  type OwnListingCounts,
+  type OwnListingFilters,
+  type OwnListingsQuery,
+} from '@pulang/shared/contracts/listings'
+import {
+  canChangeStatus,
+  checkCompleteness,
+  isPublicStatus,
+  LISTING_STATUSES,
+  type ListingStatus,
+} from '@pulang/shared/rules/listing-lifecycle'
+import { z } from 'zod'
+import { updateListingStatuses } from '../db/listings'
+import { countOwnListings, listOwnCards, lockSelectedListings } from '../db/own-listings'
+import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import type { Actor, Context } from './context'
+import { toOwnListingCard } from './listing-views'
+
+const groupCursorSchema = z.tuple([z.enum(LISTING_STATUSES), timeCursorSchema])
+
+// "Select all, publish" must not release a pet that is reserved for someone.
+function canChangeInBulk(from: ListingStatus, to: BulkStatusChange['status']): boolean {
+  return to === 'available' ? from === 'draft' : canChangeStatus(from, to)
+}
+
+function countMissingRequirements(
+  drafts: BulkStatusResult['incompleteDrafts'],
+): BulkStatusResult['missingCounts'] {
+  const counts: BulkStatusResult['missingCounts'] = {}
+  for (const requirement of drafts.flatMap((draft) => draft.missingRequirements)) {
+    counts[requirement] = (counts[requirement] ?? 0) + 1
+  }
+  return counts
+}
+
+/** My Pets: the owner's view of all their listings, and changes to many at once. */
+export class OwnListingService {
+  constructor(private readonly context: Context) {}
+
+  async listListings(actor: Actor, query: OwnListingsQuery): Promise<Page<OwnListingCard>> {
+    const rows = await listOwnCards(this.context.database, actor.id, {
+      filters: query,
+      cursor: decodeCursor(query.cursor, groupCursorSchema),
+      rowCount: query.limit + 1,
+    })
+    const now = this.context.clock.now()
+    return buildPage(rows, query.limit, {
+      getCursor: (row) => [row.visibleStatus, [row.createdAt, row.id]],
+      toItem: (row) => toOwnListingCard(row, now),
+    })
+  }
+
+  /** Groups without a listing are omitted. */
+  async countListings(actor: Actor, filters: OwnListingFilters): Promise<OwnListingCounts> {
+    const counts: OwnListingCounts = {}
+    for (const row of await countOwnListings(this.context.database, actor.id, filters)) {
+      counts[row.status] = row.count
+      if (row.quietCount > 0) counts.quiet = row.quietCount
+    }
+    return counts
+  }
+
+  /** Changes every selected listing that can change; the others are counted, not an error. */
+  changeStatuses(actor: Actor, { status, selection }: BulkStatusChange): Promise<BulkStatusResult> {
+    const { database, clock } = this.context
+    return database.runTransaction(async (transaction) => {
+      const rows = await lockSelectedListings(transaction, actor.id, selection)
+      const candidates = rows
+        .filter((row) => canChangeInBulk(row.visibleStatus, status))
+        .map((row) => ({
+          id: row.id,
+          name: row.name,
+          missingRequirements: isPublicStatus(status) ? checkCompleteness(row) : [],
+        }))
+      const ready = candidates.filter((listing) => listing.missingRequirements.length === 0)
+      const incomplete = candidates.filter((listing) => listing.missingRequirements.length > 0)
+
+      const readyIds = ready.map((listing) => listing.id)
+      await updateListingStatuses(transaction, readyIds, { status }, clock.now())
+      return {
+        changedCount: ready.length,
+        skippedCount: rows.length - candidates.length,
+        incompleteCount: incomplete.length,
+        missingCounts: countMissingRequirements(incomplete),
+        incompleteDrafts: incomplete.slice(0, MAX_REPORTED_DRAFT_COUNT),
+      }
+    })
+  }
+}

@@ -1,0 +1,55 @@
+import Share2 from 'lucide-react-native/icons/share-2'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListerCard } from '@/components/listings/ListerCard'
+import { PetGrid } from '@/components/listings/PetGrid'
+import { IconButton } from '@/components/ui/IconButton'
+import { getVisibleData, QueryFallback } from '@/components/ui/QueryView'
+import { Screen, ScrollScreen } from '@/components/ui/Screen'
+import { RowsSkeleton } from '@/components/ui/Skeleton'
+import { useLister, useListerListings } from '@/hooks/api/use-listers'
+import { useOpenBrowse } from '@/hooks/use-open-browse'
+import type { ScreenProps } from '@/lib/navigation'
+import { shareLink } from '@/services/share-link'
+
+export function ListerScreen({ route }: ScreenProps<'Lister'>): JSX.Element {
+  const { t } = useTranslation()
+  const openBrowse = useOpenBrowse()
+  const query = useLister(route.params.id)
+  const listings = useListerListings(route.params.id)
+  const lister = getVisibleData(query)
+
+  if (!lister) {
+    return (
+      <ScrollScreen width="wide" title={t('listings.lister.title')}>
+        <QueryFallback query={query} skeleton={<RowsSkeleton />} />
+      </ScrollScreen>
+    )
+  }
+
+  const shareMessage = t('listings.lister.shareMessage', { name: lister.displayName })
+  return (
+    <Screen
+      width="wide"
+      title={t('listings.lister.title')}
+      actions={
+        <IconButton
+          icon={Share2}
+          label={t('common.share')}
+          onPress={() => shareLink(shareMessage, lister.shareUrl)}
+        />
+      }
+    >
+      <PetGrid
+        query={listings}
+        header={<ListerCard lister={lister} />}
+        empty={{
+          illustration: 'pets',
+          title: t('listings.lister.emptyTitle'),
+          message: t('listings.lister.emptyBody'),
+          action: { label: t('listings.browse.all'), onPress: openBrowse },
+        }}
+      />
+    </Screen>
+  )
+}
