@@ -5,6 +5,7 @@ import { createFavouriteRoutes } from '../routes/favourite-routes'
 import { createListerRoutes } from '../routes/lister-routes'
 import { createListingRoutes } from '../routes/listing-routes'
 import { createOwnListingRoutes } from '../routes/own-listing-routes'
+import { AdoptionService } from '../services/adoption-service'
 import { AvailabilityService } from '../services/availability-service'
 import { CatalogueService } from '../services/catalogue-service'
 import { FavouriteService } from '../services/favourite-service'
@@ -19,11 +20,12 @@ const REMINDER_SCHEDULE = '0 2 * * *'
 export function assembleListings({ context, photos, notifications }: Core): Feature {
   const { PUBLIC_URL } = context.settings
   const catalogue = new CatalogueService(context)
+  const adoptions = new AdoptionService(context, notifications)
   const listers = new ListerService(context)
   const availability = new AvailabilityService(context, notifications)
   return {
     routes: [
-      ...createListingRoutes(catalogue, new ListingService(context, photos)),
+      ...createListingRoutes(catalogue, new ListingService(context, photos, adoptions), adoptions),
       ...createOwnListingRoutes(new OwnListingService(context), availability),
       ...createFavouriteRoutes(new FavouriteService(context)),
       ...createListerRoutes(listers),

@@ -4,6 +4,7 @@ import sql, { type Sql } from 'sql-template-tag'
 import { buildSearchQuery } from '../lib/listings/search-text'
 import type { TimeCursor } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
+import { buildEnquiryCondition } from './enquirers'
 import { joinConditions } from './fragments'
 import { CARD_COLUMNS, type ListingCardRow } from './listing-cards'
 
@@ -69,7 +70,8 @@ export function listOwnCards(
   return database.queryRows(
     sql`
       SELECT ${CARD_COLUMNS}, ${COMPLETENESS_COLUMNS}, ${IS_QUIET} AS is_quiet, created_at,
-        0 AS enquiry_count,
+        (SELECT count(*) FROM conversations WHERE ${buildEnquiryCondition(sql`listings.id`)})
+          AS enquiry_count,
         (SELECT count(*) FROM favourites WHERE listing_id = listings.id) AS favourite_count
       FROM listings WHERE ${conditions}
       ORDER BY ${STATUS_RANK} DESC, created_at DESC, id DESC LIMIT ${rowCount}`,

@@ -1,11 +1,15 @@
 import type { ListingSelection } from '@pulang/shared/contracts/listings'
 import sql, { type Sql } from 'sql-template-tag'
 import type { Queryable, Transaction } from './database'
+import { buildEnquiryCondition } from './enquirers'
 import { buildSelectionCondition, IS_QUIET } from './own-listings'
 
 function buildReminderDueCondition(quietSince: Date): Sql {
   return sql`
-    visible_status = 'available' AND updated_at <= ${quietSince} AND NOT ${IS_QUIET}`
+    visible_status = 'available' AND updated_at <= ${quietSince} AND NOT ${IS_QUIET}
+    AND NOT EXISTS (
+      SELECT FROM conversations
+      WHERE ${buildEnquiryCondition(sql`listings.id`)} AND last_message_at > ${quietSince})`
 }
 
 /** Returns the owners with a listing to ask about, except those asked after `askedSince`. */

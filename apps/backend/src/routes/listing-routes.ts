@@ -1,4 +1,5 @@
 import { listingsApi } from '@pulang/shared/contracts/listings'
+import type { AdoptionService } from '../services/adoption-service'
 import type { CatalogueService } from '../services/catalogue-service'
 import type { ListingService } from '../services/listing-service'
 import { defineRoute, type Route } from './route'
@@ -6,6 +7,7 @@ import { defineRoute, type Route } from './route'
 export function createListingRoutes(
   catalogue: CatalogueService,
   listings: ListingService,
+  adoptions: AdoptionService,
 ): Route[] {
   return [
     defineRoute(listingsApi.browseListings, ({ query }) => catalogue.browseListings(query)),
@@ -24,6 +26,9 @@ export function createListingRoutes(
     ),
     defineRoute(listingsApi.deleteListing, ({ actor, params }) =>
       listings.deleteListing(actor, params.id),
+    ),
+    defineRoute(listingsApi.listEnquirers, ({ actor, params, query }) =>
+      adoptions.listEnquirers(actor, params.id, query),
     ),
   ]
 }

@@ -27,8 +27,10 @@ import {
 import { findUser } from '../db/users'
 import { ApiError, requireFound } from '../lib/api-error'
 import { resolveLocation } from '../lib/listings/listing-location'
+import { requireOwnListing } from '../lib/listings/listing-ownership'
 import { buildListingRecord, toListingFields } from '../lib/listings/listing-record'
 import { hasEffectiveChanges } from '../lib/versioning'
+import type { AdoptionService } from './adoption-service'
 import type { Actor, Context } from './context'
 import { toOwnListing } from './listing-views'
 import type { PhotoService } from './photo-service'
@@ -62,6 +64,7 @@ export class ListingService {
   constructor(
     private readonly context: Context,
     private readonly photos: PhotoService,
+    private readonly adoptions: AdoptionService,
   ) {}
 
   async createListing(
@@ -104,7 +107,7 @@ export class ListingService {
   }
 
   changeStatus(actor: Actor, listingId: string, change: ListingStatusChange): Promise<OwnListing> {
-    const { status } = change
+    const { status, adopterId } = change
     return this.modifyListing(actor, listingId, async (transaction, row) => {
       assertNotHidden(row)
       if (row.visibleStatus === status) return
@@ -114,6 +117,7 @@ export class ListingService {
       }
       if (isPublicStatus(status)) assertPublishable(row)
 
+      if (status === 'adopted') await this.adoptions.notifyEnquirers(transaction, row, adopterId)
       await updateListingStatuses(transaction, [listingId], change, this.context.clock.now())
     })
   }
@@ -122,7 +126,7 @@ export class ListingService {
   deleteListing(actor: Actor, listingId: string): Promise<void> {
     const { database, clock } = this.context
     return database.runTransaction(async (transaction) => {
-      const { name } = await this.lockOwnListing(transaction, actor, listingId)
+      const { name } = requireOwnListing(await lockListing(transaction, listingId), actor.id)
       const record = buildListingRecord(listingId, { ...EMPTY_LISTING_FIELDS, name }, clock.now())
       await this.attachPhotos(transaction, actor, record, 'archived')
       await updateListings(transaction, [record], clock.now())
@@ -136,19 +140,10 @@ export class ListingService {
     modify: (transaction: Transaction, row: ListingRow) => Promise<void>,
   ): Promise<OwnListing> {
     return this.context.database.runTransaction(async (transaction) => {
-      await modify(transaction, await this.lockOwnListing(transaction, actor, listingId))
+      const row = requireOwnListing(await lockListing(transaction, listingId), actor.id)
+      await modify(transaction, row)
       return toOwnListing(requireFound(await findListing(transaction, listingId)), this.context)
     })
-  }
-
-  private async lockOwnListing(
-    transaction: Transaction,
-    actor: Actor,
-    listingId: string,
-  ): Promise<ListingRow> {
-    const row = requireFound(await lockListing(transaction, listingId))
-    if (row.ownerId === actor.id) return row
-    throw new ApiError(isPublicStatus(row.visibleStatus) ? 'FORBIDDEN' : 'NOT_FOUND')
   }
 
   private async attachPhotos(

@@ -50,6 +50,7 @@ export function ListingActionSheet({
   const [isAdopterSheetOpen, setIsAdopterSheetOpen] = useState(false)
   const { id, status, missingRequirements } = listing
   const name = listing.name || t('listings.unnamed')
+  const copyParams = { id: undefined, copyOf: id }
   const hasEnded = status === 'adopted' || status === 'archived'
 
   function changeStatus(change: ListingStatusChange): void {
@@ -122,7 +123,7 @@ export function ListingActionSheet({
     status !== 'hidden' && {
       icon: Copy,
       label: t(hasEnded ? 'myPets.actions.listAgain' : 'myPets.actions.duplicate'),
-      onPress: () => navigation.navigate('PetEditor', { copyOf: id }),
+      onPress: () => navigation.navigate('PetEditor', copyParams),
     },
     canChangeStatus(status, 'archived') && {
       icon: Archive,

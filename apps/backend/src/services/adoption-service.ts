@@ -1,0 +1,72 @@
+import type { Page } from '@pulang/shared/contracts/endpoint'
+import type { PageQuery } from '@pulang/shared/contracts/fields'
+import type { Enquirer } from '@pulang/shared/contracts/listings'
+import type { Transaction } from '../db/database'
+import { listEnquirers, listEnquiries } from '../db/enquirers'
+import { findListing, type ListingRow } from '../db/listings'
+import { translateAdoption } from '../i18n/adoption'
+import { translatePet } from '../i18n/pets'
+import { ApiError } from '../lib/api-error'
+import { requireOwnListing } from '../lib/listings/listing-ownership'
+import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import type { Actor, Context } from './context'
+import type { NotificationService } from './notification-service'
+
+/** The end of an adoption: who could have adopted the pet, and what each of them is told. */
+export class AdoptionService {
+  constructor(
+    private readonly context: Context,
+    private readonly notifications: NotificationService,
+  ) {}
+
+  async listEnquirers(
+    actor: Actor,
+    listingId: string,
+    { cursor, limit }: PageQuery,
+  ): Promise<Page<Enquirer>> {
+    const { database } = this.context
+    requireOwnListing(await findListing(database, listingId), actor.id)
+    const after = decodeCursor(cursor, timeCursorSchema)
+    return buildPage(await listEnquirers(database, listingId, after, limit + 1), limit, {
+      getCursor: ({ enquirer, lastMessageAt }) => [lastMessageAt, enquirer.id],
+      toItem: ({ enquirer, lastMessageAt }) => ({ ...enquirer, lastMessageAt }),
+    })
+  }
+
+  /**
+   * Call in the transaction that changes the status to adopted. The lifecycle allows that change
+   * once per listing, which is what makes each notification exactly-once.
+   */
+  async notifyEnquirers(
+    transaction: Transaction,
+    { id, name, species, ownerId }: ListingRow,
+    adopterId: string | undefined,
+  ): Promise<void> {
+    const enquiries = await listEnquiries(transaction, id)
+    if (adopterId && !enquiries.some(({ enquirerId }) => enquirerId === adopterId)) {
+      throw new ApiError('ADOPTER_NOT_ENQUIRER')
+    }
+    const recipientIds = enquiries.filter((row) => !row.isBlocked).map((row) => row.enquirerId)
+
+    await this.notifications.notifyUsers(transaction, {
+      userIds: recipientIds.filter((userId) => userId === adopterId),
+      category: 'adoption',
+      path: `/showcases/adopted/${id}`,
+      sourceUserId: ownerId,
+      renderText: (locale) => ({
+        title: translateAdoption(locale, 'adopter.title', { name }),
+        body: translateAdoption(locale, 'adopter.body', { name }),
+      }),
+    })
+    await this.notifications.notifyUsers(transaction, {
+      userIds: recipientIds.filter((userId) => userId !== adopterId),
+      category: 'adoption',
+      path: `/pets?species=${species}`,
+      sourceUserId: ownerId,
+      renderText: (locale) => ({
+        title: translatePet(locale, 'headline.adopted', { name }),
+        body: translateAdoption(locale, 'enquirer.body', { name }),
+      }),
+    })
+  }
+}
