@@ -95,7 +95,7 @@ export async function findPhotoVisibility(
         ELSE 'private'
       END AS visibility
       FROM photos
-      JOIN users ON users.id = photos.owner_id
+      LEFT JOIN users ON users.id = photos.owner_id
       LEFT JOIN photo_attachments ON photo_attachments.photo_id = photos.id
       WHERE photos.key = ${key}
       GROUP BY users.is_active`,
