@@ -9,17 +9,23 @@ export interface JobType<Payload> {
   readonly payloadType?: Payload
 }
 
+interface JobOptions {
+  delaySeconds?: number
+  /** Jobs that share a queue name run one at a time, across all servers. */
+  queueName?: string
+}
+
 /** Pass the transaction that causes the job, so that both commit or neither does. */
 export async function enqueueJob<Payload>(
   database: Queryable,
   jobType: JobType<Payload>,
   payload: Payload,
-  { delaySeconds = 0 }: { delaySeconds?: number } = {},
+  { delaySeconds = 0, queueName }: JobOptions = {},
 ): Promise<void> {
   await database.execute(sql`
     SELECT graphile_worker.add_job(
       ${jobType.name}, ${JSON.stringify(payload)}::json,
-      run_at => now() + make_interval(secs => ${delaySeconds})
+      run_at => now() + make_interval(secs => ${delaySeconds}), queue_name => ${queueName}
     )`)
 }
 

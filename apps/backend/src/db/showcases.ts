@@ -1,0 +1,104 @@
+import type { Showcase, ShowcaseFields } from '@pulang/shared/contracts/showcases'
+import sql, { type Sql } from 'sql-template-tag'
+import type { Queryable, Transaction } from './database'
+import { buildPhotosJson, type PhotoRow } from './photos'
+
+export interface ShowcaseRow extends Omit<Showcase, 'photos' | 'shareUrl'> {
+  photos: PhotoRow[]
+}
+
+const FIELD_COLUMNS = sql`
+  name, species, breed, gender, colours, birthday, story, photo_ids, is_public`
+
+const SELECT_SHOWCASES = sql`
+  SELECT id, owner_id, version, is_hidden OR NOT owner_is_active AS is_hidden, ${FIELD_COLUMNS},
+    ${buildPhotosJson(sql`photo_ids`)} AS photos
+  FROM showcases`
+
+function buildFieldValues(fields: ShowcaseFields): Sql {
+  return sql`
+    ${fields.name}, ${fields.species}, ${fields.breed}, ${fields.gender}, ${fields.colours},
+    ${fields.birthday}, ${fields.story}, ${fields.photoIds}, ${fields.isPublic}`
+}
+
+export interface NewShowcaseRecord extends ShowcaseFields {
+  id: string
+  sourceListingId?: string
+}
+
+/** Returns false if the id is taken. */
+export async function insertShowcase(
+  transaction: Transaction,
+  ownerId: string,
+  record: NewShowcaseRecord,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await transaction.execute(sql`
+    INSERT INTO showcases (id, owner_id, source_listing_id, created_at, ${FIELD_COLUMNS})
+    VALUES (${record.id}, ${ownerId}, ${record.sourceListingId}, ${now}, ${buildFieldValues(record)})
+    ON CONFLICT (id) DO NOTHING`)
+  return rowCount > 0
+}
+
+export async function updateShowcase(
+  transaction: Transaction,
+  showcaseId: string,
+  fields: ShowcaseFields,
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE showcases SET version = version + 1, (${FIELD_COLUMNS}) = (${buildFieldValues(fields)})
+    WHERE id = ${showcaseId}`)
+}
+
+export async function deleteShowcase(transaction: Transaction, showcaseId: string): Promise<void> {
+  await transaction.execute(sql`DELETE FROM showcases WHERE id = ${showcaseId}`)
+}
+
+export function findShowcase(
+  database: Queryable,
+  showcaseId: string,
+): Promise<ShowcaseRow | undefined> {
+  return database.queryOptional(sql`${SELECT_SHOWCASES} WHERE id = ${showcaseId}`, {
+    prepared: true,
+  })
+}
+
+export async function lockShowcase(
+  transaction: Transaction,
+  showcaseId: string,
+): Promise<ShowcaseRow | undefined> {
+  await transaction.execute(sql`SELECT FROM showcases WHERE id = ${showcaseId} FOR UPDATE`)
+  return findShowcase(transaction, showcaseId)
+}
+
+export function listShowcases(database: Queryable, ownerId: string): Promise<ShowcaseRow[]> {
+  return database.queryRows(
+    sql`${SELECT_SHOWCASES} WHERE owner_id = ${ownerId} ORDER BY created_at DESC, id`,
+    { prepared: true },
+  )
+}
+
+export async function countShowcases(database: Queryable, ownerId: string): Promise<number> {
+  const { count } = await database.queryOne<{ count: number }>(sql`
+    SELECT count(*) FROM showcases WHERE owner_id = ${ownerId}`)
+  return count
+}
+
+export function findShowcaseBySource(
+  database: Queryable,
+  ownerId: string,
+  listingId: string,
+): Promise<ShowcaseRow | undefined> {
+  return database.queryOptional(sql`
+    ${SELECT_SHOWCASES} WHERE source_listing_id = ${listingId} AND owner_id = ${ownerId}`)
+}
+
+export async function isRecordedAdopter(
+  database: Queryable,
+  userId: string,
+  listingId: string,
+): Promise<boolean> {
+  const row = await database.queryOptional(sql`
+    SELECT FROM listings WHERE id = ${listingId} AND adopter_id = ${userId}`)
+  return row !== undefined
+}

@@ -1,0 +1,52 @@
+import { idSchema } from '@pulang/shared/contracts/fields'
+import type { Showcase } from '@pulang/shared/contracts/showcases'
+import type { Locale } from '@pulang/shared/rules/locale'
+import { Router } from 'express'
+import { translateAssistant } from '../i18n/assistant'
+import { translatePet } from '../i18n/pets'
+import { requireFound } from '../lib/api-error'
+import { SHARE_PREFIX } from '../lib/links'
+import type { ShowcaseService } from '../services/showcase-service'
+import { html } from './html'
+import { getPageLocale, sendPage } from './layout'
+import { buildSharePage, renderTags } from './share'
+
+function formatBirthday(locale: Locale, birthday: string): string {
+  const format = { dateStyle: 'long', timeZone: 'UTC' } as const
+  const date = new Date(birthday).toLocaleDateString(`${locale}-MY`, format)
+  return translateAssistant(locale, 'showcase.birthday', { date })
+}
+
+function listFacts(locale: Locale, showcase: Showcase): (string | false | null)[] {
+  const { species, breed, gender, colours, birthday } = showcase
+  return [
+    translatePet(locale, `species.${species}`),
+    breed,
+    gender !== 'unknown' && translatePet(locale, `gender.${gender}`),
+    ...colours.map((colour) => translatePet(locale, `colour.${colour}`)),
+    birthday && formatBirthday(locale, birthday),
+  ]
+}
+
+export function createShowcasePage(publicUrl: string, showcases: ShowcaseService): Router {
+  return Router().get(`${SHARE_PREFIX}/showcases/:id`, async (request, response) => {
+    const showcaseId = requireFound(idSchema.safeParse(request.params.id).data)
+    const showcase = await showcases.getShowcase(undefined, showcaseId)
+    const locale = getPageLocale(request)
+    const facts = listFacts(locale, showcase)
+
+    const page = buildSharePage({
+      publicUrl,
+      locale,
+      appPath: `/showcases/${showcase.id}`,
+      title: translateAssistant(locale, 'showcase.title', { name: showcase.name }),
+      description: showcase.story || facts.filter(Boolean).join(' · '),
+      photoKey: showcase.photos[0]?.key,
+      summary: html`${renderTags(facts)}
+        <p class="user-text">${showcase.story}</p>`,
+    })
+    // The owner shares the link with people they choose; it is not meant to be found by search.
+    response.setHeader('X-Robots-Tag', 'noindex')
+    sendPage(response, page)
+  })
+}
