@@ -9,10 +9,7 @@ interface BusEvents {
   userEvent: [userId: string, event: ServerEvent]
   /** A user's sessions, role or account state changed; cached authentication is stale. */
   sessionsChanged: [userId: string]
-}
-
-interface LocalEvents extends BusEvents {
-  /** The connection was restored; events from other processes may have been missed. */
+  /** A process restored its connection; events to it, or from it, may have been missed. */
   reconnected: []
 }
 
@@ -26,7 +23,7 @@ const RECONNECT_DELAY_MS = 500
  * Broadcasts events to every server process through LISTEN/NOTIFY. Delivery is at most once.
  * Events are sent in batches outside the callers' transactions, as NOTIFY serialises commits.
  */
-export class EventBus extends EventEmitter<LocalEvents> {
+export class EventBus extends EventEmitter<BusEvents> {
   private readonly processId = randomUUID()
   private client: pg.Client | undefined
   private pendingMessages: BusMessage[] = []
@@ -47,7 +44,11 @@ export class EventBus extends EventEmitter<LocalEvents> {
   }
 
   async connect(): Promise<void> {
-    const client = new pg.Client({ connectionString: this.databaseUrl, keepAlive: true })
+    const client = new pg.Client({
+      connectionString: this.databaseUrl,
+      application_name: 'pulang_event_bus',
+      keepAlive: true,
+    })
     client.on('notification', ({ payload = '' }) => this.receiveChunk(payload))
     client.on('error', (error) => this.logger.warn({ error }, 'event bus connection lost'))
     client.once('end', () => this.scheduleReconnect())
@@ -61,6 +62,8 @@ export class EventBus extends EventEmitter<LocalEvents> {
   /** Delivers to this process synchronously, and to the others shortly afterwards. */
   publish(...message: BusMessage): void {
     this.deliverMessage(message)
+    // Nothing accumulates during an outage, since `reconnected` makes every process catch up.
+    if (!this.client) return
     this.pendingMessages.push(message)
     this.startFlush()
   }
@@ -78,11 +81,12 @@ export class EventBus extends EventEmitter<LocalEvents> {
 
   private scheduleReconnect(): void {
     this.client = undefined
+    this.receivedChunks = []
     if (this.isClosed) return
     clearTimeout(this.reconnectTimer)
     this.reconnectTimer = setTimeout(() => {
       this.connect().then(
-        () => this.emit('reconnected'),
+        () => this.publish('reconnected'),
         () => this.scheduleReconnect(),
       )
     }, RECONNECT_DELAY_MS)

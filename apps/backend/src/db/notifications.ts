@@ -74,6 +74,26 @@ export async function markNotificationsRead(
     WHERE user_id = ${userId} AND NOT is_read AND created_at <= ${until}`)
 }
 
+export async function markCollapsedNotificationRead(
+  database: Queryable,
+  userId: string,
+  collapseKey: string,
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE notifications SET is_read = true
+    WHERE user_id = ${userId} AND collapse_key = ${collapseKey} AND NOT is_read`)
+}
+
+export async function deleteMessageNotifications(
+  database: Queryable,
+  userId: string,
+  senderId: string,
+): Promise<void> {
+  await database.execute(sql`
+    DELETE FROM notifications
+    WHERE user_id = ${userId} AND source_user_id = ${senderId} AND category = 'messages'`)
+}
+
 export async function deleteNotificationsBefore(database: Queryable, cutoff: Date): Promise<void> {
   await database.execute(sql`DELETE FROM notifications WHERE created_at < ${cutoff}`)
 }

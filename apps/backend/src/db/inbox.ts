@@ -1,0 +1,101 @@
+import type { Conversation, ConversationGroup } from '@pulang/shared/contracts/conversations'
+import sql, { type Sql } from 'sql-template-tag'
+import type { TimeCursor } from '../lib/pagination'
+import { SUBJECT_COLUMNS, SUBJECT_JOIN, type SubjectRow } from './conversation-subjects'
+import type { Queryable } from './database'
+import { buildOlderThanCondition, joinConditions } from './fragments'
+import { PUBLIC_USER_JSON } from './users'
+
+export type ConversationRow = SubjectRow & Omit<Conversation, 'subject' | 'participantIds'>
+export type ConversationGroupRow = SubjectRow & Omit<ConversationGroup, 'subject' | 'id'>
+
+export interface InboxFilters {
+  userId: string
+  subjectId?: string
+  needsReply?: boolean
+  cursor?: TimeCursor
+  rowCount: number
+}
+
+// An adoption answers the enquiries that came before it.
+const NEEDS_REPLY = sql`(
+  is_last_from_peer AND is_reply_expected AND coalesce(last_message_at > adopted_at, true))`
+
+const CONVERSATION_QUERY = sql`
+  SELECT entries.id, ${SUBJECT_COLUMNS}, ${PUBLIC_USER_JSON} AS peer,
+    user_id = entries.owner_id AS is_owner, last_message_at, last_text, is_last_from_peer,
+    unread_count, ${NEEDS_REPLY} AS needs_reply
+  FROM inbox_entries AS entries
+  JOIN users ON users.id = peer_id
+  ${SUBJECT_JOIN}`
+
+function buildInboxCondition(userId: string): Sql {
+  return sql`user_id = ${userId}
+    AND peer_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = ${userId})`
+}
+
+/** Returns undefined unless `userId` takes part in the conversation. */
+export function findConversation(
+  database: Queryable,
+  userId: string,
+  conversationId: string,
+): Promise<ConversationRow | undefined> {
+  return database.queryOptional(
+    sql`${CONVERSATION_QUERY} WHERE entries.id = ${conversationId} AND user_id = ${userId}`,
+    { prepared: true },
+  )
+}
+
+export function listConversations(
+  database: Queryable,
+  filters: InboxFilters,
+): Promise<ConversationRow[]> {
+  const conditions = joinConditions([
+    buildInboxCondition(filters.userId),
+    filters.subjectId && sql`subject_id = ${filters.subjectId}`,
+    filters.needsReply && NEEDS_REPLY,
+    buildOlderThanCondition(sql`last_message_at, entries.id`, filters.cursor),
+  ])
+  return database.queryRows(
+    sql`
+      ${CONVERSATION_QUERY} WHERE ${conditions}
+      ORDER BY last_message_at DESC, entries.id DESC LIMIT ${filters.rowCount}`,
+    { prepared: true },
+  )
+}
+
+export function listConversationGroups(
+  database: Queryable,
+  filters: Omit<InboxFilters, 'subjectId'>,
+): Promise<ConversationGroupRow[]> {
+  const groupConditions = joinConditions([
+    filters.needsReply && sql`bool_or(${NEEDS_REPLY})`,
+    buildOlderThanCondition(sql`max(last_message_at), subject_id`, filters.cursor),
+  ])
+  return database.queryRows(sql`
+    SELECT ${SUBJECT_COLUMNS}, conversation_count, needs_reply_count, unread_count, last_message_at
+    FROM (
+      SELECT subject_type, subject_id, count(*) AS conversation_count,
+        count(*) FILTER (WHERE ${NEEDS_REPLY}) AS needs_reply_count,
+        sum(unread_count) AS unread_count, max(last_message_at) AS last_message_at
+      FROM inbox_entries
+      LEFT JOIN listings ON subject_type = 'listing' AND listings.id = subject_id
+      WHERE ${buildInboxCondition(filters.userId)}
+      GROUP BY subject_type, subject_id HAVING ${groupConditions}
+      ORDER BY last_message_at DESC, subject_id DESC LIMIT ${filters.rowCount}
+    ) AS groups
+    ${SUBJECT_JOIN}
+    ORDER BY last_message_at DESC, subject_id DESC`)
+}
+
+export function countUnreadMessages(
+  database: Queryable,
+  userId: string,
+): Promise<{ count: number }> {
+  return database.queryOne(
+    sql`
+      SELECT coalesce(sum(unread_count), 0) AS count FROM inbox_entries
+      WHERE user_id = ${userId} AND unread_count > 0`,
+    { prepared: true },
+  )
+}

@@ -1,0 +1,67 @@
+import { idSchema } from '@pulang/shared/contracts/fields'
+import type { ServerEvent } from '@pulang/shared/contracts/socket'
+import { LRUCache } from 'lru-cache'
+import { z } from 'zod'
+import { ApiError, parseInput } from '../lib/api-error'
+import type { Actor, Context } from '../services/context'
+import type { SocketRoute } from './socket-route'
+
+const MAX_FRAMES_PER_MINUTE = 300
+
+const envelopeSchema = z.looseObject({ type: z.string() })
+
+function parseEnvelope(frame: string): z.output<typeof envelopeSchema> | undefined {
+  try {
+    return envelopeSchema.parse(JSON.parse(frame))
+  } catch {
+    return undefined
+  }
+}
+
+/** Limits, validates and routes client frames, as the API router does for requests. */
+export class FrameDispatcher {
+  private readonly frameCounts = new LRUCache<string, number>({
+    max: 50_000,
+    ttl: 60_000,
+    noUpdateTTL: true,
+  })
+
+  constructor(
+    private readonly context: Context,
+    private readonly routes: SocketRoute[],
+  ) {}
+
+  /** Returns the reply, if there is one. A failure becomes an `error` event. */
+  async dispatchFrame(actor: Actor, frame: string): Promise<ServerEvent | void> {
+    const envelope = parseEnvelope(frame)
+    try {
+      this.assertWithinRateLimit(actor)
+      const route = this.requireRoute(envelope?.type)
+      if (actor.isPendingDeletion && !route.allowsPendingDeletion) {
+        throw new ApiError('ACCOUNT_PENDING_DELETION')
+      }
+      return await route.handle(actor, parseInput(route.schema, envelope))
+    } catch (error) {
+      const isExpected = error instanceof ApiError
+      if (!isExpected) this.context.logger.error({ error }, 'socket event failed')
+      const { code, message, fields } = isExpected ? error : new ApiError('INTERNAL')
+      return { type: 'error', id: idSchema.safeParse(envelope?.id).data, code, message, fields }
+    }
+  }
+
+  private assertWithinRateLimit(actor: Actor): void {
+    const frameCount = (this.frameCounts.get(actor.id) ?? 0) + 1
+    this.frameCounts.set(actor.id, frameCount)
+    const limit = Math.ceil(MAX_FRAMES_PER_MINUTE * this.context.settings.RATE_LIMIT_SCALE)
+    if (frameCount > limit) throw new ApiError('RATE_LIMITED')
+  }
+
+  private requireRoute(type: string | undefined): SocketRoute {
+    const route = this.routes.find((candidate) => candidate.type === type)
+    if (route) return route
+    const types = this.routes.map((candidate) => candidate.type).join(', ')
+    throw new ApiError('MALFORMED_REQUEST', {
+      message: `Expected a JSON object whose type is one of: ${types}.`,
+    })
+  }
+}

@@ -1,0 +1,94 @@
+import type {
+  Conversation,
+  ConversationGroup,
+  InboxQuery,
+} from '@pulang/shared/contracts/conversations'
+import type { Page } from '@pulang/shared/contracts/endpoint'
+import { buildChatPath } from '@pulang/shared/rules/chat'
+import { clearReplyExpectation, markConversationRead } from '../db/conversations'
+import {
+  countUnreadMessages,
+  findConversation,
+  listConversationGroups,
+  listConversations,
+  type InboxFilters,
+} from '../db/inbox'
+import { markCollapsedNotificationRead } from '../db/notifications'
+import { requireFound } from '../lib/api-error'
+import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import type { Actor, Context } from './context'
+import { toConversation, toConversationGroup } from './conversation-views'
+
+function toInboxFilters(actor: Actor, { cursor, limit, ...filters }: InboxQuery): InboxFilters {
+  const after = decodeCursor(cursor, timeCursorSchema)
+  return { ...filters, userId: actor.id, cursor: after, rowCount: limit + 1 }
+}
+
+/** A user's list of conversations, and what is unread or unanswered in it. */
+export class InboxService {
+  /** The users whose count is being queried, and whether it has changed since the query began. */
+  private readonly activeCounts = new Map<string, { isStale: boolean }>()
+
+  constructor(private readonly context: Context) {}
+
+  async listConversations(actor: Actor, query: InboxQuery): Promise<Page<Conversation>> {
+    const rows = await listConversations(this.context.database, toInboxFilters(actor, query))
+    return buildPage(rows, query.limit, {
+      getCursor: (row) => [row.lastMessageAt, row.id],
+      toItem: (row) => toConversation(row, actor.id),
+    })
+  }
+
+  async listGroups(actor: Actor, query: InboxQuery): Promise<Page<ConversationGroup>> {
+    const rows = await listConversationGroups(this.context.database, toInboxFilters(actor, query))
+    return buildPage(rows, query.limit, {
+      getCursor: (row) => [row.lastMessageAt, row.subjectId],
+      toItem: toConversationGroup,
+    })
+  }
+
+  countUnread(actor: Actor): Promise<{ count: number }> {
+    return countUnreadMessages(this.context.database, actor.id)
+  }
+
+  markRead(actor: Actor, conversationId: string, sequence: number): Promise<void> {
+    return this.context.database.runTransaction(async (transaction) => {
+      const { isFullyRead } = requireFound(
+        await markConversationRead(transaction, actor.id, conversationId, sequence),
+      )
+      if (isFullyRead) {
+        await markCollapsedNotificationRead(transaction, actor.id, buildChatPath(conversationId))
+      }
+      transaction.runAfterCommit(() => this.publishUnreadCount(actor.id))
+    })
+  }
+
+  async dismissNeedsReply(actor: Actor, conversationId: string): Promise<void> {
+    const { database } = this.context
+    requireFound(await findConversation(database, actor.id, conversationId))
+    await clearReplyExpectation(database, actor.id, conversationId)
+  }
+
+  /**
+   * Sends `unread.count` in the background. One query runs per user at a time, so that a burst of
+   * messages costs few queries and an older count cannot follow a newer one.
+   */
+  publishUnreadCount(userId: string): void {
+    const activeCount = this.activeCounts.get(userId)
+    if (activeCount) {
+      activeCount.isStale = true
+      return
+    }
+
+    const { database, eventBus, logger } = this.context
+    const state = { isStale: false }
+    this.activeCounts.set(userId, state)
+    void countUnreadMessages(database, userId)
+      .then(({ count }) => eventBus.publish('userEvent', userId, { type: 'unread.count', count }))
+      .catch((error: unknown) => logger.warn({ error }, 'unread count not published'))
+      .finally(() => {
+        this.activeCounts.delete(userId)
+        if (state.isStale) this.publishUnreadCount(userId)
+      })
+  }
+}
