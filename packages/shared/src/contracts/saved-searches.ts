@@ -1,12 +1,16 @@
 import { z } from 'zod'
 import { defineEndpoint } from './endpoint'
 import { idParamsSchema, idSchema } from './fields'
-import { listingFiltersSchema } from './listings'
+import { listingFiltersSchema, type ListingFilters } from './listings'
 
 export const MAX_SAVED_SEARCH_COUNT = 10
 
 /** Counting stops here, so a broad search costs no more than a narrow one. */
 export const MAX_NEW_MATCH_COUNT = 100
+
+export function areFiltersEqual(first: ListingFilters, second: ListingFilters): boolean {
+  return listingFiltersSchema.keyof().options.every((name) => first[name] === second[name])
+}
 
 const savedSearchSchema = z.object({
   id: idSchema,

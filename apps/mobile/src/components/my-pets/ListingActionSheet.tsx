@@ -1,4 +1,4 @@
-import type { ListingStatusChange, OwnListingCard } from '@pulang/shared/contracts/listings'
+import type { OwnListingCard } from '@pulang/shared/contracts/listings'
 import { canChangeStatus } from '@pulang/shared/rules/listing-lifecycle'
 import { useNavigation } from '@react-navigation/native'
 import Archive from 'lucide-react-native/icons/archive'
@@ -13,19 +13,18 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
-  useChangeListingStatus,
+  enqueueStatusChange,
   useConfirmAvailability,
   useDeleteListing,
+  usePendingStatus,
+  type OwnerStatusChange,
 } from '@/hooks/api/use-own-listings'
-import { requestConfirmation, showToast } from '@/store/overlay-store'
+import { requestConfirmation, showErrorToast } from '@/store/overlay-store'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { AdopterSheet } from './AdopterSheet'
 import { formatMissingRequirements } from './requirement-labels'
 
-type ManagedListing = Pick<
-  OwnListingCard,
-  'id' | 'name' | 'status' | 'cover' | 'missingRequirements'
-> &
+type ManagedListing = Pick<OwnListingCard, 'id' | 'name' | 'status' | 'missingRequirements'> &
   Partial<Pick<OwnListingCard, 'isQuiet' | 'enquiryCount'>>
 
 interface ListingActionSheetProps {
@@ -44,18 +43,17 @@ export function ListingActionSheet({
 }: ListingActionSheetProps): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const statusChange = useChangeListingStatus()
+  const status = usePendingStatus(listing)
   const deletion = useDeleteListing(onDeleted)
   const confirmation = useConfirmAvailability()
   const [isAdopterSheetOpen, setIsAdopterSheetOpen] = useState(false)
-  const { id, status, missingRequirements } = listing
+  const { id, missingRequirements } = listing
   const name = listing.name || t('listings.unnamed')
   const copyParams = { id: undefined, copyOf: id }
   const hasEnded = status === 'adopted' || status === 'archived'
 
-  function changeStatus(change: ListingStatusChange): void {
-    statusChange.mutate({ params: { id }, body: change })
-    if (change.status !== 'draft') showToast(t(`myPets.changed.${change.status}`, { name }))
+  function changeStatus(change: OwnerStatusChange): void {
+    enqueueStatusChange({ id, name }, change).catch(showErrorToast)
   }
 
   function openEditor(): void {

@@ -11,10 +11,12 @@ import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { usePendingStatus } from '@/hooks/api/use-own-listings'
 import { formatAge, joinFacts } from '@/lib/format'
 import type { TextTone } from '@/theme/colors'
 import { useColors } from '@/theme/theme'
 import { radii, spacing } from '@/theme/tokens'
+import { ListingStatusBadge } from '../listings/ListingStatusBadge'
 import { PhotoImage } from '../photos/PhotoImage'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
@@ -44,6 +46,8 @@ function Note({ icon, tone = 'secondary', text }: NoteProps): JSX.Element {
 function StatusNotes({ listing }: { readonly listing: OwnListingCard }): JSX.Element {
   const { t } = useTranslation()
   const { status, missingRequirements, enquiryCount, favouriteCount } = listing
+  const pendingStatus = usePendingStatus(listing)
+  if (pendingStatus !== status) return <ListingStatusBadge status={pendingStatus} />
   if (status === 'hidden')
     return <Note icon={EyeOff} tone="danger" text={t('myPets.hiddenShort')} />
   if (status === 'draft') {

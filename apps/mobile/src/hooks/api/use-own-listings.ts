@@ -2,11 +2,17 @@ import { LISTING_READ_ENDPOINTS } from '@pulang/shared/contracts/listers'
 import {
   listingsApi,
   type Enquirer,
+  type ListingCard,
+  type ListingStatusChange,
   type OwnListingCard,
   type OwnListingFilters,
 } from '@pulang/shared/contracts/listings'
+import type { ListingStatus } from '@pulang/shared/rules/listing-lifecycle'
 import { t } from 'i18next'
+import { buildRequest } from '@/lib/queued-write'
+import { enqueueWrite, waitForWrite } from '@/services/queue/draft-queue'
 import { showToast } from '@/store/overlay-store'
+import { usePendingPreview } from '../use-pending-writes'
 import {
   useApiMutation,
   useApiPages,
@@ -15,6 +21,8 @@ import {
   type ApiQuery,
   type PagedQuery,
 } from './use-api'
+
+export type OwnerStatusChange = ListingStatusChange & { status: Exclude<ListingStatus, 'draft'> }
 
 export function useOwnListings(query: OwnListingFilters): PagedQuery<OwnListingCard> {
   return useApiPages(listingsApi.listOwnListings, { query }, { keepsPreviousData: true })
@@ -39,8 +47,31 @@ export function useConfirmAvailability(): ApiMutation<typeof listingsApi.confirm
   })
 }
 
-export function useChangeListingStatus(): ApiMutation<typeof listingsApi.changeListingStatus> {
-  return useApiMutation(listingsApi.changeListingStatus, { invalidates: LISTING_READ_ENDPOINTS })
+/** The listing's status, or the one that a change in the draft queue will give it. */
+export function usePendingStatus({
+  id,
+  status,
+}: Pick<ListingCard, 'id' | 'status'>): ListingStatus {
+  return usePendingPreview<ListingStatus>('listing', id) ?? status
+}
+
+/** The queue itself reports a refusal. */
+export async function enqueueStatusChange(
+  { id, name }: Pick<ListingCard, 'id' | 'name'>,
+  change: OwnerStatusChange,
+): Promise<void> {
+  const writeId = await enqueueWrite({
+    kind: 'listing',
+    recordId: id,
+    title: name,
+    subtitle: t('myPets.pendingStatus', { status: t(`listings.status.${change.status}`) }),
+    requests: [buildRequest(listingsApi.changeListingStatus, { params: { id }, body: change })],
+    invalidates: LISTING_READ_ENDPOINTS,
+    preview: change.status,
+  })
+  const outcome = await waitForWrite(writeId)
+  if (outcome === 'waiting') showToast(t('myPets.queued'))
+  if (outcome === 'sent') showToast(t(`myPets.changed.${change.status}`, { name }))
 }
 
 export function useDeleteListing(

@@ -68,7 +68,6 @@ export const listings = {
     saved: "Search saved. We'll tell you about new matches.",
     allPets: 'All pets',
     newCount: '{{total}} new',
-    nothingNew: 'Nothing new since you last looked',
     digestNote: 'New matches arrive together in one evening notification.',
     emptyTitle: 'No saved searches yet',
     emptyBody: 'Search or filter the pets, then tap Save this search.',

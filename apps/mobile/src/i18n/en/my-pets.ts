@@ -103,4 +103,6 @@ export const myPets = {
     missing_other: '{{count}} need {{requirement}}',
     remaining: 'Find the other {{total}} under Drafts.',
   },
+  pendingStatus: 'New status: {{status}}',
+  queued: 'Saved. It will be sent when you are connected.',
 }

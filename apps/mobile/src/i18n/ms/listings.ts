@@ -68,7 +68,6 @@ export const listings = {
     saved: 'Carian disimpan. Kami akan maklumkan padanan baharu.',
     allPets: 'Semua haiwan',
     newCount: '{{total}} baharu',
-    nothingNew: 'Tiada yang baharu sejak kali terakhir',
     digestNote: 'Padanan baharu dihantar bersama dalam satu pemberitahuan pada waktu petang.',
     emptyTitle: 'Belum ada carian disimpan',
     emptyBody: 'Cari atau tapis haiwan, kemudian ketik Simpan carian ini.',

@@ -104,4 +104,6 @@ export const myPets = {
     missing_other: '{{count}} perlukan {{requirement}}',
     remaining: 'Lihat {{total}} lagi di bawah Draf.',
   },
+  pendingStatus: 'Status baharu: {{status}}',
+  queued: 'Disimpan. Ia akan dihantar apabila ada sambungan.',
 }

@@ -68,7 +68,6 @@ export const listings = {
     saved: '搜索已保存，有新宠物符合时会通知你。',
     allPets: '全部宠物',
     newCount: '{{total}} 只新宠物',
-    nothingNew: '上次查看后没有新宠物',
     digestNote: '符合条件的新宠物会在傍晚合并为一则通知。',
     emptyTitle: '还没有保存的搜索',
     emptyBody: '搜索或筛选宠物后，点击“保存这个搜索”。',

@@ -100,4 +100,6 @@ export const myPets = {
     missing_other: '{{count}} 份缺少{{requirement}}',
     remaining: '其余 {{total}} 份请在“草稿”中查看。',
   },
+  pendingStatus: '新状态：{{status}}',
+  queued: '已保存，联网后会自动发送。',
 }

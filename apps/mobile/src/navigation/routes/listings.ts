@@ -10,6 +10,7 @@ declare module '@/lib/navigation' {
     PetDetail: { id: string }
     Favourites: undefined
     Lister: { id: string }
+    SavedSearches: undefined
   }
 }
 
@@ -21,5 +22,12 @@ export const listingRoutes: RouteDefinitions = {
       async () => (await import('@/screens/listings/ListerScreen')).ListerScreen,
     ),
     path: 'listers/:id',
+  },
+  SavedSearches: {
+    component: createLazyScreen(
+      async () => (await import('@/screens/listings/SavedSearchesScreen')).SavedSearchesScreen,
+    ),
+    path: 'saved-searches',
+    requiredRole: 'member',
   },
 }

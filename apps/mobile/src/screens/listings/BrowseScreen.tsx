@@ -8,6 +8,8 @@ import { listFilterLabels } from '@/components/listings/filter-labels'
 import { FilterSheet } from '@/components/listings/FilterSheet'
 import { JustAdoptedStrip } from '@/components/listings/JustAdoptedStrip'
 import { PetGrid } from '@/components/listings/PetGrid'
+import { SavedSearchesButton } from '@/components/listings/SavedSearchesButton'
+import { SaveSearchNotice } from '@/components/listings/SaveSearchNotice'
 import { LocationChip } from '@/components/location/LocationChip'
 import { Carousel } from '@/components/ui/Carousel'
 import { Chip } from '@/components/ui/Chip'
@@ -40,6 +42,7 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): JSX.Element {
   const browseQuery = { ...filters, q, sort, ...(sort === 'nearest' && { lat, lng }) }
   const listings = useBrowseListings(browseQuery)
   const filterLabels = listFilterLabels(filters)
+  const isFiltered = q !== undefined || filterLabels.length > 0
   const layoutToggle = LAYOUT_TOGGLES[layout]
 
   const toolbar = (
@@ -91,18 +94,23 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): JSX.Element {
       title={t('listings.browse.title')}
       toolbar={toolbar}
       actions={
-        <IconButton
-          icon={layoutToggle.icon}
-          label={t(layoutToggle.labelKey)}
-          onPress={() => usePreferencesStore.setState({ browseLayout: layoutToggle.nextLayout })}
-        />
+        <>
+          <SavedSearchesButton />
+          <IconButton
+            icon={layoutToggle.icon}
+            label={t(layoutToggle.labelKey)}
+            onPress={() => usePreferencesStore.setState({ browseLayout: layoutToggle.nextLayout })}
+          />
+        </>
       }
     >
       <PetGrid
         query={listings}
         scrollResetKey={JSON.stringify(browseQuery)}
         layout={layout}
-        header={!q && filterLabels.length === 0 && <JustAdoptedStrip />}
+        header={
+          isFiltered ? <SaveSearchNotice filters={{ ...filters, q }} /> : <JustAdoptedStrip />
+        }
         empty={{
           illustration: 'search',
           title: t('listings.browse.emptyTitle'),

@@ -9,6 +9,7 @@ import { EnquireButton } from '@/components/chat/EnquireButton'
 import { FavouriteButton } from '@/components/listings/FavouriteButton'
 import { PetProfile } from '@/components/listings/PetProfile'
 import { OwnerActions } from '@/components/my-pets/OwnerActions'
+import { PendingWrites } from '@/components/sync/PendingWrites'
 import { FlagButton } from '@/components/trust/FlagButton'
 import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
@@ -57,6 +58,7 @@ export function PetDetailScreen({ route }: ScreenProps<'PetDetail'>): JSX.Elemen
       {listing?.status === 'hidden' && (
         <Notice tone="warning" icon={EyeOff} message={t('myPets.hiddenLong')} />
       )}
+      <PendingWrites kind="listing" recordId={id} />
       <QueryView query={query}>{(data) => <PetProfile listing={data} />}</QueryView>
       {listing && !isOwner && (
         <>

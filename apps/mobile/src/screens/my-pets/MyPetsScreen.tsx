@@ -9,6 +9,7 @@ import { MyPetsMenu } from '@/components/my-pets/MyPetsMenu'
 import { OwnPetList } from '@/components/my-pets/OwnPetList'
 import { QuietPetsNotice } from '@/components/my-pets/QuietPetsNotice'
 import { SelectionBar } from '@/components/my-pets/SelectionBar'
+import { PendingWrites } from '@/components/sync/PendingWrites'
 import { Button } from '@/components/ui/Button'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
 import { Screen } from '@/components/ui/Screen'
@@ -95,8 +96,12 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
         selector={selector}
         empty={isFiltered ? noMatchState : noPetsState}
         header={
-          counts.quiet !== undefined &&
-          includesQuietPets && <QuietPetsNotice count={counts.quiet} q={q} />
+          <>
+            <PendingWrites kind="listing" />
+            {counts.quiet !== undefined && includesQuietPets && (
+              <QuietPetsNotice count={counts.quiet} q={q} />
+            )}
+          </>
         }
       />
       {bulkResult && (
