@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises'
 import path from 'node:path'
+import { favouritesApi } from '@pulang/shared/contracts/favourites'
 import { listingsApi, type ListingFields } from '@pulang/shared/contracts/listings'
+import { savedSearchesApi } from '@pulang/shared/contracts/saved-searches'
 import type { LifecycleStatus } from '@pulang/shared/rules/listing-lifecycle'
 import type { Colour, Species } from '@pulang/shared/rules/pets'
 import Papa from 'papaparse'
+import sql from 'sql-template-tag'
 import { renderPetPicture } from '../drawings/pet-picture'
 import type { SampleAccountName } from './accounts'
 import { uploadPicture, type SampleContext } from './sample-context'
@@ -11,6 +14,18 @@ import { uploadPicture, type SampleContext } from './sample-context'
 // The last rows are published last, so they open Browse; only they get several pictures.
 const GALLERY_PET_COUNT = 8
 const GALLERY_PICTURE_COUNT = 3
+const FAVOURITE_COUNT = 3
+const QUIET_PET_COUNT = 3
+
+const SAMPLE_DRAFTS: Partial<ListingFields>[] = [
+  { name: 'Kaya', species: 'cat', ageMonths: 2, description: 'Found at the pasar malam.' },
+  {
+    name: 'Bandung',
+    species: 'dog',
+    ageMonths: 9,
+    description: 'Recovering well from a skin infection, and ready for visitors from next week.',
+  },
+]
 
 interface SamplePet extends Pick<
   ListingFields,
@@ -66,7 +81,7 @@ function buildDescription(
   }
 }
 
-export async function loadSampleListings({ clients }: SampleContext): Promise<void> {
+async function publishSamplePets({ clients }: SampleContext): Promise<void> {
   const csv = await readFile(path.join(import.meta.dirname, 'pets.csv'), 'utf8')
   const pets = Papa.parse<SamplePet>(csv, {
     header: true,
@@ -101,4 +116,37 @@ export async function loadSampleListings({ clients }: SampleContext): Promise<vo
       await client.call(listingsApi.changeListingStatus, { params: { id }, body: { status } })
     }
   }
+}
+
+async function addSampleFavourites({ clients }: SampleContext): Promise<void> {
+  const { data: listings } = await clients.rescuer.call(listingsApi.listOwnListings, {
+    query: { status: 'available' },
+  })
+  for (const { id } of listings.slice(-FAVOURITE_COUNT)) {
+    await clients.adopter.call(favouritesApi.addFavourite, { body: { listingId: id } })
+  }
+}
+
+/** Backdates a few of the shelter's listings, so that its My Pets asks "still available?". */
+async function markSamplePetsQuiet({ clients, core }: SampleContext): Promise<void> {
+  const { data: listings } = await clients.shelter.call(listingsApi.listOwnListings, {
+    query: { status: 'available' },
+  })
+  const listingIds = listings.slice(-QUIET_PET_COUNT).map((listing) => listing.id)
+  await core.context.database.execute(sql`
+    UPDATE listings SET availability_asked_at = now(),
+      updated_at = now() - interval '35 days', published_at = now() - interval '35 days'
+    WHERE id = ANY(${listingIds}::uuid[])`)
+}
+
+export async function loadSampleListings(context: SampleContext): Promise<void> {
+  const { adopter, rescuer } = context.clients
+  // Saved first, so that the sample pets count as new matches.
+  await adopter.call(savedSearchesApi.createSavedSearch, {
+    body: { filters: { species: 'cat', state: 'Selangor' } },
+  })
+  await publishSamplePets(context)
+  for (const body of SAMPLE_DRAFTS) await rescuer.call(listingsApi.createListing, { body })
+  await addSampleFavourites(context)
+  await markSamplePetsQuiet(context)
 }
