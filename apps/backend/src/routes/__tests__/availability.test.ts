@@ -5,7 +5,8 @@ import { startConversation } from '../../../test/builders/chat'
 import { changeListingStatus, createDraft, publishListing } from '../../../test/builders/listings'
 
 async function runRemindersAfter(server, days: number) {
-  server.clock.advance({ days })
+  // The extra hour covers a daylight-saving change in the machine's time zone.
+  server.clock.advance({ days, hours: 1 })
   await server.runScheduledJob('send_availability_reminders')
 }
 
