@@ -66,5 +66,5 @@ test('signing out revokes the token', async ({ page, user, openApp }) => {
   await openApp('/account', { user })
   await getButton(page, 'Sign out').click()
   await expect(getButton(page, 'Sign in')).toBeVisible()
-  expect((await user.sendRequest(accountApi.getAccount)).status).toBe(401)
+  await expect.poll(async () => (await user.sendRequest(accountApi.getAccount)).status).toBe(401)
 })

@@ -12,6 +12,7 @@ import {
   type WriteContent,
   type WriteKind,
 } from '@/lib/queued-write'
+import { isImportingPhotos } from '@/services/photos/photo-picker'
 import { enqueueWrite } from '@/services/queue/draft-queue'
 import { deleteAutosave, storeAutosave, useAutosaveStore, useQueueStore } from '@/store/draft-store'
 import { showToast } from '@/store/overlay-store'
@@ -37,7 +38,7 @@ export interface DraftForm<Input extends FieldValues, Output> {
   /** The form opened with input that was typed earlier and never saved. */
   isRestored: boolean
   discardAutosave: () => void
-  /** Moves the draft to the queue. Resolves to the write's id, or to null if storage failed. */
+  /** Moves the draft to the queue. Resolves to the write's id, or to null with a toast. */
   enqueueDraft: (submission: DraftSubmission) => Promise<string | null>
 }
 
@@ -118,6 +119,10 @@ export function useDraftForm<Input extends FieldValues, Output>({
   }, [recordVersion])
 
   async function enqueueDraft(submission: DraftSubmission): Promise<string | null> {
+    if (isImportingPhotos()) {
+      showToast(t('sync.photosPending'))
+      return null
+    }
     const { create, update, followUps, ...content } = submission
     const requests = selectDraftRequests(draftRef.current, { create, update, followUps })
     const draft = { ...draftRef.current, wasQueued: true, values: form.getValues() }

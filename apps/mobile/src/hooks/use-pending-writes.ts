@@ -1,27 +1,35 @@
 import { useShallow } from 'zustand/react/shallow'
 import { isSameRecord, isUnsent, type QueuedWrite, type WriteKind } from '@/lib/queued-write'
 import { useQueueStore } from '@/store/draft-store'
+import { useSessionStore } from '@/store/session-store'
+
+/** The queue outlives a 401, but is not shown until its owner has signed in again. */
+export function useQueueSelector<Selection>(
+  select: (writes: QueuedWrite[]) => Selection,
+): Selection {
+  const isSignedIn = useSessionStore(({ token }) => token !== null)
+  return useQueueStore(useShallow(({ writes }) => select(isSignedIn ? writes : [])))
+}
 
 /** The unsent writes of one kind, or of all kinds, oldest first. */
 export function usePendingWrites(kind?: WriteKind): QueuedWrite[] {
-  return useQueueStore(
-    useShallow(({ writes }) =>
-      writes.filter((write) => isUnsent(write) && (kind === undefined || write.kind === kind)),
-    ),
+  return useQueueSelector((writes) =>
+    writes.filter((write) => isUnsent(write) && (kind === undefined || write.kind === kind)),
   )
+}
+
+/** Counts the unsent writes that match `predicate`. */
+export function useWriteCount(predicate: (write: QueuedWrite) => boolean): number {
+  return useQueueSelector((writes) => writes.filter(isUnsent).filter(predicate).length)
 }
 
 /** The `preview` of a record's latest write that has one, until the server's data includes it. */
 export function usePendingPreview<Preview>(kind: WriteKind, recordId: string): Preview | undefined {
-  return useQueueStore(
-    ({ writes }) =>
+  return useQueueSelector(
+    (writes) =>
       writes
-        .filter(
-          (write) =>
-            isSameRecord(write, { kind, recordId }) &&
-            write.preview !== undefined &&
-            !write.refusal,
-        )
+        .filter((write) => isSameRecord(write, { kind, recordId }))
+        .filter(({ preview, refusal }) => preview !== undefined && refusal === null)
         .at(-1)?.preview as Preview | undefined,
   )
 }

@@ -1,7 +1,9 @@
+import { useRoute } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { DraftPhoto } from '@/lib/draft-photo'
 import { pickPhotos, recoverPendingPhotos, type PhotoSource } from '@/services/photos/photo-picker'
 import { ensurePhotoUploaded } from '@/services/photos/photo-upload'
+import { usePickerStore } from '@/store/draft-store'
 import { useSessionStore } from '@/store/session-store'
 import { useIsOnline } from './use-is-online'
 
@@ -41,6 +43,7 @@ function useBackgroundUploads(photos: readonly DraftPhoto[]): void {
 }
 
 export function usePhotoList({ value, onChange, maxCount }: PhotoListOptions): PhotoList {
+  const { name, params } = useRoute()
   const [importingCount, setImportingCount] = useState(0)
   // Imports and replacements finish asynchronously, and must apply to the list as it is by then.
   const latestPhotos = useRef(value)
@@ -66,9 +69,15 @@ export function usePhotoList({ value, onChange, maxCount }: PhotoListOptions): P
   const recoverPhotos = useEffectEvent(() => void recoverPendingPhotos(pickOptions))
   useEffect(() => recoverPhotos(), [])
 
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    usePickerStore.setState({ route: { name, params } })
+    await pickPhotos(source, pickOptions)
+    usePickerStore.setState({ route: null })
+  }
+
   return {
     importingCount,
-    addPhotos: (source) => void pickPhotos(source, pickOptions),
+    addPhotos: (source) => void addPhotos(source),
     movePhoto: (photo, targetIndex) => {
       const photos = listOtherPhotos(photo)
       photos.splice(targetIndex, 0, photo)

@@ -1,13 +1,27 @@
-import { accountApi } from '@pulang/shared/contracts/account'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
-import { callApi } from '@/services/api-client'
-import { endSession } from '@/services/session'
-import { erasePrivateData } from '@/store/private-store'
+import { t } from 'i18next'
+import { isUnsent } from '@/lib/queued-write'
+import { signOut } from '@/services/sign-out'
+import { useAutosaveStore, useQueueStore } from '@/store/draft-store'
+import { requestConfirmation } from '@/store/overlay-store'
 
+async function confirmSignOut(): Promise<void> {
+  const count =
+    useQueueStore.getState().writes.filter(isUnsent).length +
+    Object.keys(useAutosaveStore.getState().drafts).length
+  const isConfirmed =
+    count === 0 ||
+    (await requestConfirmation({
+      title: t('sync.signOut.title'),
+      message: t('sync.signOut.body', { count }),
+      confirmLabel: t('sync.signOut.confirm'),
+      cancelLabel: t('sync.signOut.cancel'),
+      isDestructive: true,
+    }))
+  if (isConfirmed) await signOut()
+}
+
+/** Signs out, after a warning if that would delete unsent work. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({
-    mutationFn: () => callApi(accountApi.deleteSession, {}),
-    // The device signs out even when the server cannot be reached.
-    onSettled: () => endSession({ hasExpired: false }).then(erasePrivateData),
-  })
+  return useMutation({ mutationFn: confirmSignOut })
 }

@@ -1,4 +1,4 @@
-import type { Photo } from '@pulang/shared/contracts/photos'
+import type { Photo, PhotoReference } from '@pulang/shared/contracts/photos'
 
 /** A photo whose file is stored on this device. It is uploaded under the same `id`. */
 export interface LocalPhoto {
@@ -10,6 +10,6 @@ export interface LocalPhoto {
 /** A photo in a form: picked on this device, or already on the server. */
 export type DraftPhoto = LocalPhoto | Photo
 
-export function isLocalPhoto(photo: DraftPhoto): photo is LocalPhoto {
+export function isLocalPhoto(photo: LocalPhoto | PhotoReference): photo is LocalPhoto {
   return !('key' in photo)
 }

@@ -4,6 +4,7 @@ import {
   type EndpointInput,
   type RequestParts,
 } from '@pulang/shared/contracts/endpoint'
+import type { PhotoReference } from '@pulang/shared/contracts/photos'
 import type { DraftPhoto } from './draft-photo'
 import type { RequestErrorCode } from './request-error'
 
@@ -45,6 +46,8 @@ export interface WriteContent {
   subtitle?: string
   /** The local ones are uploaded before the first request. */
   photos?: DraftPhoto[]
+  /** Shown beside the title of a write that has no `photos`. */
+  cover?: PhotoReference | null
   requests: QueuedRequest[]
   /** The endpoints whose cached responses this write makes stale. */
   invalidates: readonly Pick<Endpoint, 'path'>[]

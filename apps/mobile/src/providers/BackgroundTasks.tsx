@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { focusManager } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useAccountSync } from '@/hooks/api/use-account'
-import { useDraftQueueSync } from '@/hooks/use-draft-queue-sync'
+import { useOfflineSupport } from '@/hooks/use-offline-support'
 import { useRealtime } from '@/hooks/use-realtime'
 import { monitorConnectivity } from '@/services/connectivity'
 import { refreshUserLocation } from '@/services/device-location'
@@ -16,7 +16,7 @@ export function BackgroundTasks(): null {
   useEffect(() => monitorConnectivity(), [])
   useAccountSync()
   useRealtime()
-  useDraftQueueSync()
+  useOfflineSupport()
 
   useEffect(() => {
     void refreshUserLocation()

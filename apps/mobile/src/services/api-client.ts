@@ -19,8 +19,10 @@ const UPLOAD_TIMEOUT_MS = 120_000
 type RequestOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'>
 
 /** Sends an authenticated request and returns the response body. Rejects with a RequestError. */
-export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-  const { token } = useSessionStore.getState()
+export async function sendRequest<Body>(
+  config: AxiosRequestConfig,
+  token = useSessionStore.getState().token,
+): Promise<Body> {
   try {
     const response = await axios<Body>({
       baseURL: getServerUrl(),
@@ -39,8 +41,11 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
 }
 
 /** Like `sendRequest`, for a response in the API's `{data}` envelope. */
-export async function requestEnvelope<Data>(config: AxiosRequestConfig): Promise<{ data: Data }> {
-  const body = await sendRequest<{ data: Data } | null>(config)
+export async function requestEnvelope<Data>(
+  config: AxiosRequestConfig,
+  token?: string,
+): Promise<{ data: Data }> {
+  const body = await sendRequest<{ data: Data } | null>(config, token)
   // A captive portal answers with status 200 and a page of its own.
   if (body?.data === undefined) throw new RequestError('NETWORK')
   return body

@@ -1,11 +1,11 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
 
-const TOKEN_KEY = 'pulang.token'
+export type TokenKey = 'token' | 'signed-out-tokens'
 
-export function readToken(): Promise<string | null> {
-  return getItemAsync(TOKEN_KEY)
+export function readToken(key: TokenKey = 'token'): Promise<string | null> {
+  return getItemAsync(`pulang.${key}`)
 }
 
-export function writeToken(token: string | null): Promise<void> {
-  return token ? setItemAsync(TOKEN_KEY, token) : deleteItemAsync(TOKEN_KEY)
+export function writeToken(token: string | null, key: TokenKey = 'token'): Promise<void> {
+  return token ? setItemAsync(`pulang.${key}`, token) : deleteItemAsync(`pulang.${key}`)
 }

@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import type { Draft, QueueState } from '@/lib/queued-write'
+import type { Draft, EditorRoute, QueueState } from '@/lib/queued-write'
 import { createPrivateStore } from './private-store'
 
 export const useQueueStore = createPrivateStore<QueueState>('draft-queue', 1, {
@@ -15,6 +15,11 @@ export const useAutosaveStore = createPrivateStore<{ drafts: Record<string, Draf
   1,
   { drafts: {} },
 )
+
+/** The editor that has the camera or the photo library open. */
+export const usePickerStore = createPrivateStore<{ route: EditorRoute | null }>('picker', 1, {
+  route: null,
+})
 
 export function storeAutosave(key: string, draft: Draft): void {
   useAutosaveStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }))

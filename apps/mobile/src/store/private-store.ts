@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { Platform } from 'react-native'
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand'
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware'
 import { createPersistOptions, type Migration } from './persistence'
@@ -37,15 +38,22 @@ export function createPrivateStore<State extends object>(
   initialState: State,
   migrate?: Migration<State>,
 ): PrivateStore<State> {
+  const options = createPersistOptions(name, version, migrate)
   const store = create<State>()(
     persist(() => initialState, {
-      ...createPersistOptions(name, version, migrate),
+      ...options,
       storage: createJSONStorage<State>(() => ownerStorage),
       // The default merges into the current state, which may be the previous owner's.
       merge: (storedState) => ({ ...initialState, ...(storedState as Partial<State>) }),
     }),
   )
   rehydrators.push(store.persist.rehydrate)
+  if (Platform.OS === 'web') {
+    // Otherwise a second tab's next write would overwrite the drafts that the first one stored.
+    window.addEventListener('storage', ({ key }) => {
+      if (key?.startsWith(buildKey(options.name, ''))) void store.persist.rehydrate()
+    })
+  }
   return store
 }
 

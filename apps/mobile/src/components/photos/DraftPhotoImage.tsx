@@ -1,7 +1,8 @@
+import type { PhotoReference } from '@pulang/shared/contracts/photos'
 import { Image } from 'expo-image'
 import { useEffect, useState, type ComponentProps, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { isLocalPhoto, type DraftPhoto, type LocalPhoto } from '@/lib/draft-photo'
+import { isLocalPhoto, type LocalPhoto } from '@/lib/draft-photo'
 import { getPhotoFileUri } from '@/services/photos/photo-files'
 import { useUploadStore } from '@/store/upload-store'
 import { PhotoImage } from './PhotoImage'
@@ -43,7 +44,7 @@ function LocalPhotoImage({
 export function DraftPhotoImage({
   photo,
   ...imageProps
-}: ImageProps & { readonly photo: DraftPhoto | undefined }): JSX.Element {
+}: ImageProps & { readonly photo: LocalPhoto | PhotoReference | null | undefined }): JSX.Element {
   if (photo && isLocalPhoto(photo)) {
     return <LocalPhotoImage key={photo.id} photo={photo} {...imageProps} />
   }

@@ -5,6 +5,7 @@ import PawPrint from 'lucide-react-native/icons/paw-print'
 import type { JSX } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { getServerUrl } from '@/lib/server-url'
+import { resolvePhotoSource, retainPhoto } from '@/services/photos/photo-cache'
 import { useColors } from '@/theme/theme'
 import { durations } from '@/theme/tokens'
 import { Icon } from '../ui/Icon'
@@ -26,11 +27,13 @@ export function PhotoImage({
   style,
 }: PhotoImageProps): JSX.Element {
   const backgroundColor = useColors().tint
+  const url = photo && `${getServerUrl()}${buildPhotoPath(photo.key, size)}`
   return (
     <View style={[styles.frame, { backgroundColor }, style]}>
-      {photo ? (
+      {url ? (
         <Image
-          source={`${getServerUrl()}${buildPhotoPath(photo.key, size)}`}
+          source={resolvePhotoSource(url)}
+          onLoad={() => void retainPhoto(url)}
           placeholder={{ thumbhash: photo.placeholder }}
           placeholderContentFit={contentFit ?? 'cover'}
           contentFit={contentFit}

@@ -53,7 +53,7 @@ export function PendingWriteCard({ write }: { readonly write: QueuedWrite }): JS
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <Row gap="md">
-        <DraftPhotoImage photo={write.photos?.[0]} style={styles.photo} />
+        <DraftPhotoImage photo={write.photos?.[0] ?? write.cover} style={styles.photo} />
         <Column gap="xs" fill>
           <Text variant="strong" numberOfLines={2}>
             {title}

@@ -2,7 +2,6 @@ import type { JSX } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { usePendingWrites } from '@/hooks/use-pending-writes'
 import type { WriteKind } from '@/lib/queued-write'
-import { useCurrentUser } from '@/store/session-store'
 import { Column } from '../ui/Layout'
 import { PendingWriteCard } from './PendingWriteCard'
 
@@ -15,9 +14,8 @@ interface PendingWritesProps {
 
 /** A feature's unsent writes, for the top of its list. Draws nothing when there are none. */
 export function PendingWrites({ kind, recordId, style }: PendingWritesProps): JSX.Element | null {
-  const user = useCurrentUser()
   const writes = usePendingWrites(kind).filter((write) => !recordId || write.recordId === recordId)
-  if (!user || writes.length === 0) return null
+  if (writes.length === 0) return null
   return (
     <Column style={style}>
       {writes.map((write) => (

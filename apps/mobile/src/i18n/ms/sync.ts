@@ -5,8 +5,8 @@ export const sync = {
     refused: 'Perlu perhatian',
   },
   kinds: {
-    listing: 'Iklan adopsi',
-    report: 'Laporan Hilang & Jumpa',
+    listing: 'Senarai adopsi',
+    report: 'Laporan hilang atau jumpa',
     showcase: 'Profil haiwan',
     favourite: 'Kegemaran',
   },
@@ -26,5 +26,32 @@ export const sync = {
     startOver: 'Mula semula',
     confirmTitle: 'Mula semula?',
     confirmBody: 'Apa yang anda isi dan belum simpan akan dipadam.',
+  },
+  photosPending: 'Foto masih sedang ditambah. Cuba lagi sebentar.',
+  favourite: {
+    add: 'Tambah ke kegemaran',
+    remove: 'Buang daripada kegemaran',
+  },
+  banner: {
+    waiting: '{{total}} belum dihantar',
+    refused_one: '{{count}} item perlu perhatian',
+    refused_other: '{{count}} item perlu perhatian',
+  },
+  unsent: {
+    title: 'Belum dihantar',
+    body: 'Semua ini selamat dalam peranti ini. Pulang menghantarnya apabila dibuka dan ada talian.',
+    sendNow: 'Hantar sekarang',
+    emptyTitle: 'Semuanya sudah dihantar',
+    emptyBody:
+      'Apa yang anda simpan tanpa talian menunggu di sini sehingga anda kembali dalam talian.',
+  },
+  signOut: {
+    title: 'Log keluar dan buang kerja yang belum dihantar?',
+    body_one:
+      '{{count}} perubahan belum dihantar. Log keluar akan memadamkannya daripada peranti ini.',
+    body_other:
+      '{{count}} perubahan belum dihantar. Log keluar akan memadamkannya daripada peranti ini.',
+    confirm: 'Log keluar juga',
+    cancel: 'Kekal log masuk',
   },
 }

@@ -1,9 +1,25 @@
-import type { RouteDefinitions } from '../route-definition'
+import { createLazyScreen, type RouteDefinitions } from '../route-definition'
 
 declare module '@/lib/navigation' {
   interface ScreenParams {
-    PetEditor: { id?: string } | undefined
+    /** Edits `id`, or starts a new listing that is empty or a copy of `copyOf`. */
+    PetEditor: { id?: string; copyOf?: string } | undefined
+    Unsent: undefined
   }
 }
 
-export const editorRoutes: RouteDefinitions = {}
+export const editorRoutes: RouteDefinitions = {
+  PetEditor: {
+    component: createLazyScreen(
+      async () => (await import('@/screens/editor/PetEditorScreen')).PetEditorScreen,
+    ),
+    path: 'pet-editor/:id?',
+  },
+  Unsent: {
+    component: createLazyScreen(
+      async () => (await import('@/screens/editor/UnsentScreen')).UnsentScreen,
+    ),
+    path: 'unsent',
+    requiredRole: 'member',
+  },
+}

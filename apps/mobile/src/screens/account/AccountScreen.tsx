@@ -1,5 +1,6 @@
 import { hasRole } from '@pulang/shared/rules/roles'
 import Bell from 'lucide-react-native/icons/bell'
+import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import Flag from 'lucide-react-native/icons/flag'
 import Heart from 'lucide-react-native/icons/heart'
 import LogOut from 'lucide-react-native/icons/log-out'
@@ -23,6 +24,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
+import { usePendingWrites } from '@/hooks/use-pending-writes'
 import { useSignOut } from '@/hooks/use-sign-out'
 import type { ScreenProps } from '@/lib/navigation'
 import { useCurrentUser } from '@/store/session-store'
@@ -30,6 +32,7 @@ import { useCurrentUser } from '@/store/session-store'
 export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account'>): JSX.Element {
   const { t } = useTranslation()
   const user = useCurrentUser()
+  const hasUnsentWrites = usePendingWrites().length > 0
   const signOut = useSignOut()
 
   return (
@@ -75,6 +78,14 @@ export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account
               title={t('account.menu.showcases')}
               onPress={() => navigate('Showcases')}
             />
+            {hasUnsentWrites && (
+              <ListRow
+                icon={CloudUpload}
+                iconTone="warning"
+                title={t('sync.unsent.title')}
+                onPress={() => navigate('Unsent')}
+              />
+            )}
           </ListGroup>
         </Section>
       )}

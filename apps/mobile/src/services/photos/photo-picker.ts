@@ -21,6 +21,13 @@ interface PickOptions {
   onPhoto?: (photo: LocalPhoto) => void
 }
 
+let activeImportCount = 0
+
+/** Whether selected photos are still being resized, and so are not in their form yet. */
+export function isImportingPhotos(): boolean {
+  return activeImportCount > 0
+}
+
 async function launchPicker(source: PhotoSource, maxCount: number): Promise<ImagePickerAsset[]> {
   if (source === 'library') {
     // The system picker grants access to the selection, so no permission is requested first.
@@ -54,6 +61,7 @@ async function importAssets(
   const acceptedAssets = assets.slice(0, maxCount)
 
   const photos: LocalPhoto[] = []
+  activeImportCount += 1
   for (const [index, asset] of acceptedAssets.entries()) {
     onProgress?.(acceptedAssets.length - index)
     try {
@@ -64,6 +72,7 @@ async function importAssets(
       showToast(t('photos.importFailed', { name: asset.fileName ?? t('photos.photo') }))
     }
   }
+  activeImportCount -= 1
   onProgress?.(0)
   return photos
 }

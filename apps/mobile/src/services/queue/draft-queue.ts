@@ -1,8 +1,8 @@
-import { onlineManager } from '@tanstack/react-query'
+import { onlineManager, type Query } from '@tanstack/react-query'
 import { t } from 'i18next'
 import { generateId } from '@/lib/id'
 import { isUnsent, type QueuedWrite, type WriteContent } from '@/lib/queued-write'
-import { translateError } from '@/lib/request-error'
+import { getErrorCode, translateError } from '@/lib/request-error'
 import { useQueueStore, useSendingStore } from '@/store/draft-store'
 import { showToast } from '@/store/overlay-store'
 import { useSessionStore } from '@/store/session-store'
@@ -20,10 +20,18 @@ function canSend(): boolean {
   return onlineManager.isOnline() && useSessionStore.getState().token !== null
 }
 
-async function refreshCache({ invalidates }: QueuedWrite): Promise<void> {
-  await Promise.all(
-    invalidates.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })),
-  )
+async function refreshCache({ invalidates }: QueuedWrite): Promise<boolean> {
+  const predicate = ({ queryKey }: Query): boolean =>
+    invalidates.some(({ path }) => path === queryKey[0])
+  // Invalidation does not restart a first fetch, whose response may predate the write.
+  await queryClient.cancelQueries({
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  })
+  await queryClient.invalidateQueries({ predicate })
+  return queryClient
+    .getQueryCache()
+    .findAll({ predicate, type: 'active' })
+    .every(({ state }) => state.fetchStatus !== 'paused' && getErrorCode(state.error) !== 'NETWORK')
 }
 
 const engine = new QueueEngine({
@@ -36,7 +44,7 @@ const engine = new QueueEngine({
   sendRequest: async ({ method, url, body }) =>
     (await requestEnvelope<{ version?: number } | null>({ method, url, data: body })).data,
   onSendingChange: (writeId) => useSendingStore.setState({ writeId }),
-  onSent: refreshCache,
+  refreshCache,
   onRefused: (write, error) => {
     showToast(t('sync.refusedToast', { title: write.title, reason: translateError(error) }))
     void refreshCache(write)
@@ -85,6 +93,6 @@ export async function overwriteWithWrite(writeId: string): Promise<void> {
 
 export async function discardWrite(write: QueuedWrite): Promise<void> {
   await engine.removeWrite(write.id)
-  // Its first requests may have been applied.
-  await refreshCache(write)
+  // Its first requests may have been applied, and the record's later writes were waiting for it.
+  await Promise.all([refreshCache(write), flushQueue()])
 }

@@ -19,8 +19,8 @@ export interface QueueDependencies {
   uploadPhoto: (photo: DraftPhoto) => Promise<unknown>
   sendRequest: (request: QueuedRequest) => Promise<{ version?: number } | null>
   onSendingChange: (writeId: string | null) => void
-  /** The write is removed when the returned promise resolves. */
-  onSent: (write: QueuedWrite) => Promise<void>
+  /** Resolves to false if the cache still lacks the write, which then stays for its preview. */
+  refreshCache: (write: QueuedWrite) => Promise<boolean>
   onRefused: (write: QueuedWrite, error: unknown) => void
 }
 
@@ -44,6 +44,7 @@ function isRetryable(error: unknown): boolean {
  */
 export class QueueEngine {
   private activePass: Promise<void> | null = null
+  private readonly refreshingIds = new Set<string>()
 
   constructor(private readonly dependencies: QueueDependencies) {}
 
@@ -111,7 +112,7 @@ export class QueueEngine {
   }
 
   private async runPass(): Promise<void> {
-    // A restart can leave writes that were sent but not yet removed.
+    // A restart or a failed refresh leaves writes that were sent but not yet removed.
     for (const write of this.getWrites()) if (!isUnsent(write)) void this.completeWrite(write)
 
     const deferredIds = new Set<string>()
@@ -166,8 +167,11 @@ export class QueueEngine {
   }
 
   private async completeWrite(write: QueuedWrite): Promise<void> {
-    await this.dependencies.onSent(write)
-    await this.removeWrite(write.id)
+    if (this.refreshingIds.has(write.id)) return
+    this.refreshingIds.add(write.id)
+    const isRefreshed = await this.dependencies.refreshCache(write)
+    this.refreshingIds.delete(write.id)
+    if (isRefreshed) await this.removeWrite(write.id)
   }
 
   private async refuseWrite(write: QueuedWrite, error: unknown): Promise<void> {

@@ -1,0 +1,100 @@
+import { LISTING_LIMITS } from '@pulang/shared/rules/listing-lifecycle'
+import { MAX_COLOUR_COUNT } from '@pulang/shared/rules/pets'
+import type { JSX } from 'react'
+import { Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import type { ListingForm } from '@/lib/listing-form'
+import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { Field } from '../form/Field'
+import { FormTextField } from '../form/FormTextField'
+import { Stepper } from '../form/Stepper'
+import { buildColourOptions, buildGenderOptions } from '../listings/pet-options'
+import { AgeField } from './AgeField'
+
+const HEALTH_FIELDS = ['vaccinated', 'spayed'] as const
+
+/** The fields that a listing can be published without. */
+export function DetailFields({ form }: { readonly form: ListingForm }): JSX.Element {
+  const { t } = useTranslation()
+  const { control } = form
+  const healthOptions = [
+    { value: true, label: t('common.yes') },
+    { value: false, label: t('common.no') },
+    { value: null, label: t('common.notSure') },
+  ]
+  return (
+    <>
+      <AgeField form={form} />
+      <Controller
+        control={control}
+        name="gender"
+        render={({ field }) => (
+          <ChoiceField
+            label={t('pets.fields.gender')}
+            options={buildGenderOptions()}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {HEALTH_FIELDS.map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field }) => (
+            <ChoiceField
+              label={t(`pets.fields.${name}`)}
+              options={healthOptions}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      ))}
+      <FormTextField
+        control={control}
+        name="breed"
+        label={t('pets.fields.breed')}
+        placeholder={t('listingEditor.breedPlaceholder')}
+        autoCapitalize="words"
+      />
+      <Controller
+        control={control}
+        name="colours"
+        render={({ field }) => (
+          <MultiChoiceField
+            label={t('pets.fields.colours')}
+            hint={t('listingEditor.coloursHint', { limit: MAX_COLOUR_COUNT })}
+            options={buildColourOptions()}
+            maxCount={MAX_COLOUR_COUNT}
+            values={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="groupSize"
+        render={({ field }) => (
+          <Field label={t('listingEditor.group.label')} hint={t('listingEditor.group.hint')}>
+            <Stepper
+              label={t('listingEditor.group.label')}
+              min={1}
+              max={LISTING_LIMITS.maxGroupSize}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="fee"
+        label={t('listingEditor.fee.label')}
+        hint={t('listingEditor.fee.hint')}
+        inputMode="decimal"
+      />
+    </>
+  )
+}

@@ -1,0 +1,111 @@
+import { LISTING_LIMITS, type PublishRequirement } from '@pulang/shared/rules/listing-lifecycle'
+import { useRef, type JSX } from 'react'
+import { Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View, type ScrollView } from 'react-native'
+import { useListingEditor, type ListingEditorSource } from '@/hooks/use-listing-editor'
+import { ChoiceField } from '../form/ChoiceField'
+import { FormTextField } from '../form/FormTextField'
+import { buildSpeciesOptions } from '../listings/pet-options'
+import { PhotoField } from '../photos/PhotoField'
+import { RestoredDraftNotice } from '../sync/RestoredDraftNotice'
+import { ScrollScreen } from '../ui/Screen'
+import { Section } from '../ui/Section'
+import { DescriptionField } from './DescriptionField'
+import { DetailFields } from './DetailFields'
+import { EditorFooter } from './EditorFooter'
+import { LocationFields } from './LocationFields'
+import { SummaryPointsField } from './SummaryPointsField'
+
+interface ListingEditorProps extends Readonly<ListingEditorSource> {
+  readonly title: string
+  readonly onSaved: () => void
+}
+
+/** What publishing requires comes first, so a listing can be finished without scrolling far. */
+export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.Element {
+  const { t } = useTranslation()
+  const scrollRef = useRef<ScrollView>(null)
+  const locationOffset = useRef(0)
+  const { draft, missingRequirements, submitListing } = useListingEditor({
+    ...options,
+    onIncomplete: revealRequirement,
+  })
+  const { form } = draft
+
+  function revealRequirement(requirement: PublishRequirement): void {
+    const y = requirement === 'location' ? locationOffset.current : 0
+    scrollRef.current?.scrollTo({ y, animated: false })
+  }
+
+  function getMissingError(name: Exclude<PublishRequirement, 'description'>): string | undefined {
+    return missingRequirements.includes(name) ? t(`listingEditor.missing.${name}`) : undefined
+  }
+
+  const nameError = getMissingError('name')
+  return (
+    <ScrollScreen
+      title={title}
+      scrollRef={scrollRef}
+      footer={
+        <EditorFooter
+          form={form}
+          isDraft={!options.listing || options.listing.status === 'draft'}
+          missingRequirements={missingRequirements}
+          onSave={() => submitListing('save')}
+          onPublish={() => submitListing('publish')}
+        />
+      }
+    >
+      <RestoredDraftNotice draft={draft} />
+      <Controller
+        control={form.control}
+        name="photos"
+        render={({ field }) => (
+          <PhotoField
+            label={t('listingEditor.photos.label')}
+            hint={t(`listingEditor.photos.${field.value.length > 0 ? 'editHint' : 'emptyHint'}`, {
+              limit: LISTING_LIMITS.maxPhotoCount,
+            })}
+            error={getMissingError('photo')}
+            maxCount={LISTING_LIMITS.maxPhotoCount}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('listingEditor.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        {...(nameError && { error: nameError })}
+      />
+      <Controller
+        control={form.control}
+        name="species"
+        render={({ field }) => (
+          <ChoiceField
+            label={t('pets.fields.species')}
+            error={getMissingError('species')}
+            options={buildSpeciesOptions()}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <DescriptionField form={form} isMissing={missingRequirements.includes('description')} />
+      <SummaryPointsField form={form} />
+      <View onLayout={({ nativeEvent }) => (locationOffset.current = nativeEvent.layout.y)}>
+        <Section title={t('listingEditor.location.title')}>
+          <LocationFields form={form} error={getMissingError('location')} />
+        </Section>
+      </View>
+      <Section title={t('listingEditor.detailsTitle')}>
+        <DetailFields form={form} />
+      </Section>
+    </ScrollScreen>
+  )
+}
