@@ -20,7 +20,7 @@ export const assistant = {
   },
   summary: {
     title: 'Summarise',
-    tooShort: 'Write a description of at least {{length}} characters first.',
+    needsDescription: 'First write a description of {{min}} to {{max}} characters.',
     point: 'Point {{position}}',
     accept: 'Use these points',
   },
@@ -46,6 +46,7 @@ export const assistant = {
     meaning:
       'Every pet is cute. The score rates the photo: how sharp, bright and close your pet is. It does not predict adoption.',
     engine: "Pulang's pet detector",
+    scoreThis: 'Score this photo',
     pick: 'Score a photo',
     pickAnother: 'Score another photo',
     scoring: 'Looking for your pet',

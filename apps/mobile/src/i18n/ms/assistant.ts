@@ -19,7 +19,7 @@ export const assistant = {
   },
   summary: {
     title: 'Ringkaskan',
-    tooShort: 'Tulis penerangan sekurang-kurangnya {{length}} aksara dahulu.',
+    needsDescription: 'Tulis dahulu penerangan sepanjang {{min}} hingga {{max}} aksara.',
     point: 'Poin {{position}}',
     accept: 'Guna poin ini',
   },
@@ -46,6 +46,7 @@ export const assistant = {
     meaning:
       'Semua haiwan comel. Skor ini menilai foto: sejauh mana haiwan anda jelas, terang dan dekat. Ia tidak meramal adopsi.',
     engine: 'Pengesan haiwan Pulang',
+    scoreThis: 'Nilai foto ini',
     pick: 'Nilai foto',
     pickAnother: 'Nilai foto lain',
     scoring: 'Mencari haiwan anda',

@@ -18,7 +18,7 @@ export const assistant = {
   },
   summary: {
     title: '生成摘要',
-    tooShort: '请先写至少 {{length}} 个字的介绍。',
+    needsDescription: '请先写一段 {{min}} 至 {{max}} 字的介绍。',
     point: '要点 {{position}}',
     accept: '使用这些要点',
   },
@@ -43,6 +43,7 @@ export const assistant = {
     introBody: '选一张照片，获得百分制评分和拍得更好的建议。',
     meaning: '每只宠物都很可爱。分数评的是照片：宠物是否清晰、明亮、够近，并不预测领养机会。',
     engine: 'Pulang 宠物识别',
+    scoreThis: '给这张照片评分',
     pick: '给照片评分',
     pickAnother: '再评一张',
     scoring: '正在寻找你的宠物',
