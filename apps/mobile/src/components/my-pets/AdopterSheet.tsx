@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle'
-import CircleDot from 'lucide-react-native/icons/circle-dot'
 import House from 'lucide-react-native/icons/house'
 import UserRound from 'lucide-react-native/icons/user-round'
 import { useState, type ComponentProps, type JSX } from 'react'
@@ -16,6 +14,7 @@ import { Notice } from '../ui/Notice'
 import { Sheet } from '../ui/Sheet'
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton'
 import { Text } from '../ui/Text'
+import { SelectionMark } from './SelectionMark'
 
 /** The choice for an adopter who is not among the enquirers. */
 const OTHER_ADOPTER = 'other'
@@ -49,13 +48,7 @@ export function AdopterSheet({
     return {
       role: 'radio',
       'aria-checked': isChecked,
-      trailing: (
-        <Icon
-          source={isChecked ? CircleDot : Circle}
-          tone={isChecked ? 'action' : 'secondary'}
-          size={24}
-        />
-      ),
+      trailing: <SelectionMark isSelected={isChecked} />,
       onPress: () => setPressedChoice(value),
     }
   }

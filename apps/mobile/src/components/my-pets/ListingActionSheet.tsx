@@ -24,7 +24,10 @@ import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { AdopterSheet } from './AdopterSheet'
 import { formatMissingRequirements } from './requirement-labels'
 
-type ManagedListing = Pick<OwnListingCard, 'id' | 'name' | 'status' | 'missingRequirements'> &
+type ManagedListing = Pick<
+  OwnListingCard,
+  'id' | 'name' | 'status' | 'cover' | 'missingRequirements'
+> &
   Partial<Pick<OwnListingCard, 'isQuiet' | 'enquiryCount'>>
 
 interface ListingActionSheetProps {
@@ -47,13 +50,12 @@ export function ListingActionSheet({
   const deletion = useDeleteListing(onDeleted)
   const confirmation = useConfirmAvailability()
   const [isAdopterSheetOpen, setIsAdopterSheetOpen] = useState(false)
-  const { id, missingRequirements } = listing
+  const { id, cover, missingRequirements } = listing
   const name = listing.name || t('listings.unnamed')
-  const copyParams = { id: undefined, copyOf: id }
   const hasEnded = status === 'adopted' || status === 'archived'
 
   function changeStatus(change: OwnerStatusChange): void {
-    enqueueStatusChange({ id, name }, change).catch(showErrorToast)
+    enqueueStatusChange({ id, name, cover }, change).catch(showErrorToast)
   }
 
   function openEditor(): void {
@@ -121,7 +123,7 @@ export function ListingActionSheet({
     status !== 'hidden' && {
       icon: Copy,
       label: t(hasEnded ? 'myPets.actions.listAgain' : 'myPets.actions.duplicate'),
-      onPress: () => navigation.navigate('PetEditor', copyParams),
+      onPress: () => navigation.navigate('PetEditor', { copyOf: id }),
     },
     canChangeStatus(status, 'archived') && {
       icon: Archive,

@@ -1,6 +1,5 @@
 import type { OwnListingCard } from '@pulang/shared/contracts/listings'
 import type { LucideIcon } from 'lucide-react-native'
-import Circle from 'lucide-react-native/icons/circle'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
@@ -25,6 +24,7 @@ import { Column, Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { formatMissingRequirements } from './requirement-labels'
+import { SelectionMark } from './SelectionMark'
 
 interface NoteProps {
   readonly icon: LucideIcon
@@ -92,14 +92,14 @@ export function OwnPetRow({
 }: OwnPetRowProps): JSX.Element {
   const { t } = useTranslation()
   const colors = useColors()
-  const { species, ageMonths, groupSize } = listing
+  const { species, ageMonths, gender, groupSize } = listing
   const name = listing.name || t('listings.unnamed')
   const isSelecting = isSelected !== undefined
   const facts = joinFacts([
-    listing.breed || (species && t(`pets.species.${species}`)),
-    ageMonths !== null && formatAge(ageMonths),
     groupSize > 1 && t('listings.groupSize', { size: groupSize }),
-    listing.city,
+    species && t(`pets.species.${species}`),
+    ageMonths !== null && formatAge(ageMonths),
+    gender !== 'unknown' && t(`pets.gender.${gender}`),
   ])
 
   return (
@@ -120,20 +120,14 @@ export function OwnPetRow({
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="small" tone="secondary" numberOfLines={1}>
+          <Text variant="small" tone="secondary">
             {facts}
           </Text>
           <Row wrap style={styles.notes}>
             <StatusNotes listing={listing} />
           </Row>
         </Column>
-        {isSelecting && (
-          <Icon
-            source={isSelected ? CircleCheck : Circle}
-            tone={isSelected ? 'action' : 'secondary'}
-            size={24}
-          />
-        )}
+        {isSelecting && <SelectionMark isSelected={isSelected} />}
       </Touchable>
       {!isSelecting && (
         <IconButton

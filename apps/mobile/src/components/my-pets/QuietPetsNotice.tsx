@@ -9,14 +9,15 @@ interface QuietPetsNoticeProps {
   readonly count: number
   /** The search text that `count` is limited to. */
   readonly q: string | undefined
+  readonly onConfirmed: () => void
 }
 
-export function QuietPetsNotice({ count, q }: QuietPetsNoticeProps): JSX.Element {
+export function QuietPetsNotice({ count, q, onConfirmed }: QuietPetsNoticeProps): JSX.Element {
   const { t } = useTranslation()
   const { mutate, isPending } = useConfirmAvailability()
 
   function confirmAll(): void {
-    mutate({ body: { selection: { filters: { status: 'quiet', q }, excludedIds: [] } } })
+    mutate({ body: { selection: { filters: { q }, excludedIds: [] } } }, { onSuccess: onConfirmed })
   }
 
   return (

@@ -57,13 +57,14 @@ export function usePendingStatus({
 
 /** The queue itself reports a refusal. */
 export async function enqueueStatusChange(
-  { id, name }: Pick<ListingCard, 'id' | 'name'>,
+  { id, name, cover }: Pick<ListingCard, 'id' | 'name' | 'cover'>,
   change: OwnerStatusChange,
 ): Promise<void> {
   const writeId = await enqueueWrite({
     kind: 'listing',
     recordId: id,
     title: name,
+    cover,
     subtitle: t('myPets.pendingStatus', { status: t(`listings.status.${change.status}`) }),
     requests: [buildRequest(listingsApi.changeListingStatus, { params: { id }, body: change })],
     invalidates: LISTING_READ_ENDPOINTS,
@@ -75,8 +76,13 @@ export async function enqueueStatusChange(
 }
 
 export function useDeleteListing(
-  onSuccess?: () => void,
+  onDeleted?: () => void,
 ): ApiMutation<typeof listingsApi.deleteListing> {
-  const options = { invalidates: LISTING_READ_ENDPOINTS, onSuccess }
-  return useApiMutation(listingsApi.deleteListing, options)
+  return useApiMutation(listingsApi.deleteListing, {
+    invalidates: LISTING_READ_ENDPOINTS,
+    onSuccess: () => {
+      showToast(t('myPets.deleted'))
+      onDeleted?.()
+    },
+  })
 }

@@ -54,7 +54,7 @@ export const listings = {
   lister: {
     title: 'Lister',
     seePets: 'See all their pets',
-    available: 'Looking for a home',
+    available: 'For adoption',
     adopted: 'Rehomed',
     since: 'Listing since',
     shareMessage: 'Adopt a pet from {{name}} on Pulang',

@@ -89,6 +89,7 @@ export const myPets = {
       confirm_other: 'Publish {{count}} pets',
       done_one: '{{count}} pet published',
       done_other: '{{count}} pets published',
+      done_zero: 'Nothing was published',
     },
     archived: {
       title: 'Archive the selected pets?',
@@ -102,7 +103,9 @@ export const myPets = {
     missing_one: '{{count}} needs {{requirement}}',
     missing_other: '{{count}} need {{requirement}}',
     remaining: 'Find the other {{total}} under Drafts.',
+    end: 'Stop selecting',
   },
   pendingStatus: 'New status: {{status}}',
   queued: 'Saved. It will be sent when you are connected.',
+  deleted: 'Listing deleted',
 }

@@ -54,7 +54,7 @@ export const listings = {
   lister: {
     title: 'Penyenarai',
     seePets: 'Lihat semua haiwannya',
-    available: 'Mencari keluarga',
+    available: 'Untuk adopsi',
     adopted: 'Sudah diadopsi',
     since: 'Menyenarai sejak',
     shareMessage: 'Adopsi haiwan daripada {{name}} di Pulang',

@@ -90,6 +90,7 @@ export const myPets = {
       confirm_other: 'Terbitkan {{count}} haiwan',
       done_one: '{{count}} haiwan diterbitkan',
       done_other: '{{count}} haiwan diterbitkan',
+      done_zero: 'Tiada yang diterbitkan',
     },
     archived: {
       title: 'Arkibkan haiwan yang dipilih?',
@@ -103,7 +104,9 @@ export const myPets = {
     missing_one: '{{count}} perlukan {{requirement}}',
     missing_other: '{{count}} perlukan {{requirement}}',
     remaining: 'Lihat {{total}} lagi di bawah Draf.',
+    end: 'Berhenti memilih',
   },
   pendingStatus: 'Status baharu: {{status}}',
   queued: 'Disimpan. Ia akan dihantar apabila ada sambungan.',
+  deleted: 'Senarai dipadam',
 }

@@ -86,6 +86,7 @@ export const myPets = {
       confirm_other: '发布 {{count}} 只宠物',
       done_one: '已发布 {{count}} 只宠物',
       done_other: '已发布 {{count}} 只宠物',
+      done_zero: '没有发布任何宠物',
     },
     archived: {
       title: '要归档所选的宠物吗？',
@@ -99,7 +100,9 @@ export const myPets = {
     missing_one: '{{count}} 份缺少{{requirement}}',
     missing_other: '{{count}} 份缺少{{requirement}}',
     remaining: '其余 {{total}} 份请在“草稿”中查看。',
+    end: '退出选择',
   },
   pendingStatus: '新状态：{{status}}',
   queued: '已保存，联网后会自动发送。',
+  deleted: '已删除这则发布',
 }

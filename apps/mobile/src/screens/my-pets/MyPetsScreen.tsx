@@ -1,6 +1,7 @@
 import { ownListingFiltersSchema, type BulkStatusResult } from '@pulang/shared/contracts/listings'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import Plus from 'lucide-react-native/icons/plus'
+import X from 'lucide-react-native/icons/x'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { countGroup, GroupChips } from '@/components/my-pets/GroupChips'
@@ -12,6 +13,7 @@ import { SelectionBar } from '@/components/my-pets/SelectionBar'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { Button } from '@/components/ui/Button'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
+import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
 import { useOwnListingCounts } from '@/hooks/api/use-own-listings'
@@ -66,7 +68,7 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
     </>
   )
   const actions = selector.isActive ? (
-    <Button variant="text" label={t('common.cancel')} onPress={selector.endSelection} />
+    <IconButton icon={X} label={t('myPets.bulk.end')} onPress={selector.endSelection} />
   ) : (
     <>
       {hasListings && (
@@ -99,7 +101,7 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
           <>
             <PendingWrites kind="listing" />
             {counts.quiet !== undefined && includesQuietPets && (
-              <QuietPetsNotice count={counts.quiet} q={q} />
+              <QuietPetsNotice count={counts.quiet} q={q} onConfirmed={clearFilters} />
             )}
           </>
         }
