@@ -43,6 +43,8 @@ module.exports = ({ projectRoot }) => {
     web: { output: 'single', favicon: resolveAsset('favicon.png'), themeColor: '#FFF9F0' },
     plugins: [
       'expo-web-browser',
+      '@rnmapbox/maps',
+      '@react-native-community/datetimepicker',
       ['expo-localization', { supportedLocales: ['en', 'ms', 'zh-Hans'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       [

@@ -1,5 +1,6 @@
 import type { Feature } from '@pulang/backend/assembly/feature'
 import type { Gateways } from '@pulang/backend/gateways/gateways'
+import { createMapRouter } from './map-router'
 import { Outbox } from './outbox'
 import { createOutboxRouter } from './outbox-router'
 import { createPaymentStandIn } from './payment'
@@ -24,6 +25,6 @@ export function createStandIns(publicUrl: string): StandIns {
       payment: payment.gateway,
       languageModel: createWriterStandIn(),
     },
-    feature: { routers: [createOutboxRouter(outbox), payment.router] },
+    feature: { routers: [createOutboxRouter(outbox), createMapRouter(), payment.router] },
   }
 }

@@ -1,5 +1,14 @@
 export const reports = {
-  title: 'Lost & Found',
+  map: {
+    title: 'Map',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    cluster: '{{total}} pins here',
+    near: 'Near {{place}}',
+    tapHint: 'Tap the map to move the pin',
+    locating: 'Finding you…',
+    chooseTown: 'Choose a town',
+  },
 }
 
 export const reportErrors = {

@@ -1,5 +1,14 @@
 export const reports = {
-  title: 'Hilang & Jumpa',
+  map: {
+    title: 'Peta',
+    zoomIn: 'Zum masuk',
+    zoomOut: 'Zum keluar',
+    cluster: '{{total}} pin di sini',
+    near: 'Berhampiran {{place}}',
+    tapHint: 'Ketik peta untuk alih pin',
+    locating: 'Mencari lokasi…',
+    chooseTown: 'Pilih bandar',
+  },
 }
 
 export const reportErrors = {

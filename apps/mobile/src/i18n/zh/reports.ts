@@ -1,5 +1,14 @@
 export const reports = {
-  title: '寻宠招领',
+  map: {
+    title: '地图',
+    zoomIn: '放大',
+    zoomOut: '缩小',
+    cluster: '这里有 {{total}} 个标记',
+    near: '{{place}} 附近',
+    tapHint: '点按地图可移动标记',
+    locating: '正在定位…',
+    chooseTown: '选择城镇',
+  },
 }
 
 export const reportErrors = {
