@@ -48,7 +48,7 @@ CREATE INDEX reports_area_index ON reports (area_lat, area_lng, kind, species)
 CREATE INDEX reports_nearest_index ON reports USING gist (point(area_lng, area_lat), kind, species)
   WHERE visible_status = 'open';
 CREATE INDEX reports_microchip_index ON reports (microchip) WHERE microchip IS NOT NULL;
-CREATE INDEX reports_closing_index ON reports (closes_at) WHERE status = 'open';
+CREATE INDEX reports_closing_index ON reports (closes_at) WHERE visible_status = 'open';
 
 CREATE TABLE sightings (
   id uuid PRIMARY KEY,
@@ -87,6 +87,9 @@ CREATE TABLE announced_matches (
   subject_id uuid NOT NULL,
   -- A pair is announced again when a microchip number confirms it.
   is_microchip_match boolean NOT NULL,
+  -- The user whose report or listing caused the announcement, for the daily cap.
+  source_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (lost_report_id, subject_id, is_microchip_match)
 );
-CREATE INDEX announced_matches_subject_index ON announced_matches (subject_id);
+CREATE INDEX announced_matches_source_user_index ON announced_matches (source_user_id, created_at);

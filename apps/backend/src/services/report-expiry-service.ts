@@ -1,0 +1,68 @@
+import { REPORT_LIMITS } from '@pulang/shared/rules/reports'
+import { addDays } from 'date-fns/addDays'
+import { subHours } from 'date-fns/subHours'
+import type { Transaction } from '../db/database'
+import { closeExpiredReports, markClosingAnnounced, type DueReportRow } from '../db/reports'
+import { translateReport } from '../i18n/reports'
+import { formatReportTitle } from '../lib/reports/report-text'
+import type { Context } from './context'
+import type { NotificationService } from './notification-service'
+import { buildReportPath } from './report-views'
+
+const BATCH_SIZE = 100
+// A notice that is later than this, as after downtime, postpones the closing.
+const MAX_NOTICE_DELAY_HOURS = 1
+
+export class ReportExpiryService {
+  constructor(
+    private readonly context: Context,
+    private readonly notifications: NotificationService,
+  ) {}
+
+  /** Warns of the reports that are about to close, and closes those whose notice has run out. */
+  async expireReports(): Promise<void> {
+    const now = this.context.clock.now()
+    const dueBy = addDays(now, REPORT_LIMITS.closingNoticeDays)
+    const earliestClosing = subHours(dueBy, MAX_NOTICE_DELAY_HOURS)
+    await this.processBatches('closing', (transaction) =>
+      markClosingAnnounced(transaction, { dueBy, earliestClosing }, BATCH_SIZE),
+    )
+    await this.processBatches('closed', (transaction) =>
+      closeExpiredReports(transaction, now, BATCH_SIZE),
+    )
+  }
+
+  // A batch and its notifications commit together, so each author hears exactly once.
+  private async processBatches(
+    event: 'closing' | 'closed',
+    updateBatch: (transaction: Transaction) => Promise<DueReportRow[]>,
+  ): Promise<void> {
+    let rowCount = BATCH_SIZE
+    while (rowCount === BATCH_SIZE) {
+      rowCount = await this.context.database.runTransaction(async (transaction) => {
+        const rows = await updateBatch(transaction)
+        for (const row of rows) await this.notifyAuthor(transaction, event, row)
+        return rows.length
+      })
+    }
+  }
+
+  private notifyAuthor(
+    transaction: Transaction,
+    event: 'closing' | 'closed',
+    report: DueReportRow,
+  ): Promise<void> {
+    return this.notifications.notifyUsers(transaction, {
+      userIds: [report.ownerId],
+      category: 'lostFound',
+      path: buildReportPath(report.id),
+      renderText: (locale) => {
+        const values = { ...REPORT_LIMITS, title: formatReportTitle(locale, report) }
+        return {
+          title: translateReport(locale, `${event}.title`, values),
+          body: translateReport(locale, `${event}.body`, values),
+        }
+      },
+    })
+  }
+}
