@@ -2,7 +2,7 @@ import type { DownloadedFile, Page } from '@pulang/shared/contracts/endpoint'
 import type { PageQuery } from '@pulang/shared/contracts/fields'
 import type { Order, OrderFilter, Shipment } from '@pulang/shared/contracts/orders'
 import { hasRole } from '@pulang/shared/rules/roles'
-import type { AttentionReason } from '@pulang/shared/rules/shop'
+import { canShipOrder, type AttentionReason } from '@pulang/shared/rules/shop'
 import { countOpenOrders, findOrder, listOrders, sumDonations, type OrderRow } from '../db/orders'
 import { ApiError, requireFound } from '../lib/api-error'
 import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
@@ -103,7 +103,7 @@ export class OrderService {
     const courier = shipment.courier || null
     return modifyOrder(database, orderId, async (transaction, order) => {
       if (order.trackingNumber === trackingNumber && order.courier === courier) return order
-      if (!order.shipping || (order.status !== 'paid' && order.status !== 'shipped')) {
+      if (!canShipOrder(order)) {
         const message = 'Only a paid order with a shipping address can be shipped.'
         throw new ApiError('INVALID_TRANSITION', { message })
       }

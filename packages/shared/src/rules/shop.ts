@@ -26,6 +26,11 @@ export const ATTENTION_REASONS = [
 ] as const
 export type AttentionReason = (typeof ATTENTION_REASONS)[number]
 
+/** Shipping an order again corrects its tracking number. */
+export function canShipOrder(order: { status: OrderStatus; shipping: object | null }): boolean {
+  return order.shipping !== null && (order.status === 'paid' || order.status === 'shipped')
+}
+
 export interface Totals {
   totalSen: number
   /** The part of `totalSen` that goes to animals. */

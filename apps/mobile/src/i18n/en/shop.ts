@@ -29,7 +29,6 @@ export const shop = {
     title: 'Cart',
     emptyTitle: 'Your cart is empty',
     emptyBody: 'Find something you like, and help an animal with it.',
-    each: '{{price}} each',
     checkout: 'Check out',
     accept: 'Accept changes',
     soldOut: '{{name}} is no longer available.',
@@ -70,14 +69,17 @@ export const shop = {
     cancelled: 'Cancelled',
   },
   failure: {
-    declined: 'Your payment was declined. Your cart is kept, so you can try again.',
-    expired: 'The payment was not completed in time. Your cart is kept, so you can try again.',
-    gateway_error:
-      'We could not reach the payment provider. Your cart is kept, so you can try again.',
+    declined: 'Your payment was declined',
+    expired: 'The time to pay ran out',
+    gateway_error: "We couldn't reach the payment provider",
   },
   order: {
     title: 'Order',
     number: 'Order #{{number}}',
+    cartKept: 'Your cart is just as you left it, so you can try again.',
+    notPlaced: 'This order was not paid, so nothing will be sent.',
+    noPaymentPage:
+      'The payment page is not ready. If it does not appear shortly, cancel this order and check out again.',
     thanks: 'Thank you!',
     thanksBody:
       '{{amount}} of this order goes to homeless animals. We will tell you when it ships.',
@@ -89,7 +91,6 @@ export const shop = {
     items: 'Items',
     address: 'Deliver to',
     addressErased: "Erased with the buyer's account.",
-    details: 'Details',
     placed: 'Ordered',
     paid: 'Payment received',
     shipped: 'Sent',

@@ -29,7 +29,6 @@ export const shop = {
     title: 'Troli',
     emptyTitle: 'Troli anda kosong',
     emptyBody: 'Cari sesuatu yang anda suka sambil membantu haiwan.',
-    each: '{{price}} seunit',
     checkout: 'Teruskan ke bayaran',
     accept: 'Terima perubahan',
     soldOut: '{{name}} sudah tiada.',
@@ -70,15 +69,17 @@ export const shop = {
     cancelled: 'Dibatalkan',
   },
   failure: {
-    declined: 'Bayaran anda ditolak. Troli anda disimpan, jadi anda boleh cuba lagi.',
-    expired:
-      'Bayaran tidak diselesaikan dalam tempohnya. Troli anda disimpan, jadi anda boleh cuba lagi.',
-    gateway_error:
-      'Penyedia bayaran tidak dapat dihubungi. Troli anda disimpan, jadi anda boleh cuba lagi.',
+    declined: 'Bayaran anda ditolak',
+    expired: 'Tempoh bayaran telah tamat',
+    gateway_error: 'Penyedia bayaran tidak dapat dihubungi',
   },
   order: {
     title: 'Pesanan',
     number: 'Pesanan #{{number}}',
+    cartKept: 'Troli anda masih seperti tadi, jadi anda boleh cuba lagi.',
+    notPlaced: 'Pesanan ini tidak dibayar, jadi tiada barang akan dihantar.',
+    noPaymentPage:
+      'Halaman bayaran belum sedia. Jika ia tidak muncul sebentar lagi, batalkan pesanan ini dan pesan semula.',
     thanks: 'Terima kasih!',
     thanksBody:
       '{{amount}} daripada pesanan ini disalurkan kepada haiwan terbiar. Kami akan memaklumkan anda apabila ia dihantar.',
@@ -91,7 +92,6 @@ export const shop = {
     items: 'Barang',
     address: 'Hantar kepada',
     addressErased: 'Dipadam bersama akaun pembeli.',
-    details: 'Butiran',
     placed: 'Dipesan',
     paid: 'Bayaran diterima',
     shipped: 'Dihantar',

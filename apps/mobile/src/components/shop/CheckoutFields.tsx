@@ -1,0 +1,111 @@
+import { receiptEmailSchema, shippingSchema } from '@pulang/shared/contracts/orders'
+import { STATE_NAMES } from '@pulang/shared/geo/states'
+import type { JSX } from 'react'
+import { Controller, type Control } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { z } from 'zod'
+import { useCapabilities } from '@/hooks/api/use-platform'
+import { useCurrentUser } from '@/store/session-store'
+import { FormTextField } from '../form/FormTextField'
+import { SelectField } from '../form/SelectField'
+import { Column, Row } from '../ui/Layout'
+import { buildOptions } from '../ui/option'
+
+export const checkoutSchema = shippingSchema.extend({
+  receiptEmail: receiptEmailSchema.or(z.literal('')),
+})
+
+interface CheckoutFieldsProps {
+  readonly control: Control<z.output<typeof checkoutSchema>>
+}
+
+export function CheckoutFields({ control }: CheckoutFieldsProps): JSX.Element {
+  const { t } = useTranslation()
+  const isMobileAccount = useCurrentUser()?.phoneVerified
+  const canSendMail = useCapabilities().data?.mail
+  const stateOptions = buildOptions(STATE_NAMES, (state) => t(`common.states.${state}`))
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('shop.checkout.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('shop.checkout.phone')}
+        hint={t('shop.checkout.phoneHint')}
+        invalidMessage={t('shop.checkout.phoneInvalid')}
+        autoComplete="tel"
+        inputMode="tel"
+      />
+      <FormTextField
+        control={control}
+        name="line1"
+        label={t('shop.checkout.line1')}
+        autoComplete="address-line1"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="line2"
+        label={t('shop.checkout.line2')}
+        autoComplete="address-line2"
+        autoCapitalize="words"
+      />
+      <Row gap="md" align="flex-start">
+        <View style={styles.postcode}>
+          <FormTextField
+            control={control}
+            name="postcode"
+            label={t('shop.checkout.postcode')}
+            invalidMessage={t('shop.checkout.postcodeInvalid')}
+            autoComplete="postal-code"
+            inputMode="numeric"
+          />
+        </View>
+        <Column fill>
+          <FormTextField
+            control={control}
+            name="city"
+            label={t('shop.checkout.city')}
+            textContentType="addressCity"
+            autoCapitalize="words"
+          />
+        </Column>
+      </Row>
+      <Controller
+        control={control}
+        name="state"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t('pets.fields.state')}
+            error={fieldState.error?.message}
+            options={stateOptions}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {isMobileAccount && canSendMail && (
+        <FormTextField
+          control={control}
+          name="receiptEmail"
+          label={t('shop.checkout.email')}
+          hint={t('shop.checkout.emailHint')}
+          autoComplete="email"
+          autoCapitalize="none"
+          inputMode="email"
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  postcode: { width: '36%' },
+})

@@ -1,0 +1,66 @@
+import { shipmentSchema, type Order } from '@pulang/shared/contracts/orders'
+import Truck from 'lucide-react-native/icons/truck'
+import { useState, type JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useOrderAction } from '@/hooks/api/use-orders'
+import { useZodForm } from '@/hooks/use-zod-form'
+import { translateError } from '@/lib/request-error'
+import { FormTextField } from '../form/FormTextField'
+import { Button } from '../ui/Button'
+import { Notice } from '../ui/Notice'
+import { Sheet } from '../ui/Sheet'
+
+/** The form's state lives outside the sheet, so closing the sheet keeps what was typed. */
+export function ShipOrderButton({ order }: { readonly order: Order }): JSX.Element {
+  const { t } = useTranslation()
+  const [isOpen, setIsOpen] = useState(false)
+  const { mutate, isPending, error } = useOrderAction('shipOrder')
+  const { control, handleSubmit } = useZodForm(shipmentSchema, {
+    courier: order.courier ?? '',
+    trackingNumber: order.trackingNumber ?? '',
+  })
+  const isShipped = order.status === 'shipped'
+  const label = t(isShipped ? 'shop.manageOrders.editTracking' : 'shop.manageOrders.ship')
+  const closeSheet = (): void => setIsOpen(false)
+  const saveShipment = handleSubmit((body) =>
+    mutate({ params: { id: order.id }, body }, { onSuccess: closeSheet }),
+  )
+
+  return (
+    <>
+      <Button
+        variant={isShipped ? 'outline' : 'filled'}
+        icon={Truck}
+        label={label}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title={label}
+        onClose={closeSheet}
+        footer={
+          <Button
+            label={t('shop.manageOrders.confirmShipment')}
+            loading={isPending}
+            onPress={saveShipment}
+          />
+        }
+      >
+        <FormTextField
+          control={control}
+          name="trackingNumber"
+          label={t('shop.order.tracking')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="courier"
+          label={t('shop.manageOrders.courier')}
+          autoCapitalize="words"
+        />
+        {error && <Notice tone="danger" message={translateError(error)} />}
+      </Sheet>
+    </>
+  )
+}

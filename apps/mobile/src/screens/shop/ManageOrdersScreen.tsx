@@ -1,0 +1,90 @@
+import { buildRequestPath } from '@pulang/shared/contracts/endpoint'
+import { ORDER_VIEWS, ordersApi, type Order, type OrderView } from '@pulang/shared/contracts/orders'
+import Download from 'lucide-react-native/icons/download'
+import { useState, type JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { OrderCard } from '@/components/shop/OrderCard'
+import { Carousel } from '@/components/ui/Carousel'
+import { Chip } from '@/components/ui/Chip'
+import { IconButton } from '@/components/ui/IconButton'
+import { Row } from '@/components/ui/Layout'
+import { QueryList } from '@/components/ui/QueryList'
+import { Screen } from '@/components/ui/Screen'
+import { SearchField } from '@/components/ui/SearchField'
+import { useDownload } from '@/hooks/api/use-download'
+import { useManagedOrderCounts, useManagedOrders } from '@/hooks/api/use-orders'
+import { useDebouncedValue } from '@/hooks/use-debounced-value'
+
+export function ManageOrdersScreen(): JSX.Element {
+  const { t } = useTranslation()
+  const [view, setView] = useState<OrderView>('paid')
+  const [searchText, setSearchText] = useState('')
+  const filter = { view, q: useDebouncedValue(searchText) || undefined }
+  const query = useManagedOrders(filter)
+  const counts = useManagedOrderCounts().data
+  const download = useDownload()
+
+  function changeSearchText(text: string): void {
+    // A search names one order, whose status the admin may not know.
+    if (searchText === '') setView('all')
+    setSearchText(text)
+  }
+
+  function getViewLabel(option: OrderView): string {
+    const label = t(`shop.manageOrders.views.${option}`)
+    return counts?.[option] ? `${label} (${counts[option]})` : label
+  }
+
+  function exportOrders(): void {
+    const path = buildRequestPath(ordersApi.exportOrders, { query: filter })
+    download.mutate({ path, fileName: `pulang-orders-${view}.csv`, mimeType: 'text/csv' })
+  }
+
+  const toolbar = (
+    <>
+      <SearchField
+        label={t('shop.manageOrders.search')}
+        value={searchText}
+        onChange={changeSearchText}
+      />
+      <Carousel>
+        <Row role="radiogroup" aria-label={t('shop.manageOrders.filter')}>
+          {ORDER_VIEWS.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={getViewLabel(option)}
+              selected={option === view}
+              onPress={() => setView(option)}
+            />
+          ))}
+        </Row>
+      </Carousel>
+    </>
+  )
+  return (
+    <Screen
+      title={t('shop.manageOrders.title')}
+      toolbar={toolbar}
+      actions={
+        <IconButton
+          icon={Download}
+          label={t('shop.manageOrders.export')}
+          disabled={download.isPending}
+          onPress={exportOrders}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        scrollResetKey={view}
+        renderItem={(order: Order) => <OrderCard order={order} isManaged />}
+        empty={{
+          illustration: 'orders',
+          title: t('shop.manageOrders.emptyTitle'),
+          message: t('shop.manageOrders.emptyBody'),
+        }}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,230 @@
+import { readFile } from 'node:fs/promises'
+import type { Page } from '@playwright/test'
+import { resolveFixturePath } from '@pulang/backend/test/builders/photos'
+import {
+  buildPaidStatus,
+  createOrder,
+  createPaidOrder,
+  createProduct,
+  getStock,
+  updateProduct,
+} from '@pulang/backend/test/builders/shop'
+import type { TestUser } from '@pulang/backend/test/test-server'
+import { submitPayment } from '@pulang/dev-backend/samples/products'
+import { ordersApi } from '@pulang/shared/contracts/orders'
+import { productsApi, type Product } from '@pulang/shared/contracts/products'
+import { getButton, getVisibleText, signInThroughPopup } from './support/actions'
+import { test as baseTest, expect } from './support/fixtures'
+
+const test = baseTest.extend<{ admin: TestUser; product: Product }>({
+  admin: async ({ server }, use) => use(await server.createUser({ role: 'admin' })),
+  product: async ({ admin }, use) => use(await createProduct(admin)),
+})
+
+async function listOrders(user: TestUser) {
+  return (await user.call(ordersApi.listOwnOrders, { query: {} })).data
+}
+
+/** Starts on the Product screen, and ends on a completed Checkout form. */
+async function prepareCheckout(page: Page) {
+  await getButton(page, 'Add to cart').click()
+  await getButton(page, 'View cart').click()
+  await getButton(page, 'Check out').click()
+  await page.getByLabel("Recipient's name").fill('Aina Rahman')
+  await page.getByLabel('Mobile number').fill('012-345 6789')
+  await page.getByLabel('House number and street').fill('12, Jalan Contoh 3')
+  await page.getByLabel('Postcode').fill('80000')
+  await page.getByLabel('Town or city').fill('Johor Bahru')
+  await getButton(page, 'State: Choose').click()
+  await page.getByRole('radio', { name: 'Johor' }).click()
+}
+
+async function openPaymentPage(page: Page, buttonName = 'Pay RM35.90') {
+  const popupEvent = page.waitForEvent('popup')
+  await getButton(page, buttonName).click()
+  return popupEvent
+}
+
+async function submitPaymentPage(popup: Page, outcome: 'Approve' | 'Decline') {
+  await Promise.all([
+    popup.waitForEvent('close'),
+    getButton(popup, outcome).click({ noWaitAfter: true }),
+  ])
+}
+
+test('a purchase empties the cart and adds to the total raised', async ({
+  page,
+  openApp,
+  user,
+  product,
+}) => {
+  await openApp('/account', { user })
+  await getButton(page, /^Shop & Save Lives/).click()
+  await getButton(page, /Canvas tote/).click()
+  await prepareCheckout(page)
+  await submitPaymentPage(await openPaymentPage(page), 'Approve')
+
+  await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
+  await getButton(page, 'Browse the shop').click()
+  await expect(getVisibleText(page, 'RM12.50')).toBeVisible()
+  await expect(getButton(page, 'Cart')).toBeVisible()
+  expect(await getStock(user, product)).toBe(4)
+})
+
+test('check 12: a declined payment fails the order, keeps the cart and shows an error', async ({
+  page,
+  openApp,
+  user,
+  product,
+}) => {
+  await openApp(`/products/${product.id}`, { user })
+  await prepareCheckout(page)
+  await submitPaymentPage(await openPaymentPage(page), 'Decline')
+
+  await expect(page.getByRole('alert')).toContainText('Your payment was declined')
+  expect(await listOrders(user)).toMatchObject([{ status: 'failed' }])
+
+  await getButton(page, 'Try again').click()
+  await expect(getVisibleText(page, 'Canvas tote')).toBeVisible()
+  await expect(page.getByLabel('Postcode')).toHaveValue('80000')
+  await submitPaymentPage(await openPaymentPage(page), 'Approve')
+  await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
+})
+
+test("a visitor's cart survives a restart and signing in", async ({
+  page,
+  openApp,
+  server,
+  product,
+}) => {
+  await openApp(`/products/${product.id}`)
+  await getButton(page, 'Add to cart').click()
+  await getButton(page, 'Increase Canvas tote').click()
+  await page.goto('/cart')
+  await getButton(page, 'Check out').click()
+  await signInThroughPopup(page, server, (await server.createUser()).email)
+  await expect(getButton(page, 'Pay RM71.80')).toBeVisible()
+})
+
+test('a payment made while the app is closed removes only what was bought', async ({
+  page,
+  openApp,
+  user,
+  product,
+}) => {
+  await openApp(`/products/${product.id}`, { user })
+  await prepareCheckout(page)
+  await (await openPaymentPage(page)).close()
+  await page.goto('/cart')
+  await expect(getButton(page, 'View order')).toBeVisible()
+  await getButton(page, 'Increase Canvas tote').click({ clickCount: 2 })
+  await expect(getVisibleText(page, '3 × RM35.90')).toBeVisible()
+
+  await page.goto('about:blank')
+  await submitPayment((await listOrders(user))[0], 'approve')
+  await page.goto('/cart')
+  await expect(getVisibleText(page, '2 × RM35.90')).toBeVisible()
+})
+
+test('a blocked popup opens on the next tap', async ({ page, openApp, user, product }) => {
+  await openApp(`/products/${product.id}`, { user })
+  await prepareCheckout(page)
+  await page.evaluate(() => {
+    const { open } = window
+    window.open = () => {
+      window.open = open
+      return null
+    }
+  })
+  await getButton(page, 'Pay RM35.90').click()
+  await submitPaymentPage(await openPaymentPage(page, 'Continue to payment'), 'Approve')
+  await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
+})
+
+test('a price that changes during checkout is explained first', async ({
+  page,
+  openApp,
+  user,
+  admin,
+  product,
+}) => {
+  await openApp(`/products/${product.id}`, { user })
+  await prepareCheckout(page)
+  await updateProduct(admin, product, { priceSen: 3990 })
+  await getButton(page, 'Pay RM35.90').click()
+
+  await expect(getVisibleText(page, 'Canvas tote is now RM39.90. It was RM35.90.')).toBeVisible()
+  await getButton(page, 'Accept changes').click()
+  await expect(getButton(page, 'Pay RM39.90')).toBeEnabled()
+  expect(await listOrders(user)).toEqual([])
+})
+
+test('checkout says when it is offline', async ({ page, context, openApp, user, product }) => {
+  await openApp(`/products/${product.id}`, { user })
+  await prepareCheckout(page)
+  await context.setOffline(true)
+  await expect(getVisibleText(page, "You're offline")).toBeVisible()
+  await expect(getButton(page, 'Pay RM35.90')).toBeDisabled()
+})
+
+test('an admin adds a product', async ({ page, openApp, admin }) => {
+  await openApp('/manage/products', { user: admin })
+  await getButton(page, 'Add a product').click()
+  await getButton(page, 'Choose a photo').click()
+  const fileChooserEvent = page.waitForEvent('filechooser')
+  await getButton(page, /library/i).click()
+  await (await fileChooserEvent).setFiles(resolveFixturePath('coffee.jpg'))
+  await page.locator('img[src*="/media/"]').waitFor()
+  await page.getByLabel('Name', { exact: true }).fill('Kopi mug')
+  await page.getByLabel('Stock').fill('12')
+  await page.getByLabel('Price (RM)').fill('28.90')
+  await page.getByLabel('Goes to animals (RM)').fill('10')
+  await getButton(page, 'Save').click()
+
+  await expect(getButton(page, /Kopi mug/)).toBeVisible()
+  const { data } = await admin.call(productsApi.listProducts, { query: {} })
+  expect(data).toMatchObject([{ priceSen: 2890, donationSen: 1000, stock: 12 }])
+})
+
+test('a restock accounts for a sale made while editing', async ({
+  page,
+  openApp,
+  admin,
+  user,
+  product,
+}) => {
+  await openApp(`/manage/products/edit/${product.id}`, { user: admin })
+  await page.getByLabel('Stock').fill('15')
+  await createOrder(user, product)
+  await getButton(page, 'Save').click()
+  await expect(getVisibleText(page, '14 in stock')).toBeVisible()
+})
+
+test('an admin resolves, ships and exports an order', async ({
+  page,
+  openApp,
+  server,
+  admin,
+  user,
+  product,
+}) => {
+  const order = await createPaidOrder(user, product)
+  await server.payment.sendCallback(order.paymentRef, buildPaidStatus(order))
+  await openApp('/manage/orders', { user: admin })
+  await page.getByRole('radio', { name: 'Needs attention (1)' }).click()
+  await getButton(page, /Paid twice/).click()
+  await getButton(page, 'Mark as resolved').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark as resolved' }).click()
+  await expect(getButton(page, 'Mark as resolved')).toHaveCount(0)
+
+  await getButton(page, 'Ship order').click()
+  await page.getByLabel('Tracking number').fill('EP123456789MY')
+  await getButton(page, 'Save and notify the buyer').click()
+  await expect(getVisibleText(page, 'EP123456789MY')).toBeVisible()
+
+  await getButton(page, 'Back').click()
+  await page.getByRole('radio', { name: 'Shipped' }).click()
+  const downloadEvent = page.waitForEvent('download')
+  await getButton(page, 'Export as CSV').click()
+  expect(await readFile(await (await downloadEvent).path(), 'utf8')).toContain('EP123456789MY')
+})
