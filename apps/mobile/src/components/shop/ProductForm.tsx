@@ -12,7 +12,12 @@ import { showToast } from '@/store/overlay-store'
 import { FormTextField } from '../form/FormTextField'
 import { SwitchField } from '../form/SwitchField'
 import { Button } from '../ui/Button'
-import { productFormSchema, toProductFormValues } from './product-form-values'
+import {
+  productFormSchema,
+  toProductFormValues,
+  type ProductFormInput,
+  type ProductFormOutput,
+} from './product-form-values'
 import { ProductPhotoField } from './ProductPhotoField'
 
 interface ProductFormProps {
@@ -22,10 +27,10 @@ interface ProductFormProps {
 
 export function ProductForm({ product, onSaved }: ProductFormProps): JSX.Element {
   const { t } = useTranslation()
-  const { control, handleSubmit, formState, reset, setValue } = useZodForm(
-    productFormSchema,
-    toProductFormValues(product),
-  )
+  const { control, handleSubmit, formState, reset, setValue } = useZodForm<
+    ProductFormInput,
+    ProductFormOutput
+  >(productFormSchema, toProductFormValues(product))
   const leaveWithoutPrompt = useDiscardGuard(formState.isDirty)
   const { pickAndUpload, isUploading } = usePhotoUpload((photo) =>
     setValue('photo', photo, { shouldDirty: true, shouldValidate: true }),

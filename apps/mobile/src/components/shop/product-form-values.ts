@@ -16,13 +16,14 @@ export const productFormSchema = productFieldsSchema
   })
   .refine(({ donationSen, priceSen }) => donationSen <= priceSen, { path: ['donationSen'] })
 
-export type ProductFormValues = z.input<typeof productFormSchema>
+export type ProductFormInput = z.input<typeof productFormSchema>
+export type ProductFormOutput = z.output<typeof productFormSchema>
 
 function formatRinggitInput(sen: number): string {
   return (sen / 100).toFixed(2)
 }
 
-export function toProductFormValues(product: Product | undefined): Partial<ProductFormValues> {
+export function toProductFormValues(product: Product | undefined): Partial<ProductFormInput> {
   if (!product)
     return { name: '', description: '', priceSen: '', donationSen: '', stock: '', isListed: true }
   return {
