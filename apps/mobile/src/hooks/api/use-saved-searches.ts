@@ -1,3 +1,4 @@
+import { listingsApi } from '@pulang/shared/contracts/listings'
 import { savedSearchesApi } from '@pulang/shared/contracts/saved-searches'
 import { t } from 'i18next'
 import { showToast } from '@/store/overlay-store'
@@ -5,8 +6,10 @@ import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from './
 
 const invalidates = [savedSearchesApi.listSavedSearches]
 
-export function useSavedSearches(): ApiQuery<typeof savedSearchesApi.listSavedSearches> {
-  return useApiQuery(savedSearchesApi.listSavedSearches, {})
+export function useSavedSearches(options?: {
+  staleTime: number
+}): ApiQuery<typeof savedSearchesApi.listSavedSearches> {
+  return useApiQuery(savedSearchesApi.listSavedSearches, {}, options)
 }
 
 export function useSaveSearch(): ApiMutation<typeof savedSearchesApi.createSavedSearch> {
@@ -19,7 +22,7 @@ export function useSaveSearch(): ApiMutation<typeof savedSearchesApi.createSaved
 /** A failure is not shown, since it only leaves the count of new matches as it was. */
 export function useMarkSearchViewed(): ApiMutation<typeof savedSearchesApi.markSavedSearchViewed> {
   return useApiMutation(savedSearchesApi.markSavedSearchViewed, {
-    invalidates,
+    invalidates: [...invalidates, listingsApi.browseListings],
     onError: () => undefined,
   })
 }

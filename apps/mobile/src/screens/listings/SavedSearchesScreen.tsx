@@ -9,7 +9,7 @@ import { useOpenBrowse } from '@/hooks/use-open-browse'
 
 export function SavedSearchesScreen(): JSX.Element {
   const { t } = useTranslation()
-  const searches = useSavedSearches()
+  const searches = useSavedSearches({ staleTime: 0 })
   const openBrowse = useOpenBrowse()
   return (
     <Screen title={t('listings.savedSearches.title')}>
