@@ -14,7 +14,13 @@ import {
 } from '@/lib/queued-write'
 import { isImportingPhotos } from '@/services/photos/photo-picker'
 import { enqueueWrite } from '@/services/queue/draft-queue'
-import { deleteAutosave, storeAutosave, useAutosaveStore, useQueueStore } from '@/store/draft-store'
+import {
+  buildAutosaveKey,
+  deleteAutosave,
+  storeAutosave,
+  useAutosaveStore,
+  useQueueStore,
+} from '@/store/draft-store'
 import { showToast } from '@/store/overlay-store'
 import { useZodForm } from './use-zod-form'
 
@@ -42,6 +48,11 @@ export interface DraftForm<Input extends FieldValues, Output> {
   enqueueDraft: (submission: DraftSubmission) => Promise<string | null>
 }
 
+// react-hook-form mutates its values in place.
+function cloneJson(values: object): object {
+  return JSON.parse(JSON.stringify(values)) as object
+}
+
 function findQueuedDraft(kind: WriteKind, recordId: string): Draft | undefined {
   const { writes } = useQueueStore.getState()
   return writes.filter((write) => write.draft && isSameRecord(write, { kind, recordId })).at(-1)
@@ -62,7 +73,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
   const { name, params } = useRoute()
   // A pending item's Edit button adds `pendingId`, since a new record is not on the server yet.
   const knownRecordId = record?.id ?? (params as { pendingId?: string } | undefined)?.pendingId
-  const autosaveKey = `${kind}:${knownRecordId ?? variant}`
+  const [autosaveKey, setAutosaveKey] = useState(buildAutosaveKey(kind, knownRecordId ?? variant))
 
   function loadSavedDraft(recordId: string): Draft {
     return (
@@ -84,6 +95,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
   })
   const { recordId } = initialDraft
   const draftRef = useRef(initialDraft)
+  const isEnqueuing = useRef(false)
   const [isRestored, setIsRestored] = useState(autosave !== undefined)
   // The defaults fill in fields that were added after the draft was stored.
   const initialValues = { ...defaultValues, ...initialDraft.values }
@@ -94,9 +106,9 @@ export function useDraftForm<Input extends FieldValues, Output>({
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          const json = JSON.stringify(values)
-          if (json === JSON.stringify(draftRef.current.values)) deleteAutosave(autosaveKey)
-          else storeAutosave(autosaveKey, { ...draftRef.current, values: JSON.parse(json) })
+          const isPristine = JSON.stringify(values) === JSON.stringify(draftRef.current.values)
+          if (isPristine) deleteAutosave(autosaveKey)
+          else storeAutosave(autosaveKey, { ...draftRef.current, values: cloneJson(values) })
         },
       }),
     [form, autosaveKey],
@@ -119,21 +131,27 @@ export function useDraftForm<Input extends FieldValues, Output>({
   }, [recordVersion])
 
   async function enqueueDraft(submission: DraftSubmission): Promise<string | null> {
+    if (isEnqueuing.current) return null
     if (isImportingPhotos()) {
       showToast(t('sync.photosPending'))
       return null
     }
     const { create, update, followUps, ...content } = submission
     const requests = selectDraftRequests(draftRef.current, { create, update, followUps })
-    const draft = { ...draftRef.current, wasQueued: true, values: form.getValues() }
+    const draft = { ...draftRef.current, wasQueued: true, values: cloneJson(form.getValues()) }
     draftRef.current = draft
+    isEnqueuing.current = true
     try {
       const writeId = await enqueueWrite({ ...content, kind, recordId, requests, draft })
       deleteAutosave(autosaveKey)
+      // Further input belongs to this record, and must not reappear in the next new one.
+      setAutosaveKey(buildAutosaveKey(kind, recordId))
       return writeId
     } catch {
       showToast(t('sync.storageFailed'))
       return null
+    } finally {
+      isEnqueuing.current = false
     }
   }
 

@@ -18,7 +18,6 @@ interface PhotoList {
   importingCount: number
   addPhotos: (source: PhotoSource) => void
   movePhoto: (photo: DraftPhoto, targetIndex: number) => void
-  replacePhoto: (photo: DraftPhoto, replacement: DraftPhoto) => void
   removePhoto: (photo: DraftPhoto) => void
 }
 
@@ -45,7 +44,7 @@ function useBackgroundUploads(photos: readonly DraftPhoto[]): void {
 export function usePhotoList({ value, onChange, maxCount }: PhotoListOptions): PhotoList {
   const { name, params } = useRoute()
   const [importingCount, setImportingCount] = useState(0)
-  // Imports and replacements finish asynchronously, and must apply to the list as it is by then.
+  // Imports finish asynchronously, and must apply to the list as it is by then.
   const latestPhotos = useRef(value)
   useEffect(() => {
     latestPhotos.current = value
@@ -83,8 +82,6 @@ export function usePhotoList({ value, onChange, maxCount }: PhotoListOptions): P
       photos.splice(targetIndex, 0, photo)
       setPhotos(photos)
     },
-    replacePhoto: ({ id }, replacement) =>
-      setPhotos(latestPhotos.current.map((photo) => (photo.id === id ? replacement : photo))),
     removePhoto: (photo) => setPhotos(listOtherPhotos(photo)),
   }
 }

@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import type { Draft, EditorRoute, QueueState } from '@/lib/queued-write'
+import type { Draft, EditorRoute, QueueState, WriteKind } from '@/lib/queued-write'
 import { createPrivateStore } from './private-store'
 
 export const useQueueStore = createPrivateStore<QueueState>('draft-queue', 1, {
@@ -20,6 +20,11 @@ export const useAutosaveStore = createPrivateStore<{ drafts: Record<string, Draf
 export const usePickerStore = createPrivateStore<{ route: EditorRoute | null }>('picker', 1, {
   route: null,
 })
+
+/** `name` is a record id, or the variant of a record that has never been queued. */
+export function buildAutosaveKey(kind: WriteKind, name: string): string {
+  return `${kind}:${name}`
+}
 
 export function storeAutosave(key: string, draft: Draft): void {
   useAutosaveStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }))

@@ -3,7 +3,8 @@ import { countCodePoints } from '@pulang/shared/rules/text'
 import type { JSX } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import type { ListingForm } from '@/lib/listing-form'
+import { listingFormSchema, type ListingForm } from '@/lib/listing-form'
+import { DescriptionAssistant } from '../assistant/DescriptionAssistant'
 import { FormTextField } from '../form/FormTextField'
 
 interface DescriptionFieldProps {
@@ -22,14 +23,22 @@ export function DescriptionField({ form, isMissing }: DescriptionFieldProps): JS
       ? t('listingEditor.description.shortfall', { count: shortfall })
       : `${length} / ${LISTING_LIMITS.maxDescriptionLength}`
   return (
-    <FormTextField
-      multiline
-      control={form.control}
-      name="description"
-      label={t('listingEditor.description.label')}
-      placeholder={t('listingEditor.description.placeholder')}
-      hint={hint}
-      {...(isMissing && { error: hint })}
-    />
+    <>
+      <FormTextField
+        multiline
+        control={form.control}
+        name="description"
+        label={t('listingEditor.description.label')}
+        placeholder={t('listingEditor.description.placeholder')}
+        hint={hint}
+        {...(isMissing && { error: hint })}
+      />
+      <DescriptionAssistant
+        description={description}
+        getFields={() => listingFormSchema.safeParse(form.getValues()).data ?? form.getValues()}
+        onDescriptionChange={(text) => form.setValue('description', text, { shouldValidate: true })}
+        onSummaryChange={(points) => form.setValue('summaryPoints', points)}
+      />
+    </>
   )
 }

@@ -30,8 +30,8 @@ export function EditorFooter({
     if (missingRequirements.length === 0) return undefined
     const limit = LISTING_LIMITS.minDescriptionLength
     const items = missingRequirements
-      .map((requirement) => t(`listingEditor.missing.items.${requirement}`, { limit }))
-      .join(t('listingEditor.missing.separator'))
+      .map((requirement): string => t(`listingEditor.missing.items.${requirement}`, { limit }))
+      .reduce((first, second) => t('listingEditor.missing.pair', { first, second }))
     return t('listingEditor.missing.message', { items })
   }
 

@@ -4,9 +4,8 @@ import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View, type ScrollView } from 'react-native'
 import { useListingEditor, type ListingEditorSource } from '@/hooks/use-listing-editor'
-import { ChoiceField } from '../form/ChoiceField'
+import { PhotoAssistant } from '../assistant/PhotoAssistant'
 import { FormTextField } from '../form/FormTextField'
-import { buildSpeciesOptions } from '../listings/pet-options'
 import { PhotoField } from '../photos/PhotoField'
 import { RestoredDraftNotice } from '../sync/RestoredDraftNotice'
 import { ScrollScreen } from '../ui/Screen'
@@ -15,6 +14,7 @@ import { DescriptionField } from './DescriptionField'
 import { DetailFields } from './DetailFields'
 import { EditorFooter } from './EditorFooter'
 import { LocationFields } from './LocationFields'
+import { SpeciesField } from './SpeciesField'
 import { SummaryPointsField } from './SummaryPointsField'
 
 interface ListingEditorProps extends Readonly<ListingEditorSource> {
@@ -62,16 +62,19 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
         control={form.control}
         name="photos"
         render={({ field }) => (
-          <PhotoField
-            label={t('listingEditor.photos.label')}
-            hint={t(`listingEditor.photos.${field.value.length > 0 ? 'editHint' : 'emptyHint'}`, {
-              limit: LISTING_LIMITS.maxPhotoCount,
-            })}
-            error={getMissingError('photo')}
-            maxCount={LISTING_LIMITS.maxPhotoCount}
-            value={field.value}
-            onChange={field.onChange}
-          />
+          <>
+            <PhotoField
+              label={t('listingEditor.photos.label')}
+              hint={t(`listingEditor.photos.${field.value.length > 0 ? 'editHint' : 'emptyHint'}`, {
+                limit: LISTING_LIMITS.maxPhotoCount,
+              })}
+              error={getMissingError('photo')}
+              maxCount={LISTING_LIMITS.maxPhotoCount}
+              value={field.value}
+              onChange={field.onChange}
+            />
+            <PhotoAssistant petId={draft.recordId} photos={field.value} onChange={field.onChange} />
+          </>
         )}
       />
       <FormTextField
@@ -87,10 +90,8 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
         control={form.control}
         name="species"
         render={({ field }) => (
-          <ChoiceField
-            label={t('pets.fields.species')}
+          <SpeciesField
             error={getMissingError('species')}
-            options={buildSpeciesOptions()}
             value={field.value}
             onChange={field.onChange}
           />
@@ -100,7 +101,11 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
       <SummaryPointsField form={form} />
       <View onLayout={({ nativeEvent }) => (locationOffset.current = nativeEvent.layout.y)}>
         <Section title={t('listingEditor.location.title')}>
-          <LocationFields form={form} error={getMissingError('location')} />
+          <LocationFields
+            form={form}
+            error={getMissingError('location')}
+            onSuggestionsShown={() => revealRequirement('location')}
+          />
         </Section>
       </View>
       <Section title={t('listingEditor.detailsTitle')}>

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { useState, type JSX } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useTowns } from '@/hooks/api/use-platform'
 import { formatLocality } from '@/lib/format'
 import type { ListingForm } from '@/lib/listing-form'
@@ -31,9 +32,15 @@ const LOCATION_FIELDS = ['state', 'city', 'lat', 'lng'] as const
 interface LocationFieldsProps {
   readonly form: ListingForm
   readonly error: string | undefined
+  /** Lets the screen scroll the suggestions clear of the keyboard. */
+  readonly onSuggestionsShown: () => void
 }
 
-export function LocationFields({ form, error }: LocationFieldsProps): JSX.Element {
+export function LocationFields({
+  form,
+  error,
+  onSuggestionsShown,
+}: LocationFieldsProps): JSX.Element {
   const { t } = useTranslation()
   const { data: towns = [] } = useTowns()
   const [state, city, lat, lng] = useWatch({ control: form.control, name: LOCATION_FIELDS })
@@ -67,7 +74,7 @@ export function LocationFields({ form, error }: LocationFieldsProps): JSX.Elemen
     gps.mutate(undefined, {
       onSuccess: (fix) => {
         if (typeof fix === 'string') return
-        setLocation(applyPoint(location, { lat: fix.lat, lng: fix.lng }, towns))
+        setLocation(applyPoint({ ...location, ...fix }, { lat: fix.lat, lng: fix.lng }, towns))
       },
     })
   }
@@ -84,17 +91,19 @@ export function LocationFields({ form, error }: LocationFieldsProps): JSX.Elemen
         onChangeText={typeCity}
       />
       {suggestions.length > 0 && (
-        <ListGroup>
-          {suggestions.map((town) => (
-            <ListRow
-              key={`${town.city} ${town.lat}`}
-              icon={MapPin}
-              title={formatLocality(town)}
-              trailing={null}
-              onPress={() => setLocation(town)}
-            />
-          ))}
-        </ListGroup>
+        <View onLayout={onSuggestionsShown}>
+          <ListGroup>
+            {suggestions.map((town) => (
+              <ListRow
+                key={`${town.city} ${town.lat}`}
+                icon={MapPin}
+                title={formatLocality(town)}
+                trailing={null}
+                onPress={() => setLocation(town)}
+              />
+            ))}
+          </ListGroup>
+        </View>
       )}
       <SelectField<StateName | null>
         label={t('pets.fields.state')}

@@ -26,7 +26,6 @@ export function AddPhotoTile({ icon, label, style, ...props }: AddPhotoTileProps
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -28,11 +28,6 @@ interface PhotoFieldProps extends FieldProps {
   readonly value: readonly DraftPhoto[]
   readonly onChange: (photos: DraftPhoto[]) => void
   readonly maxCount: number
-  /** Adds entries to the menu of a photo. */
-  readonly getPhotoActions?: (
-    photo: DraftPhoto,
-    replacePhoto: (replacement: DraftPhoto) => void,
-  ) => (SheetAction | false)[]
 }
 
 function useUploadError(photos: readonly DraftPhoto[]): string | undefined {
@@ -50,7 +45,6 @@ export function PhotoField({
   value,
   onChange,
   maxCount,
-  getPhotoActions,
   error,
   ...fieldProps
 }: PhotoFieldProps): JSX.Element {
@@ -64,7 +58,11 @@ export function PhotoField({
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_TILE_SIZE))
   const tileSize = Math.floor((contentWidth - (columnCount - 1) * spacing.sm) / columnCount)
   const tileStyle = { width: tileSize, height: tileSize }
-  const addTileStyle = { minWidth: tileSize, minHeight: tileSize }
+  const addTileStyle = {
+    width: tileSize,
+    minHeight: tileSize,
+    flexGrow: value.length === 0 ? 1 : 0,
+  }
   const canAdd = value.length < maxCount && photoList.importingCount === 0
 
   function getPhotoLabel(index: number): string {
@@ -77,7 +75,6 @@ export function PhotoField({
     const moveTo = (targetIndex: number) => () => photoList.movePhoto(photo, targetIndex)
     const isLast = index === value.length - 1
     return [
-      ...(getPhotoActions?.(photo, (next) => photoList.replacePhoto(photo, next)) ?? []),
       index > 0 && { label: t('photos.makeCover'), icon: Star, onPress: moveTo(0) },
       index > 1 && { label: t('photos.moveEarlier'), icon: ArrowLeft, onPress: moveTo(index - 1) },
       !isLast && { label: t('photos.moveLater'), icon: ArrowRight, onPress: moveTo(index + 1) },

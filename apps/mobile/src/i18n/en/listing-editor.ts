@@ -3,7 +3,7 @@ export const listingEditor = {
   photos: {
     label: 'Photos',
     emptyHint: 'Up to {{limit}}. Daylight and eye level work best.',
-    editHint: 'Tap a photo to move, enhance or remove it.',
+    editHint: 'Tap a photo to move or remove it.',
   },
   description: {
     label: 'Description',
@@ -42,7 +42,7 @@ export const listingEditor = {
   },
   missing: {
     message: 'Still needed to publish: {{items}}.',
-    separator: ',',
+    pair: '{{first}}, {{second}}',
     items: {
       photo: 'a photo',
       name: 'a name',

@@ -3,7 +3,7 @@ export const listingEditor = {
   photos: {
     label: 'Foto',
     emptyHint: 'Hingga {{limit}} keping. Paling cantik dalam cahaya siang, separas mata.',
-    editHint: 'Ketik foto untuk mengalih, mencantikkan atau membuangnya.',
+    editHint: 'Ketik foto untuk mengalih atau membuangnya.',
   },
   description: {
     label: 'Penerangan',
@@ -42,7 +42,7 @@ export const listingEditor = {
   },
   missing: {
     message: 'Masih diperlukan untuk diterbitkan: {{items}}.',
-    separator: ',',
+    pair: '{{first}}, {{second}}',
     items: {
       photo: 'foto',
       name: 'nama',

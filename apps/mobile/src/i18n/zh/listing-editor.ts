@@ -3,7 +3,7 @@ export const listingEditor = {
   photos: {
     label: '照片',
     emptyHint: '最多 {{limit}} 张。在自然光下平视拍摄效果最好。',
-    editHint: '点按照片可调整顺序、美化或移除。',
+    editHint: '点按照片可调整顺序或移除。',
   },
   description: {
     label: '介绍',
@@ -42,7 +42,7 @@ export const listingEditor = {
   },
   missing: {
     message: '发布前还需要：{{items}}。',
-    separator: '、',
+    pair: '{{first}}、{{second}}',
     items: {
       photo: '照片',
       name: '名字',

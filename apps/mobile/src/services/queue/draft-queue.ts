@@ -1,9 +1,15 @@
 import { onlineManager, type Query } from '@tanstack/react-query'
 import { t } from 'i18next'
+import pTimeout from 'p-timeout'
 import { generateId } from '@/lib/id'
 import { isUnsent, type QueuedWrite, type WriteContent } from '@/lib/queued-write'
 import { getErrorCode, translateError } from '@/lib/request-error'
-import { useQueueStore, useSendingStore } from '@/store/draft-store'
+import {
+  buildAutosaveKey,
+  deleteAutosave,
+  useQueueStore,
+  useSendingStore,
+} from '@/store/draft-store'
 import { showToast } from '@/store/overlay-store'
 import { useSessionStore } from '@/store/session-store'
 import { requestEnvelope } from '../api-client'
@@ -13,6 +19,7 @@ import { QueueEngine } from './queue-engine'
 
 const MIN_RETRY_DELAY_MS = 1000
 const MAX_RETRY_DELAY_MS = 60_000
+const MAX_WAIT_MS = 10_000
 
 let retryTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -20,14 +27,24 @@ function canSend(): boolean {
   return onlineManager.isOnline() && useSessionStore.getState().token !== null
 }
 
-async function refreshCache({ invalidates }: QueuedWrite): Promise<boolean> {
+async function refreshCache({ invalidates, recordId }: QueuedWrite): Promise<boolean> {
   const predicate = ({ queryKey }: Query): boolean =>
     invalidates.some(({ path }) => path === queryKey[0])
   // Invalidation does not restart a first fetch, whose response may predate the write.
   await queryClient.cancelQueries({
     predicate: (query) => predicate(query) && query.state.data === undefined,
   })
-  await queryClient.invalidateQueries({ predicate })
+  await Promise.all([
+    queryClient.invalidateQueries({ predicate }),
+    // The record is refetched even when it is not on screen, since the next edit may be offline.
+    queryClient.refetchQueries({
+      type: 'inactive',
+      predicate: (query) =>
+        predicate(query) &&
+        query.queryHash.includes(recordId) &&
+        query.options.queryFn !== undefined,
+    }),
+  ])
   return queryClient
     .getQueryCache()
     .findAll({ predicate, type: 'active' })
@@ -73,9 +90,9 @@ export async function enqueueWrite(content: WriteContent): Promise<string> {
   return writeId
 }
 
-/** Waits for the current attempt. While offline it resolves to `waiting` at once. */
+/** Waits briefly for the current attempt. While offline it resolves to `waiting` at once. */
 export async function waitForWrite(writeId: string): Promise<'sent' | 'waiting' | 'refused'> {
-  await flushQueue()
+  await pTimeout(flushQueue(), { milliseconds: MAX_WAIT_MS, message: false })
   const write = engine.findWrite(writeId)
   if (!write || !isUnsent(write)) return 'sent'
   return write.refusal ? 'refused' : 'waiting'
@@ -92,6 +109,7 @@ export async function overwriteWithWrite(writeId: string): Promise<void> {
 }
 
 export async function discardWrite(write: QueuedWrite): Promise<void> {
+  if (write.draft) deleteAutosave(buildAutosaveKey(write.kind, write.recordId))
   await engine.removeWrite(write.id)
   // Its first requests may have been applied, and the record's later writes were waiting for it.
   await Promise.all([refreshCache(write), flushQueue()])
