@@ -9,12 +9,32 @@ interface Confirmation {
   isDestructive?: boolean
 }
 
+/** A notification that arrived while the app is open. */
+export interface Banner {
+  title: string
+  body: string
+  path: string
+}
+
 interface OverlayState {
+  banner: Banner | null
   toast: { id: number; message: string } | null
   confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ toast: null, confirmation: null }))
+export const useOverlayStore = create<OverlayState>(() => ({
+  banner: null,
+  toast: null,
+  confirmation: null,
+}))
+
+export function showBanner(banner: Banner): void {
+  useOverlayStore.setState({ banner })
+}
+
+export function dismissBanner(): void {
+  useOverlayStore.setState({ banner: null })
+}
 
 export function showToast(message: string): void {
   useOverlayStore.setState(({ toast }) => ({ toast: { id: (toast?.id ?? 0) + 1, message } }))

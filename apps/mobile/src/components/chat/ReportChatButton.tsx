@@ -1,7 +1,12 @@
-export function ReportChatButton(_props: {
+import type { JSX } from 'react'
+import { OpenChatButton } from './OpenChatButton'
+
+interface ReportChatButtonProps {
   readonly reportId: string
   readonly label: string
   readonly suggestedText: string
-}): null {
-  return null
+}
+
+export function ReportChatButton({ reportId, ...props }: ReportChatButtonProps): JSX.Element {
+  return <OpenChatButton subjectType="report" id={reportId} {...props} />
 }

@@ -11,7 +11,6 @@ export const chat = {
   connecting: 'Reconnecting…',
   unnamedPet: 'Unnamed pet',
   removedPet: 'Removed post',
-  viewSubject: 'View {{name}}',
   status: {
     lost: 'Lost',
     found: 'Found',
@@ -52,7 +51,7 @@ export const chat = {
     discard: 'Delete unsent message',
     discardTitle: 'Delete this message?',
     discardBody: 'It has not been sent, and cannot be brought back.',
-    openPhoto: 'Open photo from {{name}}',
+    openPhoto: 'Open photo',
     loadEarlier: 'Load earlier messages',
   },
   safety: {
@@ -61,7 +60,6 @@ export const chat = {
     payment: "Meet the animal first. Don't pay a deposit or transfer money before you have.",
   },
   menu: {
-    viewPet: 'View pet',
     noReplyNeeded: 'No reply needed',
     replyDismissed: 'Removed from Needs reply',
   },
@@ -103,7 +101,6 @@ export const chat = {
       'Answer the four things every rescuer asks, once. Only people you enquire with see your card, in their own language.',
     invitation: 'Tell {{name}} about your home. It takes four taps, and goes with every enquiry.',
     fillIn: 'Fill in your card',
-    edit: 'Edit your card',
     remove: 'Remove my card',
     removeTitle: 'Remove your card?',
     removeBody: 'It will no longer be shown in any of your chats.',

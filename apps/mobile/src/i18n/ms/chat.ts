@@ -12,7 +12,6 @@ export const chat = {
   connecting: 'Menyambung semula…',
   unnamedPet: 'Haiwan tanpa nama',
   removedPet: 'Siaran yang dibuang',
-  viewSubject: 'Lihat {{name}}',
   status: {
     lost: 'Hilang',
     found: 'Dijumpai',
@@ -54,7 +53,7 @@ export const chat = {
     discard: 'Padam mesej yang tidak dihantar',
     discardTitle: 'Padam mesej ini?',
     discardBody: 'Mesej ini belum dihantar dan tidak boleh dikembalikan.',
-    openPhoto: 'Buka foto daripada {{name}}',
+    openPhoto: 'Buka foto',
     loadEarlier: 'Muatkan mesej terdahulu',
   },
   safety: {
@@ -63,7 +62,6 @@ export const chat = {
     payment: 'Jumpa haiwan itu dahulu. Jangan bayar deposit atau pindahkan wang sebelum berjumpa.',
   },
   menu: {
-    viewPet: 'Lihat haiwan',
     noReplyNeeded: 'Tidak perlu dibalas',
     replyDismissed: 'Dikeluarkan daripada Perlu dibalas',
   },
@@ -107,7 +105,6 @@ export const chat = {
     invitation:
       'Ceritakan tentang rumah anda kepada {{name}}. Hanya empat ketikan, dan ia disertakan dengan setiap pertanyaan.',
     fillIn: 'Isi kad anda',
-    edit: 'Sunting kad anda',
     remove: 'Buang kad saya',
     removeTitle: 'Buang kad anda?',
     removeBody: 'Kad ini tidak akan ditunjukkan lagi dalam mana-mana perbualan anda.',

@@ -11,7 +11,6 @@ export const chat = {
   connecting: '正在重新连接…',
   unnamedPet: '未命名的宠物',
   removedPet: '已移除的帖子',
-  viewSubject: '查看{{name}}',
   status: {
     lost: '走失',
     found: '拾获',
@@ -52,7 +51,7 @@ export const chat = {
     discard: '删除未发送的消息',
     discardTitle: '删除这条消息？',
     discardBody: '这条消息尚未发送，删除后无法恢复。',
-    openPhoto: '打开{{name}}发送的照片',
+    openPhoto: '打开照片',
     loadEarlier: '加载更早的消息',
   },
   safety: {
@@ -61,7 +60,6 @@ export const chat = {
     payment: '请先见到动物。见面之前，不要付订金或转账。',
   },
   menu: {
-    viewPet: '查看宠物',
     noReplyNeeded: '无需回复',
     replyDismissed: '已从“待回复”中移除',
   },
@@ -101,7 +99,6 @@ export const chat = {
     intro: '救助者常问的四个问题，只需回答一次。只有你咨询过的人才能看到，并以对方的语言显示。',
     invitation: '向{{name}}介绍你的家。只需点四下，之后每次咨询都会附上。',
     fillIn: '填写资料卡',
-    edit: '编辑资料卡',
     remove: '移除我的资料卡',
     removeTitle: '移除资料卡？',
     removeBody: '资料卡将不再显示在你的任何对话中。',

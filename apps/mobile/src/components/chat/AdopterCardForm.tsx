@@ -1,0 +1,111 @@
+import {
+  adopterCardSchema,
+  EXPERIENCE_LEVELS,
+  HOME_TYPES,
+  type AdopterCard,
+} from '@pulang/shared/contracts/adopter-card'
+import type { JSX } from 'react'
+import { Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { useDeleteAdopterCard, useSaveAdopterCard } from '@/hooks/api/use-adopter-card'
+import { useDiscardGuard } from '@/hooks/use-discard-guard'
+import { useZodForm } from '@/hooks/use-zod-form'
+import { requestConfirmation } from '@/store/overlay-store'
+import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { buildSpeciesOptions } from '../listings/pet-options'
+import { Button } from '../ui/Button'
+import { buildOptions, type Option } from '../ui/option'
+
+type SingleChoiceName = Exclude<keyof AdopterCard, 'otherPets'>
+
+interface AdopterCardFormProps {
+  readonly card: AdopterCard | null
+  readonly onDone: () => void
+}
+
+export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Element {
+  const { t } = useTranslation()
+  const { control, handleSubmit, formState } = useZodForm(
+    adopterCardSchema,
+    card ?? { otherPets: [] },
+  )
+  const leaveWithoutPrompt = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0)
+  const saveCard = useSaveAdopterCard()
+  const deleteCard = useDeleteAdopterCard()
+  const onSuccess = (): void => leaveWithoutPrompt(onDone)
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('chat.card.removeTitle'),
+      message: t('chat.card.removeBody'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    })
+    if (isConfirmed) deleteCard.mutate({}, { onSuccess })
+  }
+
+  function renderChoice(
+    name: SingleChoiceName,
+    options: Option<AdopterCard[SingleChoiceName]>[],
+  ): JSX.Element {
+    return (
+      <Controller
+        control={control}
+        name={name}
+        render={({ field, fieldState }) => (
+          <ChoiceField
+            label={t(`chat.card.${name}`)}
+            options={options}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    )
+  }
+
+  return (
+    <>
+      {renderChoice(
+        'home',
+        buildOptions(HOME_TYPES, (home) => t(`chat.card.homes.${home}`)),
+      )}
+      <Controller
+        control={control}
+        name="otherPets"
+        render={({ field }) => (
+          <MultiChoiceField
+            label={t('chat.card.otherPets')}
+            hint={t('chat.card.otherPetsHint')}
+            options={buildSpeciesOptions()}
+            values={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {renderChoice(
+        'experience',
+        buildOptions(EXPERIENCE_LEVELS, (level) => t(`chat.card.experiences.${level}`)),
+      )}
+      {renderChoice('willNeuter', [
+        { value: true, label: t('common.yes') },
+        { value: false, label: t('common.no') },
+        { value: null, label: t('common.notSure') },
+      ])}
+      <Button
+        label={t('common.save')}
+        loading={saveCard.isPending}
+        onPress={handleSubmit((body) => saveCard.mutate({ body }, { onSuccess }))}
+      />
+      {card && (
+        <Button
+          variant="text"
+          label={t('chat.card.remove')}
+          loading={deleteCard.isPending}
+          onPress={confirmRemoval}
+        />
+      )}
+    </>
+  )
+}

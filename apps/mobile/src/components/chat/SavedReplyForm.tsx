@@ -1,0 +1,77 @@
+import { savedReplyFieldsSchema, type SavedReply } from '@pulang/shared/contracts/saved-replies'
+import { useState, type JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  useCreateSavedReply,
+  useDeleteSavedReply,
+  useUpdateSavedReply,
+} from '@/hooks/api/use-saved-replies'
+import { useDiscardGuard } from '@/hooks/use-discard-guard'
+import { useZodForm } from '@/hooks/use-zod-form'
+import { generateId } from '@/lib/id'
+import { requestConfirmation } from '@/store/overlay-store'
+import { FormTextField } from '../form/FormTextField'
+import { Button } from '../ui/Button'
+
+interface SavedReplyFormProps {
+  /** Omitted for a new reply. */
+  readonly reply?: SavedReply
+  readonly onDone: () => void
+}
+
+export function SavedReplyForm({ reply, onDone }: SavedReplyFormProps): JSX.Element {
+  const { t } = useTranslation()
+  const [id] = useState(() => reply?.id ?? generateId())
+  const { control, handleSubmit, formState } = useZodForm(savedReplyFieldsSchema, {
+    text: reply?.text ?? '',
+  })
+  const leaveWithoutPrompt = useDiscardGuard(formState.isDirty)
+  const createReply = useCreateSavedReply()
+  const updateReply = useUpdateSavedReply()
+  const deleteReply = useDeleteSavedReply()
+  const onSuccess = (): void => leaveWithoutPrompt(onDone)
+
+  const saveReply = handleSubmit(({ text }) => {
+    if (!reply) return createReply.mutate({ body: { id, text } }, { onSuccess })
+    updateReply.mutate(
+      { params: { id }, body: { text, baseVersion: reply.version } },
+      { onSuccess },
+    )
+  })
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('chat.savedReplies.deleteTitle'),
+      message: t('chat.savedReplies.deleteBody'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    })
+    if (isConfirmed) deleteReply.mutate({ params: { id } }, { onSuccess })
+  }
+
+  return (
+    <>
+      <FormTextField
+        multiline
+        control={control}
+        name="text"
+        label={t('chat.savedReplies.label')}
+        hint={t('chat.savedReplies.hint')}
+        placeholder={t('chat.savedReplies.example')}
+      />
+      <Button
+        label={t('common.save')}
+        loading={createReply.isPending || updateReply.isPending}
+        onPress={saveReply}
+      />
+      {reply && (
+        <Button
+          variant="text"
+          label={t('common.delete')}
+          loading={deleteReply.isPending}
+          onPress={confirmDeletion}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,20 @@
+import type { SubjectSummary } from '@pulang/shared/contracts/conversations'
+import Archive from 'lucide-react-native/icons/archive'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListingStatusBadge } from '../listings/ListingStatusBadge'
+import { Badge } from '../ui/Badge'
+
+export function SubjectStatusBadge({ status }: Pick<SubjectSummary, 'status'>): JSX.Element {
+  const { t } = useTranslation()
+  switch (status) {
+    case 'lost':
+    case 'found':
+    case 'reunited':
+      return <Badge label={t(`chat.status.${status}`)} />
+    case 'unavailable':
+      return <Badge icon={Archive} label={t('chat.status.unavailable')} />
+    default:
+      return <ListingStatusBadge status={status} />
+  }
+}

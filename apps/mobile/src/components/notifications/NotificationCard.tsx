@@ -1,0 +1,54 @@
+import type { Notification, NotificationCategory } from '@pulang/shared/contracts/notifications'
+import { useLinkTo } from '@react-navigation/native'
+import type { LucideIcon } from 'lucide-react-native'
+import MapPinned from 'lucide-react-native/icons/map-pinned'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { formatTimeAgo } from '@/lib/format'
+import type { Tone } from '@/theme/colors'
+import { Badge } from '../ui/Badge'
+import { PressableCard } from '../ui/Card'
+import { IconTile } from '../ui/IconTile'
+import { Column, Row } from '../ui/Layout'
+import { Text } from '../ui/Text'
+
+const CATEGORY_STYLES: Record<NotificationCategory, { icon: LucideIcon; tone: Tone }> = {
+  messages: { icon: MessageCircle, tone: 'found' },
+  lostFound: { icon: MapPinned, tone: 'lost' },
+  adoption: { icon: PawPrint, tone: 'success' },
+  orders: { icon: ShoppingBag, tone: 'warning' },
+  account: { icon: ShieldCheck, tone: 'neutral' },
+}
+
+export function NotificationCard({
+  notification,
+}: {
+  readonly notification: Notification
+}): JSX.Element {
+  const { t } = useTranslation()
+  const openPath = useLinkTo()
+  const { category, title, body, path, isRead, createdAt } = notification
+  return (
+    <PressableCard onPress={() => openPath(path)}>
+      <Row gap="md" align="flex-start">
+        <IconTile {...CATEGORY_STYLES[category]} />
+        <Column gap="xs" fill>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" tone={isRead ? 'secondary' : 'neutral'}>
+            {body}
+          </Text>
+          <Row justify="space-between">
+            <Text variant="caption" tone="secondary">
+              {formatTimeAgo(createdAt)}
+            </Text>
+            {!isRead && <Badge tone="action" label={t('notifications.unread')} />}
+          </Row>
+        </Column>
+      </Row>
+    </PressableCard>
+  )
+}

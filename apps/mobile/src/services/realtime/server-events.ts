@@ -1,0 +1,69 @@
+import { conversationsApi } from '@pulang/shared/contracts/conversations'
+import type { Endpoint } from '@pulang/shared/contracts/endpoint'
+import { notificationsApi } from '@pulang/shared/contracts/notifications'
+import type { ServerEvent } from '@pulang/shared/contracts/socket'
+import { buildChatPath } from '@pulang/shared/rules/chat'
+import { useChatActivityStore } from '@/store/chat-store'
+import { showBanner, type Banner } from '@/store/overlay-store'
+import { buildQueryKey, invalidateEndpoints, queryClient } from '../query-client'
+import { receiveMessage } from './message-cache'
+
+const INVALIDATION_DELAY_MS = 250
+
+export const INBOX_ENDPOINTS = [
+  conversationsApi.listConversations,
+  conversationsApi.listConversationGroups,
+]
+const NOTIFICATION_ENDPOINTS = [
+  notificationsApi.listNotifications,
+  notificationsApi.countUnreadNotifications,
+]
+
+const staleEndpoints = new Set<Endpoint>()
+
+/** One message causes up to three events, which should cause one request per list. */
+function scheduleInvalidation(endpoints: Endpoint[]): void {
+  if (staleEndpoints.size === 0) {
+    setTimeout(() => {
+      void invalidateEndpoints([...staleEndpoints])
+      staleEndpoints.clear()
+    }, INVALIDATION_DELAY_MS)
+  }
+  for (const endpoint of endpoints) staleEndpoints.add(endpoint)
+}
+
+/** Refetches everything that events keep current, after a time in which some may have been missed. */
+export function refreshLiveData(): void {
+  scheduleInvalidation([
+    ...INBOX_ENDPOINTS,
+    ...NOTIFICATION_ENDPOINTS,
+    conversationsApi.countUnreadMessages,
+    conversationsApi.getConversation,
+    conversationsApi.listMessages,
+  ])
+}
+
+export function announceNotification(notification: Banner): void {
+  const { openConversationId } = useChatActivityStore.getState()
+  const isOnScreen = openConversationId && notification.path === buildChatPath(openConversationId)
+  if (!isOnScreen) showBanner(notification)
+}
+
+export function applyServerEvent(event: ServerEvent): void {
+  switch (event.type) {
+    case 'message.new':
+      void receiveMessage(event.message)
+      return scheduleInvalidation(INBOX_ENDPOINTS)
+    case 'unread.count':
+      queryClient.setQueryData(buildQueryKey(conversationsApi.countUnreadMessages), {
+        count: event.count,
+      })
+      // Reading a chat, on any device, also reads its notification.
+      return scheduleInvalidation([...INBOX_ENDPOINTS, ...NOTIFICATION_ENDPOINTS])
+    case 'notification.new':
+      announceNotification(event.notification)
+      return scheduleInvalidation(NOTIFICATION_ENDPOINTS)
+    case 'sync.required':
+      return refreshLiveData()
+  }
+}
