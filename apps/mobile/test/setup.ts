@@ -46,4 +46,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   }
 })
 
+// ws has the constructor of React Native's WebSocket, and reaches the real server.
+globalThis.WebSocket = class extends jest.requireActual('ws') {
+  constructor(...parameters) {
+    super(...parameters)
+    // Unlike React Native, Node throws an error event that has no listener.
+    this.on('error', () => undefined)
+  }
+}
+
 configure({ asyncUtilTimeout: 30_000 })

@@ -1,8 +1,10 @@
 import { hasRole } from '@pulang/shared/rules/roles'
+import Ban from 'lucide-react-native/icons/ban'
 import Bell from 'lucide-react-native/icons/bell'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import Flag from 'lucide-react-native/icons/flag'
 import Heart from 'lucide-react-native/icons/heart'
+import IdCard from 'lucide-react-native/icons/id-card'
 import LogOut from 'lucide-react-native/icons/log-out'
 import MapPinned from 'lucide-react-native/icons/map-pinned'
 import PawPrint from 'lucide-react-native/icons/paw-print'
@@ -67,6 +69,11 @@ export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account
               icon={Heart}
               title={t('account.menu.favourites')}
               onPress={() => navigate('Favourites')}
+            />
+            <ListRow
+              icon={IdCard}
+              title={t('chat.card.title')}
+              onPress={() => navigate('AdopterCard')}
             />
             <ListRow
               icon={MapPinned}
@@ -143,6 +150,14 @@ export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account
               iconTone="neutral"
               title={t('account.menu.notificationSettings')}
               onPress={() => navigate('NotificationSettings')}
+            />
+          )}
+          {user && (
+            <ListRow
+              icon={Ban}
+              iconTone="neutral"
+              title={t('chat.blocks.title')}
+              onPress={() => navigate('BlockedUsers')}
             />
           )}
           <ListRow
