@@ -39,8 +39,9 @@ export function buildOwnerCondition(ownerId: string, { status, q }: OwnListingFi
     isQuietGroup && IS_QUIET,
     q &&
       sql`(strpos(lower(name), lower(${q})) > 0
-        OR EXISTS (
-          SELECT FROM listing_codes WHERE listing_id = listings.id AND lower(code) = lower(${q}))
+        OR id IN (
+          SELECT listing_id FROM listing_codes
+          WHERE owner_id = ${ownerId} AND starts_with(lower(code), lower(${q})))
         OR search_vector @@ (SELECT to_tsquery('pet_search', ${buildSearchQuery(q)})))`,
   ])
 }

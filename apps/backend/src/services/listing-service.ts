@@ -15,6 +15,7 @@ import {
   type PublishRequirement,
 } from '@pulang/shared/rules/listing-lifecycle'
 import type { Transaction } from '../db/database'
+import { enqueueJob } from '../db/job-queue'
 import {
   findListing,
   insertListings,
@@ -33,6 +34,7 @@ import { hasEffectiveChanges } from '../lib/versioning'
 import type { AdoptionService } from './adoption-service'
 import type { Actor, Context } from './context'
 import { toOwnListing } from './listing-views'
+import { ANNOUNCE_MATCHES_JOB } from './match-service'
 import type { PhotoService } from './photo-service'
 
 const REQUIREMENT_TEXTS: Record<PublishRequirement, [field: string, text: string]> = {
@@ -119,6 +121,9 @@ export class ListingService {
 
       if (status === 'adopted') await this.adoptions.notifyEnquirers(transaction, row, adopterId)
       await updateListingStatuses(transaction, [listingId], change, this.context.clock.now())
+      if (status === 'available' && row.publishedAt === null) {
+        await enqueueJob(transaction, ANNOUNCE_MATCHES_JOB, { subjectIds: [listingId] })
+      }
     })
   }
 

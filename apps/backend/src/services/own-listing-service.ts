@@ -16,11 +16,16 @@ import {
   type ListingStatus,
 } from '@pulang/shared/rules/listing-lifecycle'
 import { z } from 'zod'
+import type { Transaction } from '../db/database'
+import { enqueueJob } from '../db/job-queue'
 import { updateListingStatuses } from '../db/listings'
 import { countOwnListings, listOwnCards, lockSelectedListings } from '../db/own-listings'
 import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import { toOwnListingCard } from './listing-views'
+import { ANNOUNCE_MATCHES_JOB } from './match-service'
+
+const MATCH_BATCH_SIZE = 200
 
 const groupCursorSchema = z.tuple([z.enum(LISTING_STATUSES), timeCursorSchema])
 
@@ -37,6 +42,15 @@ function countMissingRequirements(
     counts[requirement] = (counts[requirement] ?? 0) + 1
   }
   return counts
+}
+
+// Short jobs a second apart delay neither a shutdown nor the pushes queued behind them.
+async function enqueueMatchJobs(transaction: Transaction, listingIds: string[]): Promise<void> {
+  for (let offset = 0; offset < listingIds.length; offset += MATCH_BATCH_SIZE) {
+    const subjectIds = listingIds.slice(offset, offset + MATCH_BATCH_SIZE)
+    const delaySeconds = offset / MATCH_BATCH_SIZE
+    await enqueueJob(transaction, ANNOUNCE_MATCHES_JOB, { subjectIds }, { delaySeconds })
+  }
 }
 
 /** My Pets: the owner's view of all their listings, and changes to many at once. */
@@ -83,6 +97,7 @@ export class OwnListingService {
 
       const readyIds = ready.map((listing) => listing.id)
       await updateListingStatuses(transaction, readyIds, { status }, clock.now())
+      if (status === 'available') await enqueueMatchJobs(transaction, readyIds)
       return {
         changedCount: ready.length,
         skippedCount: rows.length - candidates.length,
