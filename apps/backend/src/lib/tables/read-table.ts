@@ -1,7 +1,7 @@
 import { ApiError } from '../api-error'
 import { CSV_DELIMITERS, decodeText, parseCsv, previewCsv } from './read-csv'
 import { readWorkbook } from './read-workbook'
-import type { Sheet, TableRow } from './sheet'
+import { MAX_COLUMN_COUNT, type Sheet, type TableRow } from './sheet'
 
 export interface Table {
   /** The worksheet that was read; null for CSV. */
@@ -14,24 +14,18 @@ export interface Table {
 }
 
 interface ReadOptions {
-  /** Returns how many distinct columns the caller recognises in a candidate header row. */
-  countKnownHeaders: (cells: string[]) => number
+  /** Returns the caller's name for a header that it recognises. */
+  findColumn: (header: string) => string | undefined
   /** The worksheet to read. The default is the one with the best header row. */
   sheetName?: string
 }
 
-const HEADER_SEARCH_ROW_COUNT = 30
-const MAX_COLUMN_COUNT = 500
+const HEADER_SEARCH_ROW_COUNT = 50
+const HEADER_SEARCH_TEXT_LENGTH = 65_536
+const MAX_HEADER_LENGTH = 200
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
-
-function cleanCell(cell: string): string {
-  return cell
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u00A0\u202F]/g, ' ')
-    .replace(/[\0\u200B\uFEFF\uD800-\uDFFF]/gu, '')
-    .normalize('NFC')
-    .trim()
-}
+// Binary data, PDF, markup or JSON.
+const OTHER_FORMAT_PATTERN = /\0|^\s*(%PDF|<[?!a-z]|(\[\s*)?\{)/i
 
 /** Returns the first item with the highest score. */
 function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
@@ -40,22 +34,23 @@ function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item |
 }
 
 // Recognised headers decide; among equals the widest row wins, which passes over a title.
-function findHeader(rows: string[][], options: ReadOptions): { index: number; score: number } {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row, index) => {
-    const cells = row.slice(0, MAX_COLUMN_COUNT).map(cleanCell).filter(Boolean)
-    return { index, score: options.countKnownHeaders(cells) * MAX_COLUMN_COUNT + cells.length }
-  })
-  return findBest(candidates, ({ score }) => score) ?? { index: 0, score: 0 }
+function scoreHeaderRow({ cells }: TableRow, { findColumn }: ReadOptions): number {
+  const headers = cells.filter((cell) => cell !== '' && cell.length <= MAX_HEADER_LENGTH)
+  const knownColumns = new Set(headers.flatMap((header) => findColumn(header) ?? []))
+  return knownColumns.size * MAX_COLUMN_COUNT + headers.length
+}
+
+function scoreSheet(rows: TableRow[], options: ReadOptions): number {
+  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT)
+  return Math.max(0, ...candidates.map((row) => scoreHeaderRow(row, options)))
 }
 
 function readCsvSheet(content: Buffer, options: ReadOptions): Sheet {
-  const text = decodeText(content).replace(/\r+\n?/g, '\n')
-  if (text.includes('\0') || /^\s*(%PDF|<[?!a-z]|\[?\s*\{)/i.test(text.slice(0, 100))) {
-    throw new ApiError('TABLE_UNREADABLE')
-  }
-  const delimiter = findBest(
-    CSV_DELIMITERS,
-    (candidate) => findHeader(previewCsv(text, candidate, HEADER_SEARCH_ROW_COUNT), options).score,
+  const text = decodeText(content).replace(/\r\r\n|\r\n?/g, '\n')
+  const opening = text.slice(0, HEADER_SEARCH_TEXT_LENGTH)
+  if (OTHER_FORMAT_PATTERN.test(opening)) throw new ApiError('TABLE_UNREADABLE')
+  const delimiter = findBest(CSV_DELIMITERS, (candidate) =>
+    scoreSheet(previewCsv(opening, candidate, HEADER_SEARCH_ROW_COUNT), options),
   )
   return { name: null, rows: parseCsv(text, delimiter ?? ',') }
 }
@@ -64,20 +59,21 @@ function readCsvSheet(content: Buffer, options: ReadOptions): Sheet {
 export async function readTable(content: Buffer, options: ReadOptions): Promise<Table> {
   const isWorkbook = content.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)
   const allSheets = isWorkbook ? await readWorkbook(content) : [readCsvSheet(content, options)]
-  const sheets = allSheets.filter(({ rows }) => findHeader(rows, options).score > 0)
+  const sheets = allSheets.filter(({ rows }) => rows.length > 1)
   const sheet =
     options.sheetName === undefined
-      ? findBest(sheets, ({ rows }) => findHeader(rows, options).score)
+      ? findBest(sheets, ({ rows }) => scoreSheet(rows, options))
       : sheets.find(({ name }) => name === options.sheetName)
-  if (!sheet) throw new ApiError('TABLE_EMPTY')
+  const candidates = sheet?.rows.slice(0, HEADER_SEARCH_ROW_COUNT) ?? []
+  const header = findBest(candidates, (row) => scoreHeaderRow(row, options))
+  if (!sheet || !header) throw new ApiError('TABLE_EMPTY')
 
-  const headerIndex = findHeader(sheet.rows, options).index
-  const headers = (sheet.rows[headerIndex] ?? []).slice(0, MAX_COLUMN_COUNT).map(cleanCell)
-  const rows = sheet.rows.flatMap((row, index): TableRow[] => {
-    const cells = row.slice(0, MAX_COLUMN_COUNT).map(cleanCell)
-    const isData = cells.some((cell, columnIndex) => cell !== '' && cell !== headers[columnIndex])
-    return index > headerIndex && isData ? [{ rowNumber: index + 1, cells }] : []
-  })
+  const rows = sheet.rows.filter(
+    ({ rowNumber, cells }) =>
+      rowNumber > header.rowNumber && header.cells.some((cell, index) => cell !== cells[index]),
+  )
+  if (rows.length === 0) throw new ApiError('TABLE_EMPTY')
   const sheetNames = sheets.flatMap(({ name }) => name ?? [])
+  const headers = header.cells.map((cell) => cell.slice(0, MAX_HEADER_LENGTH))
   return { sheetName: sheet.name, sheetNames, headers, rows }
 }

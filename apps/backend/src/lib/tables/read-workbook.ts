@@ -1,7 +1,7 @@
 import { unzipSync, zipSync, type Unzipped } from 'fflate'
 import readExcelFile, { type CellValue } from 'read-excel-file/node'
 import { ApiError } from '../api-error'
-import type { Sheet } from './sheet'
+import { buildTableRow, MAX_ROW_COUNT, type Sheet } from './sheet'
 
 const MAX_DECOMPRESSED_BYTES = 50 * 1024 * 1024
 
@@ -27,10 +27,11 @@ export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   try {
     const boundedArchive = zipSync(extractXmlEntries(content), { level: 0 })
     const worksheets = await readExcelFile(Buffer.from(boundedArchive))
-    return worksheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((row) => row.map(formatCell)),
-    }))
+    return worksheets.map(({ sheet, data }) => {
+      const rows = data.flatMap((row, index) => buildTableRow(row.map(formatCell), index + 1) ?? [])
+      if (rows.length > MAX_ROW_COUNT) throw new ApiError('TABLE_TOO_LARGE')
+      return { name: sheet, rows }
+    })
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError('TABLE_UNREADABLE')
   }

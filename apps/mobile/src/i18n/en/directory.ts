@@ -1,3 +1,72 @@
-export const directory = {}
+export const directory = {
+  search: 'Search vets and pet stores',
+  showMap: 'Map',
+  showList: 'List',
+  call: 'Call',
+  directions: 'Directions',
+  noApp: 'This device has no app that can open this.',
+  emptyTitle: 'No places listed yet',
+  emptyBody: 'Vets and pet stores will appear here as they are added.',
+  noMatchTitle: 'No places match',
+  noMatchBody: 'Try another name, or fewer filters.',
+  osmCredit: 'Includes data © OpenStreetMap contributors',
+  correctOnOsm: 'Correct this on OpenStreetMap',
+  servicesTitle: 'Services',
+  types: {
+    vet: 'Vet',
+    store: 'Pet store',
+  },
+  filters: {
+    vet: 'Vets',
+    store: 'Pet stores',
+    openNow: 'Open now',
+    allStates: 'All states',
+  },
+  status: {
+    open: 'Open',
+    closed: 'Closed',
+    unknown: 'Hours unknown',
+  },
+  hours: {
+    title: 'Opening hours',
+    today: 'Today',
+    allDay: '24 hours',
+    opensAt: 'Opens {{time}}',
+    closesAt: 'Closes {{time}}',
+    callFirst: 'Call first',
+    uncertainPeriod: '{{period}} (call first)',
+    holidayNote: 'Malaysian time. Hours can change around public holidays, so call before you go.',
+    notListed: 'No hours are listed. Check before you go.',
+    asListed: 'Listed as “{{hours}}”. Check before you go.',
+  },
+  nearestVet: {
+    title: 'Nearest open vet',
+    callAhead: 'Call as you leave, so they can get ready.',
+    noneOpen:
+      'We know of no vet that is open right now. Call the nearest ones: some answer after hours.',
+    possiblyOpen: 'Nearby, and may be open',
+    alsoOpen: 'Also open now',
+    closedNow: 'Nearby, but closed now',
+    emptyTitle: 'No vets listed yet',
+    emptyBody: 'In an emergency, search for “klinik haiwan” in your maps app and call ahead.',
+  },
+  services: {
+    emergency: 'Emergencies',
+    vaccination: 'Vaccination',
+    neutering: 'Neutering',
+    surgery: 'Surgery',
+    dental: 'Dental care',
+    exotic_pets: 'Exotic pets',
+    house_calls: 'House calls',
+    boarding: 'Boarding',
+    grooming: 'Grooming',
+    supplies: 'Food and supplies',
+    delivery: 'Delivery',
+  },
+}
 
-export const directoryErrors = {}
+export const directoryErrors = {
+  ACCOUNT_NOT_FOUND: 'Nobody has signed in with this address. Ask them to sign in once first.',
+  LAST_ADMIN: 'Pulang needs at least one admin. Make someone else an admin first.',
+  HOURS_UNREADABLE: 'We can’t read these hours. Use 24-hour times, such as Mo-Fr 09:00-18:00.',
+}

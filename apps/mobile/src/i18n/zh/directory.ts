@@ -1,3 +1,71 @@
-export const directory = {}
+export const directory = {
+  search: '搜索兽医或宠物店',
+  showMap: '地图',
+  showList: '列表',
+  call: '拨打电话',
+  directions: '导航',
+  noApp: '这台设备没有可以打开它的应用。',
+  emptyTitle: '还没有收录任何地点',
+  emptyBody: '兽医诊所和宠物店收录后会显示在这里。',
+  noMatchTitle: '没有符合的地点',
+  noMatchBody: '换个名称，或减少筛选条件试试。',
+  osmCredit: '部分数据 © OpenStreetMap 贡献者',
+  correctOnOsm: '到 OpenStreetMap 更正资料',
+  servicesTitle: '服务',
+  types: {
+    vet: '兽医诊所',
+    store: '宠物店',
+  },
+  filters: {
+    vet: '兽医',
+    store: '宠物店',
+    openNow: '营业中',
+    allStates: '所有州属',
+  },
+  status: {
+    open: '营业中',
+    closed: '休息',
+    unknown: '营业时间不详',
+  },
+  hours: {
+    title: '营业时间',
+    today: '今天',
+    allDay: '24 小时',
+    opensAt: '{{time}} 开门',
+    closesAt: '营业至 {{time}}',
+    callFirst: '请先致电',
+    uncertainPeriod: '{{period}}（请先致电）',
+    holidayNote: '马来西亚时间。公共假期前后可能有变动，出发前请先致电。',
+    notListed: '没有营业时间资料，出发前请先确认。',
+    asListed: '资料写着“{{hours}}”，出发前请先确认。',
+  },
+  nearestVet: {
+    title: '最近营业的兽医',
+    callAhead: '出发时先致电，让诊所做好准备。',
+    noneOpen: '目前没有已知在营业的兽医。请致电最近的几家，有些在非营业时间也会接听。',
+    possiblyOpen: '就在附近，可能有营业',
+    alsoOpen: '其他营业中的兽医',
+    closedNow: '就在附近，但现在休息',
+    emptyTitle: '还没有收录任何兽医',
+    emptyBody: '情况紧急时，请在地图应用搜索“klinik haiwan”并先致电。',
+  },
+  services: {
+    emergency: '急诊',
+    vaccination: '疫苗接种',
+    neutering: '绝育',
+    surgery: '手术',
+    dental: '牙科',
+    exotic_pets: '特殊宠物',
+    house_calls: '上门看诊',
+    boarding: '寄养',
+    grooming: '美容',
+    supplies: '食品与用品',
+    delivery: '送货',
+  },
+}
 
-export const directoryErrors = {}
+export const directoryErrors = {
+  ACCOUNT_NOT_FOUND: '还没有人用这个地址登录过。请对方先登录一次。',
+  LAST_ADMIN: 'Pulang 至少需要一位管理员。请先把其他人设为管理员。',
+  HOURS_UNREADABLE: '无法识别这个营业时间。请使用 24 小时制，例如 Mo-Fr 09:00-18:00。',
+}

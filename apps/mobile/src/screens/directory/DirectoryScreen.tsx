@@ -1,3 +1,91 @@
-export function DirectoryScreen(): null {
-  return null
+import type { PlaceFilters } from '@pulang/shared/contracts/places'
+import List from 'lucide-react-native/icons/list'
+import MapIcon from 'lucide-react-native/icons/map'
+import { useState, type JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { PlaceFilterChips } from '@/components/directory/PlaceFilterChips'
+import { PlaceList } from '@/components/directory/PlaceList'
+import { PlaceMap } from '@/components/directory/PlaceMap'
+import { Button } from '@/components/ui/Button'
+import type { EmptyStateProps } from '@/components/ui/EmptyState'
+import { Screen } from '@/components/ui/Screen'
+import { SearchField } from '@/components/ui/SearchField'
+import { useGateways } from '@/gateways/gateways'
+import { usePlaces } from '@/hooks/api/use-places'
+import { useDebouncedValue } from '@/hooks/use-debounced-value'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { useUserLocation } from '@/store/preferences-store'
+import { spacing } from '@/theme/tokens'
+
+export function DirectoryScreen(): JSX.Element {
+  const { t } = useTranslation()
+  const { lat, lng, source } = useUserLocation()
+  const isOnline = useIsOnline()
+  const isMapAvailable = useGateways().map !== undefined && isOnline
+  const [prefersMap, setPrefersMap] = useState(source === 'gps')
+  const [filters, setFilters] = useState<PlaceFilters>({})
+  const changeFilters = (changes: PlaceFilters): void => setFilters({ ...filters, ...changes })
+
+  const q = useDebouncedValue(filters.q?.trim() || undefined)
+  const query = { ...filters, q, lat, lng }
+  const places = usePlaces(query)
+  // The list explains an error or an empty result; a bare map would not.
+  const showsMap = isMapAvailable && prefersMap && !places.isError && places.data?.length !== 0
+
+  const emptyState: EmptyStateProps = Object.values({ ...filters, q }).some(Boolean)
+    ? {
+        illustration: 'search',
+        title: t('directory.noMatchTitle'),
+        message: t('directory.noMatchBody'),
+        action: { label: t('listings.browse.clearFilters'), onPress: () => setFilters({}) },
+      }
+    : {
+        illustration: 'directory',
+        title: t('directory.emptyTitle'),
+        message: t('directory.emptyBody'),
+      }
+  const list = (
+    <PlaceList query={places} empty={emptyState} scrollResetKey={JSON.stringify(query)} />
+  )
+
+  const toolbar = (
+    <>
+      <SearchField
+        label={t('directory.search')}
+        value={filters.q ?? ''}
+        onChange={(text) => changeFilters({ q: text })}
+      />
+      <PlaceFilterChips filters={filters} onChange={changeFilters} />
+    </>
+  )
+  const viewToggle = isMapAvailable && (
+    <Button
+      variant="text"
+      icon={prefersMap ? List : MapIcon}
+      label={t(prefersMap ? 'directory.showList' : 'directory.showMap')}
+      onPress={() => setPrefersMap(!prefersMap)}
+      style={styles.viewToggle}
+    />
+  )
+
+  return (
+    <Screen
+      isRoot
+      width="wide"
+      title={t('common.tabs.directory')}
+      actions={viewToggle}
+      toolbar={toolbar}
+    >
+      {showsMap ? (
+        <PlaceMap query={query} nearestPlaces={places.data ?? []} fallback={list} />
+      ) : (
+        list
+      )}
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  viewToggle: { marginRight: spacing.sm },
+})

@@ -1,0 +1,93 @@
+import sql from 'sql-template-tag'
+import type { ExportedListing } from '../lib/imports/export-listings'
+import type { PhotoCandidate } from '../lib/imports/match-photos'
+import type { ParsedRow } from '../lib/imports/parse-spreadsheet'
+import type { MatchedListing } from '../lib/imports/plan-row'
+import type { Queryable, Transaction } from './database'
+
+export interface ListingCode extends Pick<
+  ParsedRow,
+  'importKey' | 'code' | 'valueHashes' | 'photoFileNames'
+> {
+  listingId: string
+}
+
+const LISTING_COLUMNS = sql`
+  listings.id, visible_status, name, species, breed, birth_day, gender, colours, vaccinated, spayed,
+  group_size, fee_sen, state, city, lat, lng, description, summary_points, photo_ids`
+
+const IS_OPEN_LISTING = sql`NOT is_deleted AND visible_status IN ('draft', 'available', 'reserved')`
+
+/** Locks the owner's listings that have one of `importKeys`, or one of `listingIds` as their key. */
+export function lockListingsByImportKey(
+  transaction: Transaction,
+  ownerId: string,
+  { importKeys, listingIds }: { importKeys: string[]; listingIds: string[] },
+): Promise<(MatchedListing & { importKey: string })[]> {
+  return transaction.queryRows(sql`
+    SELECT ${LISTING_COLUMNS}, import_key, value_hashes
+    FROM (
+      SELECT listing_id, import_key, value_hashes FROM listing_codes
+      WHERE owner_id = ${ownerId} AND import_key = ANY(${importKeys})
+      UNION ALL
+      SELECT id, id::text, '{}' FROM unnest(${listingIds}::uuid[]) AS id
+    ) AS keys
+    JOIN listings ON listings.id = listing_id
+    WHERE owner_id = ${ownerId} AND NOT is_deleted
+    ORDER BY listings.id FOR NO KEY UPDATE OF listings`)
+}
+
+/** A blank cell has no hash, so it keeps the stored one. */
+export async function upsertListingCodes(
+  transaction: Transaction,
+  ownerId: string,
+  codes: ListingCode[],
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO listing_codes AS stored
+      (owner_id, import_key, code, listing_id, value_hashes, photo_file_names)
+    SELECT ${ownerId}, input.* FROM json_to_recordset(${JSON.stringify(codes)}) AS input (
+      "importKey" text, code text, "listingId" uuid, "valueHashes" jsonb, "photoFileNames" text[])
+    ON CONFLICT (owner_id, import_key) DO UPDATE SET
+      listing_id = excluded.listing_id,
+      value_hashes = CASE WHEN stored.listing_id = excluded.listing_id
+        THEN stored.value_hashes || excluded.value_hashes ELSE excluded.value_hashes END,
+      photo_file_names = coalesce(nullif(excluded.photo_file_names, '{}'), stored.photo_file_names)`)
+}
+
+export async function countImportedListings(database: Queryable, ownerId: string): Promise<number> {
+  const { count } = await database.queryOne<{ count: number }>(sql`
+    SELECT count(*) FROM listing_codes WHERE owner_id = ${ownerId}`)
+  return count
+}
+
+export async function listOpenListingNames(
+  database: Queryable,
+  ownerId: string,
+): Promise<string[]> {
+  const rows = await database.queryRows<{ name: string }>(sql`
+    SELECT DISTINCT name FROM listings
+    WHERE owner_id = ${ownerId} AND name <> '' AND ${IS_OPEN_LISTING}`)
+  return rows.map(({ name }) => name)
+}
+
+export function listPhotoCandidates(
+  database: Queryable,
+  ownerId: string,
+): Promise<PhotoCandidate[]> {
+  return database.queryRows(sql`
+    SELECT id, name, code, photo_file_names
+    FROM listing_codes JOIN listings ON listings.id = listing_id
+    WHERE listing_codes.owner_id = ${ownerId} AND ${IS_OPEN_LISTING}`)
+}
+
+export function listExportedListings(
+  database: Queryable,
+  ownerId: string,
+): Promise<ExportedListing[]> {
+  return database.queryRows(sql`
+    SELECT ${LISTING_COLUMNS}, code
+    FROM listings LEFT JOIN listing_codes ON listing_id = listings.id
+    WHERE listings.owner_id = ${ownerId} AND NOT is_deleted
+    ORDER BY created_at, length(code), code, listings.id`)
+}

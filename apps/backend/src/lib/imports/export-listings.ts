@@ -1,0 +1,47 @@
+import type { ListingStatus } from '@pulang/shared/rules/listing-lifecycle'
+import type { StoredListingFields } from '../listings/listing-record'
+import { writeCsv, type CsvCell } from '../tables/write-csv'
+import { MILLISECONDS_PER_DAY } from './parse-date'
+
+export interface ExportedListing extends StoredListingFields {
+  id: string
+  code: string | null
+  visibleStatus: ListingStatus
+}
+
+function formatAnswer(answer: boolean | null): string {
+  if (answer === null) return 'not sure'
+  return answer ? 'yes' : 'no'
+}
+
+function formatEpochDay(epochDay: number | null): string | null {
+  return epochDay === null
+    ? null
+    : new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10)
+}
+
+const CELL_FORMATTERS: Record<string, (listing: ExportedListing) => CsvCell> = {
+  // An import accepts the id of one of the lister's own listings in place of a code.
+  Code: ({ code, id }) => code ?? id,
+  Name: ({ name }) => name,
+  Species: ({ species }) => species,
+  Breed: ({ breed }) => breed,
+  // Unlike an age, a date stays true however long the file is kept.
+  'Date of birth (estimated)': ({ birthDay }) => formatEpochDay(birthDay),
+  Gender: ({ gender }) => gender,
+  Colours: ({ colours }) => colours.join(', '),
+  Vaccinated: ({ vaccinated }) => formatAnswer(vaccinated),
+  Spayed: ({ spayed }) => formatAnswer(spayed),
+  State: ({ state }) => state,
+  City: ({ city }) => city,
+  Description: ({ description }) => description,
+  Quantity: ({ groupSize }) => groupSize,
+  'Fee (RM)': ({ feeSen }) => feeSen / 100,
+  Status: ({ visibleStatus }) => visibleStatus,
+}
+
+export function writeListingsCsv(listings: ExportedListing[]): Buffer {
+  const formatters = Object.values(CELL_FORMATTERS)
+  const rows = listings.map((listing) => formatters.map((formatCell) => formatCell(listing)))
+  return writeCsv(Object.keys(CELL_FORMATTERS), rows)
+}

@@ -1,0 +1,125 @@
+import { TZDate } from '@date-fns/tz'
+import type { StateName } from '@pulang/shared/geo/states'
+import { MALAYSIA_TIME_ZONE } from '@pulang/shared/rules/locale'
+import {
+  DAYS_PER_WEEK,
+  MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+  type Period,
+  type WeeklySchedule,
+} from '@pulang/shared/rules/weekly-schedule'
+import { addDays } from 'date-fns/addDays'
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval'
+import { getISODay } from 'date-fns/getISODay'
+import { lightFormat } from 'date-fns/lightFormat'
+import { parseISO } from 'date-fns/parseISO'
+import { LRUCache } from 'lru-cache'
+import OpeningHours from 'opening_hours'
+import { isPublicHoliday } from './public-holidays'
+
+// The opening_hours library works in the process's time zone. Every Date given to it is therefore
+// a local one whose calendar fields are Malaysia's, and only calendar fields are read back.
+
+export interface CompiledHours {
+  /** Null if the hours cannot be parsed. */
+  schedule: WeeklySchedule | null
+  /** The schedule differs from week to week, so it must be compiled again each day. */
+  isDateDependent: boolean
+}
+
+export const UNKNOWN_HOURS: CompiledHours = { schedule: null, isDateDependent: false }
+
+const WEEKDAY_SELECTORS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa']
+const PUBLIC_HOLIDAY_PATTERN = /\b(?:PH|public holidays?|cuti (?:umum|am))\b/gi
+const SCHOOL_HOLIDAY_PATTERN = /\bSH\b/g
+const HALF_WEEK_DAY_COUNT = 4
+
+const compiledHoursCache = new LRUCache<string, CompiledHours>({ max: 2000 })
+
+/** Returns the date in Malaysia as YYYY-MM-DD. */
+export function getMalaysianDate(now: Date): string {
+  return lightFormat(new TZDate(now, MALAYSIA_TIME_ZONE), 'yyyy-MM-dd')
+}
+
+/**
+ * The library has no Malaysian holidays. Within half a week a weekday identifies a date, so PH is
+ * replaced by the weekdays of the holidays, plus one weekday outside the range to keep it valid.
+ */
+function replaceHolidaySelectors(hours: string, state: StateName, start: Date, end: Date): string {
+  const unusedDay = addDays(start, -2)
+  // The day before `start` counts, since its hours may run past midnight.
+  const days = eachDayOfInterval({ start: addDays(start, -1), end: addDays(end, -1) })
+  const toSelector = (selectedDays: Date[]): string =>
+    selectedDays.map((day) => WEEKDAY_SELECTORS[day.getDay()]).join(',')
+  return hours
+    .replace(SCHOOL_HOLIDAY_PATTERN, toSelector([unusedDay]))
+    .replace(PUBLIC_HOLIDAY_PATTERN, () =>
+      toSelector([unusedDay, ...days.filter((day) => isPublicHoliday(day, state))]),
+    )
+}
+
+function toMinuteOfWeek(date: Date): number {
+  return (getISODay(date) - 1) * MINUTES_PER_DAY + date.getHours() * 60 + date.getMinutes()
+}
+
+function toPeriod([startDate, endDate]: [Date, Date, ...unknown[]]): Period {
+  const [start, end] = [toMinuteOfWeek(startDate), toMinuteOfWeek(endDate)]
+  return [start, end > start ? end : end + MINUTES_PER_WEEK]
+}
+
+/** Sorts periods and joins those that touch, including across the end of the week. */
+function mergePeriods(periods: Period[]): Period[] {
+  const merged: Period[] = []
+  for (const [start, end] of periods.toSorted(([first], [second]) => first - second)) {
+    const previous = merged.at(-1)
+    if (previous?.[1] === start) previous[1] = end
+    else merged.push([start, end])
+  }
+  const [first, ...rest] = merged
+  const last = rest.at(-1)
+  if (!first || last?.[1] !== first[0] + MINUTES_PER_WEEK) return merged
+  last[1] = first[1] + MINUTES_PER_WEEK
+  return rest
+}
+
+function evaluateHours(hours: string, state: StateName, today: Date): CompiledHours {
+  const midweek = addDays(today, HALF_WEEK_DAY_COUNT)
+  const halves = [
+    { start: today, end: midweek },
+    { start: midweek, end: addDays(today, DAYS_PER_WEEK) },
+  ].map(({ start, end }) => {
+    const rules = new OpeningHours(replaceHolidaySelectors(hours, state, start, end))
+    return { rules, intervals: rules.getOpenIntervals(start, end) }
+  })
+  const intervals = halves.flatMap((half) => half.intervals)
+  return {
+    schedule: {
+      open: mergePeriods(intervals.filter(([, , isUnknown]) => !isUnknown).map(toPeriod)),
+      uncertain: mergePeriods(intervals.filter(([, , isUnknown]) => isUnknown).map(toPeriod)),
+    },
+    isDateDependent:
+      hours.search(PUBLIC_HOLIDAY_PATTERN) >= 0 ||
+      halves.some(({ rules }) => !rules.isWeekStable()),
+  }
+}
+
+// The library reads "9-5" and "9:00-5:30" as overnight, although the afternoon is usually meant.
+function hasAmbiguousClosingTime(hours: string): boolean {
+  const ranges = hours.matchAll(
+    /(\d+)(?:[:.]\d\d)? *(?:am)? *[-–] *([1-9])(?:[:.]\d\d)?(?![\d:.\]]| *[ap]\.?m)/gi,
+  )
+  return Array.from(ranges).some(([, opening, closing]) => Number(closing) <= Number(opening))
+}
+
+/** Compiles opening_hours text for the seven days from `date` (YYYY-MM-DD). */
+export function compileHours(hours: string, state: StateName, date: string): CompiledHours {
+  if (hasAmbiguousClosingTime(hours)) return UNKNOWN_HOURS
+  const cacheKey = `${date}/${state}/${hours}`
+  try {
+    const compiled = compiledHoursCache.get(cacheKey) ?? evaluateHours(hours, state, parseISO(date))
+    compiledHoursCache.set(cacheKey, compiled)
+    return compiled
+  } catch {
+    return UNKNOWN_HOURS
+  }
+}

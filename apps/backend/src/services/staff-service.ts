@@ -1,0 +1,38 @@
+import type { RoleChange, StaffMember } from '@pulang/shared/contracts/staff'
+import { parseContactAddress } from '@pulang/shared/rules/contact'
+import type { Transaction } from '../db/database'
+import { acquireLock } from '../db/locks'
+import { findAccountByAddress, listActiveAdminIds, listStaff } from '../db/staff'
+import { updateUserRole } from '../db/users'
+import { ApiError } from '../lib/api-error'
+import type { Context } from './context'
+
+/** The lock lasts until the commit, so two admins cannot remove each other at the same time. */
+async function assertNotLastAdmin(transaction: Transaction, userId: string): Promise<void> {
+  await acquireLock(transaction, 'admins')
+  const adminIds = await listActiveAdminIds(transaction)
+  if (adminIds.length === 1 && adminIds.includes(userId)) throw new ApiError('LAST_ADMIN')
+}
+
+export class StaffService {
+  constructor(private readonly context: Context) {}
+
+  listStaff(): Promise<StaffMember[]> {
+    return listStaff(this.context.database)
+  }
+
+  /** The account must exist, so that a mistyped address cannot reserve a role for a stranger. */
+  changeRole({ address, role }: RoleChange): Promise<StaffMember> {
+    const { database, eventBus } = this.context
+    const contact = parseContactAddress(address)
+    return database.runTransaction(async (transaction) => {
+      const account = contact && (await findAccountByAddress(transaction, contact.address))
+      if (!account) throw new ApiError('ACCOUNT_NOT_FOUND')
+      if (role !== 'admin') await assertNotLastAdmin(transaction, account.id)
+
+      await updateUserRole(transaction, account.id, role)
+      transaction.runAfterCommit(() => eventBus.publish('sessionsChanged', account.id))
+      return { ...account, role }
+    })
+  }
+}

@@ -1,0 +1,28 @@
+import type { Place } from '@pulang/shared/contracts/places'
+import type { JSX, ReactNode } from 'react'
+import type { PagedQuery } from '@/hooks/api/use-api'
+import type { EmptyStateProps } from '../ui/EmptyState'
+import { QueryList } from '../ui/QueryList'
+import { useColumnCount } from '../ui/screen-layout'
+import { OsmCredit } from './OsmCredit'
+import { PlaceCard } from './PlaceCard'
+
+const MIN_CARD_WIDTH = 340
+
+interface PlaceListProps {
+  readonly query: PagedQuery<Place>
+  readonly empty: EmptyStateProps
+  readonly scrollResetKey: string
+  readonly renderItem?: (place: Place) => ReactNode
+}
+
+export function PlaceList(props: PlaceListProps): JSX.Element {
+  return (
+    <QueryList
+      columnCount={useColumnCount(MIN_CARD_WIDTH)}
+      renderItem={(place) => <PlaceCard place={place} />}
+      footer={Boolean(props.query.data?.length) && <OsmCredit />}
+      {...props}
+    />
+  )
+}

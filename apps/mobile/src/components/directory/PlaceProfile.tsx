@@ -1,0 +1,106 @@
+import type { Place } from '@pulang/shared/contracts/places'
+import { listPhoneNumbers, OSM_SOURCE_PREFIX } from '@pulang/shared/rules/places'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import Phone from 'lucide-react-native/icons/phone'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { formatLocality } from '@/lib/format'
+import { callPhoneNumber, openDirections, openOsmElement } from '@/services/place-links'
+import { PinMap } from '../map/PinMap'
+import { Badge } from '../ui/Badge'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { Column, Row } from '../ui/Layout'
+import { ListGroup } from '../ui/ListGroup'
+import { ListRow } from '../ui/ListRow'
+import { Notice } from '../ui/Notice'
+import { Section } from '../ui/Section'
+import { Text } from '../ui/Text'
+import { OsmCredit } from './OsmCredit'
+import { formatService, PLACE_APPEARANCES } from './place-appearance'
+import { PlaceSummary } from './PlaceSummary'
+import { WeeklyHours } from './WeeklyHours'
+
+const FRAMED_RADIUS_KM = 0.6
+
+interface PlaceProps {
+  readonly place: Place
+}
+
+function OpeningHours({ place: { schedule, hours } }: PlaceProps): JSX.Element {
+  const { t } = useTranslation()
+  if (!schedule) {
+    return (
+      <Notice
+        message={hours ? t('directory.hours.asListed', { hours }) : t('directory.hours.notListed')}
+      />
+    )
+  }
+  return (
+    <>
+      <WeeklyHours schedule={schedule} />
+      <Text variant="small" tone="secondary">
+        {t('directory.hours.holidayNote')}
+      </Text>
+    </>
+  )
+}
+
+export function PlaceProfile({ place }: PlaceProps): JSX.Element {
+  const { t } = useTranslation()
+  const pin = { ...place, ...PLACE_APPEARANCES[place.type], label: place.name }
+  return (
+    <>
+      <Card>
+        <PlaceSummary place={place} isFeatured />
+      </Card>
+      <ListGroup>
+        <ListRow
+          icon={MapPin}
+          iconTone="neutral"
+          title={place.address || formatLocality(place)}
+          accessibilityHint={t('directory.directions')}
+          onPress={() => openDirections(place)}
+        />
+        {listPhoneNumbers(place.phone).map((phoneNumber) => (
+          <ListRow
+            key={phoneNumber}
+            icon={Phone}
+            iconTone="neutral"
+            title={phoneNumber}
+            accessibilityHint={t('directory.call')}
+            onPress={() => callPhoneNumber(phoneNumber)}
+          />
+        ))}
+      </ListGroup>
+      {place.services.length > 0 && (
+        <Section title={t('directory.servicesTitle')}>
+          <Row wrap>
+            {place.services.map((service) => (
+              <Badge
+                key={service}
+                tone={service === 'emergency' ? 'action' : 'neutral'}
+                label={formatService(service)}
+              />
+            ))}
+          </Row>
+        </Section>
+      )}
+      <Section title={t('directory.hours.title')}>
+        <OpeningHours place={place} />
+      </Section>
+      <PinMap center={place} radiusKm={FRAMED_RADIUS_KM} pins={[pin]} />
+      {place.sourceRef.startsWith(OSM_SOURCE_PREFIX) && (
+        <Column gap="none">
+          <Button
+            role="link"
+            variant="text"
+            label={t('directory.correctOnOsm')}
+            onPress={() => openOsmElement(place.sourceRef)}
+          />
+          <OsmCredit />
+        </Column>
+      )}
+    </>
+  )
+}

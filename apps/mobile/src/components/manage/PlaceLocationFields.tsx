@@ -1,0 +1,79 @@
+import { geoApi } from '@pulang/shared/contracts/geo'
+import { STATE_NAMES } from '@pulang/shared/geo/states'
+import { useEffect, type JSX } from 'react'
+import { Controller, useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { useApiQuery } from '@/hooks/api/use-api'
+import { formatCoordinates, parseCoordinates, type PlaceFormState } from '@/hooks/use-place-form'
+import { useUserLocation } from '@/store/preferences-store'
+import { FormTextField } from '../form/FormTextField'
+import { SelectField } from '../form/SelectField'
+import { PinField } from '../map/PinField'
+import { buildOptions } from '../ui/option'
+
+export function PlaceLocationFields({ form }: { readonly form: PlaceFormState }): JSX.Element {
+  const { t } = useTranslation()
+  const { control, getFieldState, setValue } = form
+  const userLocation = useUserLocation()
+  const coordinates = useController({ control, name: 'coordinates' })
+  const point = parseCoordinates(coordinates.field.value)
+  const { lat, lng } = point ?? userLocation
+  const hasMoved = point !== null && coordinates.fieldState.isDirty
+  const { data: locality } = useApiQuery(
+    geoApi.locatePoint,
+    { query: { lat, lng } },
+    { enabled: hasMoved },
+  )
+
+  // The town and state follow the pin until they are edited by hand.
+  useEffect(() => {
+    if (!hasMoved || !locality) return
+    for (const name of ['city', 'state'] as const) {
+      if (!getFieldState(name).isDirty) setValue(name, locality[name], { shouldValidate: true })
+    }
+  }, [hasMoved, locality, getFieldState, setValue])
+
+  return (
+    <>
+      <PinField
+        label={t('manage.places.pin')}
+        value={point}
+        onChange={(nextPoint) => coordinates.field.onChange(formatCoordinates(nextPoint))}
+      />
+      <FormTextField
+        control={control}
+        name="coordinates"
+        label={t('manage.places.coordinates')}
+        hint={t('manage.places.coordinatesHint')}
+        invalidMessage={t('manage.places.coordinatesHint')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('manage.places.address')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="city"
+        label={t('manage.places.city')}
+        autoCapitalize="words"
+      />
+      <Controller
+        control={control}
+        name="state"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t('pets.fields.state')}
+            error={fieldState.error?.message}
+            options={buildOptions(STATE_NAMES, (state) => t(`common.states.${state}`))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </>
+  )
+}

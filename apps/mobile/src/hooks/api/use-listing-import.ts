@@ -1,0 +1,80 @@
+import type { EndpointInput } from '@pulang/shared/contracts/endpoint'
+import { importsApi, type ImportResult } from '@pulang/shared/contracts/imports'
+import { listingsApi } from '@pulang/shared/contracts/listings'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { uploadFile } from '@/services/api-client'
+import type { LocalFile } from '@/services/form-file'
+import { pickSpreadsheet } from '@/services/import-files'
+import { invalidateEndpoints } from '@/services/query-client'
+import { showErrorToast } from '@/store/overlay-store'
+
+export type ImportSettings = EndpointInput<typeof importsApi.importListings>['body']
+
+interface ImportRequest {
+  file: LocalFile
+  settings: ImportSettings
+}
+
+export interface ImportPreview extends ImportRequest {
+  result: ImportResult
+}
+
+export interface ListingImport {
+  /** The last preview that succeeded. Saving imports exactly this file with these settings. */
+  preview: ImportPreview | undefined
+  previewError: Error | null
+  isPreviewing: boolean
+  savedResult: ImportResult | undefined
+  isSaving: boolean
+  chooseFile: () => void
+  changeSettings: (changes: ImportSettings) => void
+  saveImport: () => void
+}
+
+export function invalidateListings(): Promise<void> {
+  const { listOwnListings, countOwnListings, getListing, browseListings } = listingsApi
+  return invalidateEndpoints([listOwnListings, countOwnListings, getListing, browseListings])
+}
+
+function sendImport({ file, settings }: ImportRequest, dryRun: boolean): Promise<ImportResult> {
+  return uploadFile(importsApi.importListings, { query: { dryRun }, body: settings }, file)
+}
+
+export function useListingImport(initialSettings: ImportSettings): ListingImport {
+  const [preview, setPreview] = useState<ImportPreview>()
+  // A mutation, so that a result of several megabytes stays out of the persisted query cache.
+  const dryRun = useMutation({ mutationFn: (request: ImportRequest) => sendImport(request, true) })
+  const save = useMutation({
+    mutationFn: (request: ImportRequest) => sendImport(request, false),
+    onSuccess: () => void invalidateListings(),
+    onError: showErrorToast,
+  })
+
+  function requestPreview(request: ImportRequest): void {
+    dryRun.mutate(request, { onSuccess: (result) => setPreview({ ...request, result }) })
+  }
+
+  function previewFile(file: LocalFile | undefined): void {
+    if (!file) return
+    setPreview(undefined)
+    requestPreview({ file, settings: initialSettings })
+  }
+
+  function changeSettings(changes: ImportSettings): void {
+    const request = dryRun.variables
+    if (request)
+      requestPreview({ file: request.file, settings: { ...request.settings, ...changes } })
+  }
+
+  return {
+    preview,
+    previewError: dryRun.error,
+    isPreviewing: dryRun.isPending,
+    savedResult: save.data,
+    isSaving: save.isPending,
+    chooseFile: () => void pickSpreadsheet().then(previewFile, showErrorToast),
+    changeSettings,
+    saveImport: () => preview && save.mutate(preview),
+  }
+}
