@@ -5,6 +5,17 @@ const listSchema = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean))
 const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin)
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'Expected an IP address or a CIDR range',
+})
+
+/** Parses a list of `PACK_ID=URL` pairs into the URLs by pack id. */
+function createPackLinksSchema(urlPrefix: string): z.ZodType<Record<string, string>> {
+  const urlSchema = z.url({ error: 'Expected PACK_ID=URL' }).startsWith(urlPrefix)
+  return listSchema
+    .transform((pairs): unknown => Object.fromEntries(pairs.map((pair) => pair.split(/=(.*)/, 2))))
+    .pipe(z.record(z.string().min(1), urlSchema))
+}
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -21,6 +32,9 @@ const settingsSchema = z.object({
   EXTRA_REDIRECT_URIS: listSchema.pipe(z.array(z.url())),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_FINGERPRINTS: listSchema,
+  FEED_ALLOWED_ADDRESSES: listSchema.pipe(z.array(addressRangeSchema)),
+  TELEGRAM_STICKER_LINKS: createPackLinksSchema('https://t.me/addstickers/'),
+  SIGNAL_STICKER_LINKS: createPackLinksSchema('https://signal.art/addstickers/'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   AI_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),

@@ -1,0 +1,1 @@
+export { parseFeedEntries as default } from '../lib/news/parse-feed'
