@@ -43,6 +43,8 @@ CREATE TABLE news_articles (
   body text NOT NULL,
   source_url text,
   image_url text,
+  -- An uploaded picture, which is shown instead of image_url.
+  photo_id uuid REFERENCES photos ON DELETE SET NULL,
   published_at timestamptz(3) NOT NULL,
   is_published boolean NOT NULL DEFAULT true,
   -- An admin changed the article, so its feed no longer updates it.
@@ -51,4 +53,5 @@ CREATE TABLE news_articles (
   UNIQUE (feed_id, entry_key),
   CHECK ((feed_id IS NULL) = (entry_key IS NULL))
 );
+CREATE INDEX news_articles_photo_index ON news_articles (photo_id);
 CREATE INDEX news_articles_newest_index ON news_articles (published_at DESC, id DESC);

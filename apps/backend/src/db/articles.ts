@@ -10,6 +10,9 @@ import type { FeedEntry } from '../lib/news/parse-feed'
 import type { TimeCursor } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition } from './fragments'
+import { buildPhotosJson, type PhotoRow } from './photos'
+
+export type ArticleRow<View> = Omit<View, 'photo'> & { photo: PhotoRow | null }
 
 type ArticleRecord = ArticleFields & { id: string; excerpt: string }
 
@@ -18,9 +21,12 @@ export interface ArticlePageRange {
   rowCount: number
 }
 
-const CARD_COLUMNS = sql`id, source_org, title, excerpt, image_url, published_at`
-const ARTICLE_COLUMNS = sql`id, source_org, title, body, source_url, image_url, published_at`
-const MANAGED_COLUMNS = sql`${ARTICLE_COLUMNS}, is_published, feed_id, version`
+const COMMON_COLUMNS = sql`
+  id, source_org, title, image_url, published_at,
+  CASE WHEN photo_id IS NOT NULL THEN ${buildPhotosJson(sql`ARRAY[photo_id]`)} -> 0 END AS photo`
+const CARD_COLUMNS = sql`${COMMON_COLUMNS}, excerpt`
+const ARTICLE_COLUMNS = sql`${COMMON_COLUMNS}, body, source_url`
+const MANAGED_COLUMNS = sql`${ARTICLE_COLUMNS}, photo_id, is_published, feed_id, version`
 
 function buildPublicCondition(now: Date): Sql {
   return sql`is_published AND published_at <= ${now}`
@@ -37,7 +43,7 @@ export function listPublicArticles(
   database: Queryable,
   range: ArticlePageRange,
   now: Date,
-): Promise<ArticleCard[]> {
+): Promise<ArticleRow<ArticleCard>[]> {
   return database.queryRows(buildPageQuery(CARD_COLUMNS, buildPublicCondition(now), range), {
     prepared: true,
   })
@@ -46,7 +52,7 @@ export function listPublicArticles(
 export function listManagedArticles(
   database: Queryable,
   range: ArticlePageRange,
-): Promise<ManagedArticleCard[]> {
+): Promise<ArticleRow<ManagedArticleCard>[]> {
   return database.queryRows(buildPageQuery(sql`${CARD_COLUMNS}, is_published`, sql`true`, range))
 }
 
@@ -54,7 +60,7 @@ export function findPublicArticle(
   database: Queryable,
   articleId: string,
   now: Date,
-): Promise<Article | undefined> {
+): Promise<ArticleRow<Article> | undefined> {
   return database.queryOptional(
     sql`
       SELECT ${ARTICLE_COLUMNS} FROM news_articles
@@ -66,7 +72,7 @@ export function findPublicArticle(
 export function findManagedArticle(
   database: Queryable,
   articleId: string,
-): Promise<ManagedArticle | undefined> {
+): Promise<ArticleRow<ManagedArticle> | undefined> {
   return database.queryOptional(
     sql`SELECT ${MANAGED_COLUMNS} FROM news_articles WHERE id = ${articleId}`,
   )
@@ -75,7 +81,7 @@ export function findManagedArticle(
 export function lockArticle(
   transaction: Transaction,
   articleId: string,
-): Promise<ManagedArticle | undefined> {
+): Promise<ArticleRow<ManagedArticle> | undefined> {
   return transaction.queryOptional(
     sql`SELECT ${MANAGED_COLUMNS} FROM news_articles WHERE id = ${articleId} FOR UPDATE`,
   )
@@ -84,25 +90,25 @@ export function lockArticle(
 /** Does nothing if the id is taken. */
 export async function insertArticle(database: Queryable, article: ArticleRecord): Promise<void> {
   await database.execute(sql`
-    INSERT INTO news_articles
-      (id, source_org, title, excerpt, body, source_url, image_url, published_at, is_published)
+    INSERT INTO news_articles (id, source_org, title, excerpt, body, source_url, image_url,
+      published_at, is_published, photo_id)
     VALUES (${article.id}, ${article.sourceOrg}, ${article.title}, ${article.excerpt},
       ${article.body}, ${article.sourceUrl}, ${article.imageUrl}, ${article.publishedAt},
-      ${article.isPublished})
+      ${article.isPublished}, ${article.photoId})
     ON CONFLICT (id) DO NOTHING`)
 }
 
-export function updateArticle(
+export async function updateArticle(
   transaction: Transaction,
   article: ArticleRecord,
-): Promise<ManagedArticle> {
-  return transaction.queryOne(sql`
+): Promise<void> {
+  await transaction.execute(sql`
     UPDATE news_articles SET source_org = ${article.sourceOrg}, title = ${article.title},
       excerpt = ${article.excerpt}, body = ${article.body}, source_url = ${article.sourceUrl},
       image_url = ${article.imageUrl}, published_at = ${article.publishedAt},
-      is_published = ${article.isPublished}, is_edited = true, version = version + 1
-    WHERE id = ${article.id}
-    RETURNING ${MANAGED_COLUMNS}`)
+      is_published = ${article.isPublished}, photo_id = ${article.photoId}, is_edited = true,
+      version = version + 1
+    WHERE id = ${article.id}`)
 }
 
 export async function deleteArticle(database: Queryable, articleId: string): Promise<void> {

@@ -9,11 +9,13 @@ export function createNewsRoutes(articles: ArticleService, feeds: FeedService): 
     defineRoute(newsApi.getArticle, ({ params }) => articles.getArticle(params.id)),
     defineRoute(newsApi.listManagedArticles, ({ query }) => articles.listManagedArticles(query)),
     defineRoute(newsApi.getManagedArticle, ({ params }) => articles.getManagedArticle(params.id)),
-    defineRoute(newsApi.createArticle, ({ body }) => articles.createArticle(body)),
-    defineRoute(newsApi.updateArticle, ({ params, body }) =>
-      articles.updateArticle(params.id, body),
+    defineRoute(newsApi.createArticle, ({ actor, body }) => articles.createArticle(actor, body)),
+    defineRoute(newsApi.updateArticle, ({ actor, params, body }) =>
+      articles.updateArticle(actor, params.id, body),
     ),
-    defineRoute(newsApi.deleteArticle, ({ params }) => articles.deleteArticle(params.id)),
+    defineRoute(newsApi.deleteArticle, ({ actor, params }) =>
+      articles.deleteArticle(actor, params.id),
+    ),
     defineRoute(feedsApi.listFeeds, () => feeds.listFeeds()),
     defineRoute(feedsApi.createFeed, ({ body }) => feeds.createFeed(body)),
     defineRoute(feedsApi.updateFeed, ({ params, body }) => feeds.updateFeed(params.id, body)),

@@ -19,23 +19,19 @@ import {
   lockArticle,
   updateArticle,
   type ArticlePageRange,
+  type ArticleRow,
 } from '../db/articles'
+import type { Transaction } from '../db/database'
+import { acquireLock } from '../db/locks'
 import { ApiError, requireFound } from '../lib/api-error'
 import { buildExcerpt } from '../lib/news/excerpt'
 import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { addPhotoUrl } from '../lib/photos/photo-url'
 import { hasEffectiveChanges } from '../lib/versioning'
-import type { Context } from './context'
+import type { Actor, Context } from './context'
+import type { PhotoService } from './photo-service'
 
-async function loadArticlePage<Card extends ArticleCard>(
-  { cursor, limit }: PageQuery,
-  listCards: (range: ArticlePageRange) => Promise<Card[]>,
-): Promise<Page<Card>> {
-  const range = { cursor: decodeCursor(cursor, timeCursorSchema), rowCount: limit + 1 }
-  return buildPage(await listCards(range), limit, {
-    getCursor: (card) => [card.publishedAt, card.id],
-    toItem: (card) => card,
-  })
-}
+type ArticlePicture = Pick<Article, 'photo' | 'imageUrl'>
 
 // PostgreSQL rejects some offsets that ISO 8601 allows, and edits are compared as text.
 function toUtcTimestamp(time: string | Date): string {
@@ -43,59 +39,108 @@ function toUtcTimestamp(time: string | Date): string {
 }
 
 export class ArticleService {
-  constructor(private readonly context: Context) {}
+  constructor(
+    private readonly context: Context,
+    private readonly photos: PhotoService,
+  ) {}
 
   listArticles(query: PageQuery): Promise<Page<ArticleCard>> {
     const { database, clock } = this.context
-    return loadArticlePage(query, (range) => listPublicArticles(database, range, clock.now()))
+    return this.loadPage(query, (range) => listPublicArticles(database, range, clock.now()))
   }
 
   async getArticle(articleId: string): Promise<Article> {
     const { database, clock } = this.context
-    return requireFound(await findPublicArticle(database, articleId, clock.now()))
+    const row = requireFound(await findPublicArticle(database, articleId, clock.now()))
+    return { ...row, ...this.resolvePicture(row) }
   }
 
   listManagedArticles(query: PageQuery): Promise<Page<ManagedArticleCard>> {
-    return loadArticlePage(query, (range) => listManagedArticles(this.context.database, range))
+    return this.loadPage(query, (range) => listManagedArticles(this.context.database, range))
   }
 
   async getManagedArticle(articleId: string): Promise<ManagedArticle> {
-    return requireFound(await findManagedArticle(this.context.database, articleId))
+    const row = requireFound(await findManagedArticle(this.context.database, articleId))
+    return { ...row, photo: this.resolvePicture(row).photo }
   }
 
-  async createArticle({ id = randomUUID(), ...fields }: NewArticle): Promise<ManagedArticle> {
+  async createArticle(
+    actor: Actor,
+    { id = randomUUID(), ...fields }: NewArticle,
+  ): Promise<ManagedArticle> {
     const { database, clock } = this.context
-    await insertArticle(database, {
+    const article = {
       id,
       sourceUrl: null,
       imageUrl: null,
+      photoId: null,
       isPublished: true,
       ...fields,
       publishedAt: toUtcTimestamp(fields.publishedAt ?? clock.now()),
       excerpt: buildExcerpt(fields.body),
+    }
+    await database.runTransaction(async (transaction) => {
+      await acquireLock(transaction, `article:${id}`)
+      if (await findManagedArticle(transaction, id)) return
+      await this.attachPhoto(transaction, actor, article)
+      await insertArticle(transaction, article)
     })
     return this.getManagedArticle(id)
   }
 
-  updateArticle(
+  async updateArticle(
+    actor: Actor,
     articleId: string,
     { baseVersion, ...changes }: Partial<ArticleFields> & { baseVersion?: number },
   ): Promise<ManagedArticle> {
-    return this.context.database.runTransaction(async (transaction) => {
+    await this.context.database.runTransaction(async (transaction) => {
       const article = requireFound(await lockArticle(transaction, articleId))
       const publishedAt = toUtcTimestamp(changes.publishedAt ?? article.publishedAt)
       const edited = { ...article, ...changes, publishedAt }
-      const versions = { version: article.version, baseVersion }
-      if (!hasEffectiveChanges(article, edited, versions)) return article
-      return updateArticle(transaction, { ...edited, excerpt: buildExcerpt(edited.body) })
+      if (!hasEffectiveChanges(article, edited, { version: article.version, baseVersion })) return
+      // An unchanged photo may belong to another admin.
+      if (edited.photoId !== article.photoId) await this.attachPhoto(transaction, actor, edited)
+      await updateArticle(transaction, { ...edited, excerpt: buildExcerpt(edited.body) })
+    })
+    return this.getManagedArticle(articleId)
+  }
+
+  deleteArticle(actor: Actor, articleId: string): Promise<void> {
+    return this.context.database.runTransaction(async (transaction) => {
+      const article = await lockArticle(transaction, articleId)
+      // The next refresh of its feed would import it again.
+      if (article?.feedId) throw new ApiError('ARTICLE_IS_IMPORTED')
+      await this.attachPhoto(transaction, actor, { id: articleId, photoId: null })
+      await deleteArticle(transaction, articleId)
     })
   }
 
-  async deleteArticle(articleId: string): Promise<void> {
-    const { database } = this.context
-    const article = await findManagedArticle(database, articleId)
-    // The next refresh of its feed would import it again.
-    if (article?.feedId) throw new ApiError('ARTICLE_IS_IMPORTED')
-    await deleteArticle(database, articleId)
+  private async attachPhoto(
+    transaction: Transaction,
+    actor: Actor,
+    { id, photoId }: Pick<ManagedArticle, 'id' | 'photoId'>,
+  ): Promise<void> {
+    await this.photos.attachPhotos(transaction, {
+      ownerId: actor.id,
+      subject: { type: 'article', id },
+      photoIds: photoId ? [photoId] : [],
+      visibility: 'public',
+    })
+  }
+
+  private resolvePicture(row: ArticleRow<ArticlePicture>): ArticlePicture {
+    const photo = row.photo && addPhotoUrl(this.context.settings.PUBLIC_URL, row.photo)
+    return { photo, imageUrl: photo?.url ?? row.imageUrl }
+  }
+
+  private async loadPage<Row extends ArticleRow<ArticleCard>>(
+    { cursor, limit }: PageQuery,
+    listRows: (range: ArticlePageRange) => Promise<Row[]>,
+  ): Promise<Page<Row & ArticlePicture>> {
+    const range = { cursor: decodeCursor(cursor, timeCursorSchema), rowCount: limit + 1 }
+    return buildPage(await listRows(range), limit, {
+      getCursor: (row) => [row.publishedAt, row.id],
+      toItem: (row) => ({ ...row, ...this.resolvePicture(row) }),
+    })
   }
 }

@@ -10,6 +10,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from './fields'
+import { photoSchema } from './photos'
 
 const INVALID_URL_MESSAGE = 'Expected an http(s) URL without credentials'
 
@@ -25,6 +26,7 @@ export const articleFieldsSchema = z.object({
   body: createTextSchema(0, NEWS_LIMITS.maxBodyLength).describe('Markdown'),
   sourceUrl: optionalUrlSchema,
   imageUrl: optionalUrlSchema,
+  photoId: idSchema.nullable().describe('An uploaded picture, which readers get as imageUrl'),
   publishedAt: timestampSchema.describe('The article is not public before this time'),
   isPublished: z.boolean(),
 })
@@ -32,10 +34,13 @@ export type ArticleFields = z.output<typeof articleFieldsSchema>
 
 const newArticleSchema = articleFieldsSchema
   .extend({ id: idSchema })
-  .partial({ id: true, sourceUrl: true, imageUrl: true, publishedAt: true, isPublished: true })
+  .partial()
+  .required({ sourceOrg: true, title: true, body: true })
 export type NewArticle = z.output<typeof newArticleSchema>
 
-const articleSchema = articleFieldsSchema.omit({ isPublished: true }).extend({ id: idSchema })
+const articleSchema = articleFieldsSchema
+  .omit({ isPublished: true, photoId: true })
+  .extend({ id: idSchema, photo: photoSchema.nullable() })
 export type Article = z.output<typeof articleSchema>
 
 const articleCardSchema = articleSchema
@@ -43,8 +48,8 @@ const articleCardSchema = articleSchema
   .extend({ excerpt: z.string() })
 export type ArticleCard = z.output<typeof articleCardSchema>
 
-const managedArticleSchema = articleFieldsSchema.extend({
-  id: idSchema,
+const managedArticleSchema = articleSchema.extend({
+  ...articleFieldsSchema.shape,
   feedId: idSchema.nullable().describe('Null for an article that an admin wrote'),
   version: z.int(),
 })

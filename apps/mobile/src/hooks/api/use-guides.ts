@@ -1,0 +1,69 @@
+import { guidesApi } from '@pulang/shared/contracts/guides'
+import { buildGuidePicturePath } from '@pulang/shared/rules/guides'
+import type { Locale } from '@pulang/shared/rules/locale'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { Image } from 'expo-image'
+import { FIRST_AID_PICTURES, listFirstAidGuides, type ReadableGuide } from '@/lib/first-aid'
+import { getServerUrl } from '@/lib/server-url'
+import { callApi } from '@/services/api-client'
+import { buildQueryKey } from '@/services/query-client'
+import { useGuideStore } from '@/store/guide-store'
+import { useLocale } from '@/store/preferences-store'
+import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from './use-api'
+
+const GUIDES_STALE_TIME_MS = 60 * 60_000
+const GUIDE_READS = [guidesApi.listGuides, guidesApi.listManagedGuides, guidesApi.getManagedGuide]
+
+type GuideWrite = (typeof guidesApi)['createGuide' | 'updateGuide' | 'restoreGuide' | 'deleteGuide']
+
+interface GuideLibrary {
+  guides: ReadableGuide[]
+  /** False until the first download, while only first aid is available. */
+  isComplete: boolean
+  download: UseQueryResult<null>
+}
+
+async function downloadGuides(locale: Locale, signal: AbortSignal): Promise<null> {
+  const guides = await callApi(guidesApi.listGuides, { query: { locale } }, { signal })
+  useGuideStore.setState({ locale, guides })
+  const pictureUrls = guides
+    .filter(({ picture }) => !FIRST_AID_PICTURES[picture])
+    .map(({ picture }) => `${getServerUrl()}${buildGuidePicturePath(picture)}`)
+  void Image.prefetch(pictureUrls, 'disk')
+  return null
+}
+
+/** Returns the guides on this device at once, and refreshes them in the background. */
+export function useGuides(): GuideLibrary {
+  const locale = useLocale()
+  const saved = useGuideStore()
+  const download = useQuery({
+    queryKey: buildQueryKey(guidesApi.listGuides, { query: { locale } }),
+    queryFn: ({ signal }) => downloadGuides(locale, signal),
+    staleTime: saved.locale === locale ? GUIDES_STALE_TIME_MS : 0,
+  })
+  if (saved.locale === locale) return { guides: saved.guides, isComplete: true, download }
+
+  // Until this language is downloaded, guides saved in the previous one remain readable.
+  const firstAid = listFirstAidGuides(locale)
+  const otherGuides = saved.guides.filter((guide) =>
+    firstAid.every(({ slug }) => slug !== guide.slug),
+  )
+  return { guides: [...firstAid, ...otherGuides], isComplete: saved.locale !== null, download }
+}
+
+export function useManagedGuides(): ApiQuery<typeof guidesApi.listManagedGuides> {
+  return useApiQuery(guidesApi.listManagedGuides, {})
+}
+
+export function useManagedGuide(id: string): ApiQuery<typeof guidesApi.getManagedGuide> {
+  return useApiQuery(guidesApi.getManagedGuide, { params: { id } })
+}
+
+export function useGuidePictures(): ApiQuery<typeof guidesApi.listGuidePictures> {
+  return useApiQuery(guidesApi.listGuidePictures, {})
+}
+
+export function useGuideMutation<E extends GuideWrite>(endpoint: E): ApiMutation<E> {
+  return useApiMutation(endpoint, { invalidates: GUIDE_READS })
+}
