@@ -15,13 +15,13 @@ import type { Core, Feature } from './feature'
 // A browser shows a cached picture offline only while it is fresh.
 const PICTURE_CACHING = { maxAge: '90d' }
 
-export function assembleLearn({ context }: Core): Feature {
+export function assembleLearn({ context, photos }: Core): Feature {
   const guides = new GuideService(context)
   const feeds = new FeedService(context)
   return {
     routes: [
       ...createGuideRoutes(guides),
-      ...createNewsRoutes(new ArticleService(context), feeds),
+      ...createNewsRoutes(new ArticleService(context, photos), feeds),
       ...createStickerRoutes(new StickerService(context)),
     ],
     routers: [

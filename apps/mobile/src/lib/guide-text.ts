@@ -3,8 +3,8 @@ import type { ReadableGuide } from './first-aid'
 
 const CHARACTERS_PER_MINUTE: Record<Locale, number> = { en: 1000, ms: 1150, zh: 350 }
 
-export function estimateReadingMinutes({ body, locale }: ReadableGuide): number {
-  return Math.max(1, Math.round(body.length / CHARACTERS_PER_MINUTE[locale]))
+export function estimateReadingMinutes(text: string, locale: Locale): number {
+  return Math.max(1, Math.round(text.length / CHARACTERS_PER_MINUTE[locale]))
 }
 
 /** Returns the guides that contain every word of `searchText`, with title matches first. */

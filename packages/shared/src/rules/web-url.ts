@@ -7,3 +7,8 @@ const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i
 export function isWebUrl(text: string): boolean {
   return text.length <= MAX_URL_LENGTH && WEB_URL_PATTERN.test(text)
 }
+
+/** Returns the host of an http(s) URL, without a leading "www.". */
+export function getSiteName(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?/i, '').replace(/[/?#].*/, '')
+}

@@ -9,12 +9,14 @@ import { callApi } from '@/services/api-client'
 import { buildQueryKey } from '@/services/query-client'
 import { useGuideStore } from '@/store/guide-store'
 import { useLocale } from '@/store/preferences-store'
-import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from './use-api'
+import { useApiQuery, type ApiQuery } from './use-api'
 
 const GUIDES_STALE_TIME_MS = 60 * 60_000
-const GUIDE_READS = [guidesApi.listGuides, guidesApi.listManagedGuides, guidesApi.getManagedGuide]
-
-type GuideWrite = (typeof guidesApi)['createGuide' | 'updateGuide' | 'restoreGuide' | 'deleteGuide']
+export const GUIDE_READS = [
+  guidesApi.listGuides,
+  guidesApi.listManagedGuides,
+  guidesApi.getManagedGuide,
+]
 
 interface GuideLibrary {
   guides: ReadableGuide[]
@@ -41,6 +43,7 @@ export function useGuides(): GuideLibrary {
     queryKey: buildQueryKey(guidesApi.listGuides, { query: { locale } }),
     queryFn: ({ signal }) => downloadGuides(locale, signal),
     staleTime: saved.locale === locale ? GUIDES_STALE_TIME_MS : 0,
+    meta: { isPersisted: false },
   })
   if (saved.locale === locale) return { guides: saved.guides, isComplete: true, download }
 
@@ -57,13 +60,9 @@ export function useManagedGuides(): ApiQuery<typeof guidesApi.listManagedGuides>
 }
 
 export function useManagedGuide(id: string): ApiQuery<typeof guidesApi.getManagedGuide> {
-  return useApiQuery(guidesApi.getManagedGuide, { params: { id } })
+  return useApiQuery(guidesApi.getManagedGuide, { params: { id } }, { staleTime: 0 })
 }
 
 export function useGuidePictures(): ApiQuery<typeof guidesApi.listGuidePictures> {
   return useApiQuery(guidesApi.listGuidePictures, {})
-}
-
-export function useGuideMutation<E extends GuideWrite>(endpoint: E): ApiMutation<E> {
-  return useApiMutation(endpoint, { invalidates: GUIDE_READS })
 }

@@ -14,7 +14,7 @@ import {
   type PagedQuery,
 } from './use-api'
 
-const NEWS_READS = [
+export const NEWS_READS = [
   newsApi.listArticles,
   newsApi.getArticle,
   newsApi.listManagedArticles,
@@ -35,15 +35,14 @@ export function useManagedArticles(): PagedQuery<ManagedArticleCard> {
 }
 
 export function useManagedArticle(id: string): ApiQuery<typeof newsApi.getManagedArticle> {
-  return useApiQuery(newsApi.getManagedArticle, { params: { id } })
+  return useApiQuery(newsApi.getManagedArticle, { params: { id } }, { staleTime: 0 })
 }
 
 export function useFeeds(): ApiQuery<typeof feedsApi.listFeeds> {
   return useApiQuery(feedsApi.listFeeds, {})
 }
 
-/** For any write to articles or feeds, each of which can change the other. */
-export function useNewsMutation<E extends Endpoint>(
+export function useFeedMutation<E extends Endpoint>(
   endpoint: E,
   onError?: (error: Error) => void,
 ): ApiMutation<E> {

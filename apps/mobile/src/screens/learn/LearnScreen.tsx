@@ -1,3 +1,6 @@
-export function LearnScreen(): null {
-  return null
-}
+import { lazy } from 'react'
+
+// Unlike the other tab roots this one is deferred, because it holds the first-aid texts.
+export const LearnScreen = lazy(async () => ({
+  default: (await import('./learn-screens')).LearnTabScreen,
+}))

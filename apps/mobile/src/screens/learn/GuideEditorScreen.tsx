@@ -1,0 +1,20 @@
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GuideEditor } from '@/components/guides/GuideEditor'
+import { EditorLoader } from '@/components/rich-text/EditorScreen'
+import { useManagedGuide } from '@/hooks/api/use-guides'
+import type { ScreenProps } from '@/lib/navigation'
+
+function ExistingGuideEditor({ id }: { readonly id: string }): JSX.Element {
+  const { t } = useTranslation()
+  return (
+    <EditorLoader title={t('learn.manage.guides.edit')} query={useManagedGuide(id)}>
+      {(guide) => <GuideEditor guide={guide} />}
+    </EditorLoader>
+  )
+}
+
+export function GuideEditorScreen({ route }: ScreenProps<'GuideEditor'>): JSX.Element {
+  const id = route.params?.id
+  return id ? <ExistingGuideEditor key={id} id={id} /> : <GuideEditor />
+}

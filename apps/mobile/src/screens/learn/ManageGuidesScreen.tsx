@@ -1,0 +1,44 @@
+import Plus from 'lucide-react-native/icons/plus'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ManagedGuideRow } from '@/components/guides/ManagedGuideRow'
+import { IconButton } from '@/components/ui/IconButton'
+import { QueryList } from '@/components/ui/QueryList'
+import { Screen } from '@/components/ui/Screen'
+import { useColumnCount } from '@/components/ui/screen-layout'
+import { useManagedGuides } from '@/hooks/api/use-guides'
+import type { ScreenProps } from '@/lib/navigation'
+
+const MIN_COLUMN_WIDTH = 380
+
+function ManagedGuideList(): JSX.Element {
+  const { t } = useTranslation()
+  return (
+    <QueryList
+      query={useManagedGuides()}
+      columnCount={useColumnCount(MIN_COLUMN_WIDTH)}
+      empty={{
+        illustration: 'learn',
+        title: t('learn.manage.guides.emptyTitle'),
+        message: t('learn.manage.guides.emptyBody'),
+      }}
+      renderItem={(guide) => <ManagedGuideRow guide={guide} />}
+    />
+  )
+}
+
+export function ManageGuidesScreen({ navigation }: ScreenProps<'ManageGuides'>): JSX.Element {
+  const { t } = useTranslation()
+  const addButton = (
+    <IconButton
+      icon={Plus}
+      label={t('learn.manage.guides.new')}
+      onPress={() => navigation.navigate('GuideEditor')}
+    />
+  )
+  return (
+    <Screen width="wide" title={t('learn.guides.title')} actions={addButton}>
+      <ManagedGuideList />
+    </Screen>
+  )
+}

@@ -1,0 +1,13 @@
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { NewsList } from '@/components/news/NewsList'
+import { Screen } from '@/components/ui/Screen'
+
+export function NewsScreen(): JSX.Element {
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('learn.news.title')}>
+      <NewsList />
+    </Screen>
+  )
+}
