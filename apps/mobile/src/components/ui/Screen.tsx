@@ -84,7 +84,7 @@ export function Screen({
 
 type ScrollContentProps = PropsWithChildren<{ readonly scrollRef?: Ref<ScrollView> }>
 
-function ScrollContent({ scrollRef, children }: ScrollContentProps): JSX.Element {
+export function ScrollContent({ scrollRef, children }: ScrollContentProps): JSX.Element {
   const { gutter, bottomPadding } = useScreenLayout()
   return (
     <ScrollView
