@@ -167,6 +167,32 @@ test('checkout says when it is offline', async ({ page, context, openApp, user, 
   await expect(getButton(page, 'Pay RM35.90')).toBeDisabled()
 })
 
+test('a lost response does not place a second order', async ({ page, openApp, user, product }) => {
+  await openApp(`/products/${product.id}`, { user })
+  await prepareCheckout(page)
+  await page.route('**/api/v1/orders', async (route) => {
+    if (route.request().method() !== 'POST') return route.continue()
+    await route.fetch()
+    await route.abort()
+  })
+  await getButton(page, 'Pay RM35.90').click()
+  await getButton(page, 'View order').click()
+  await expect(getButton(page, 'Continue to payment')).toBeEnabled()
+  expect(await listOrders(user)).toHaveLength(1)
+})
+
+test.describe('without a payment gateway', () => {
+  test.use({ serverOptions: { gateways: { payment: undefined } } })
+
+  test('the cart says so instead of offering checkout', async ({ page, openApp, product }) => {
+    await openApp(`/products/${product.id}`)
+    await getButton(page, 'Add to cart').click()
+    await getButton(page, 'View cart').click()
+    await expect(getVisibleText(page, /not taking payments/)).toBeVisible()
+    await expect(getButton(page, 'Check out')).toHaveCount(0)
+  })
+})
+
 test('an admin adds a product', async ({ page, openApp, admin }) => {
   await openApp('/manage/products', { user: admin })
   await getButton(page, 'Add a product').click()

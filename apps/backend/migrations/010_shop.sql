@@ -48,7 +48,7 @@ CREATE TABLE orders (
 );
 CREATE INDEX orders_user_index ON orders (user_id, created_at, id);
 CREATE INDEX orders_created_index ON orders (created_at, id);
-CREATE INDEX orders_status_index ON orders (status, created_at, id) INCLUDE (donation_sen);
+CREATE INDEX orders_status_index ON orders (status, created_at, id);
 CREATE INDEX orders_attention_index ON orders (created_at, id) WHERE attention_reasons <> '{}';
 CREATE INDEX orders_lookup_index ON orders (next_lookup_at) WHERE next_lookup_at IS NOT NULL;
 
@@ -71,3 +71,20 @@ CREATE TABLE payments (
   received_at timestamptz(3) NOT NULL,
   PRIMARY KEY (order_id, transaction_id)
 );
+
+-- The total raised by paid and shipped orders, in one row, so that reading it scans no orders.
+CREATE TABLE shop_impact (raised_sen bigint NOT NULL CHECK (raised_sen >= 0));
+INSERT INTO shop_impact VALUES (0);
+
+CREATE FUNCTION update_shop_impact() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  change_sen integer :=
+    CASE WHEN NEW.status IN ('paid', 'shipped') THEN NEW.donation_sen ELSE 0 END -
+    CASE WHEN OLD.status IN ('paid', 'shipped') THEN OLD.donation_sen ELSE 0 END;
+BEGIN
+  UPDATE shop_impact SET raised_sen = raised_sen + change_sen WHERE change_sen <> 0;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER orders_impact_trigger AFTER INSERT OR UPDATE OF status ON orders
+  FOR EACH ROW EXECUTE FUNCTION update_shop_impact();

@@ -104,8 +104,10 @@ export function listOrders(
     q && buildSearchCondition(q),
     buildOlderThanCondition(sql`created_at, id`, after),
   ])
-  return database.queryRows(sql`
-    ${SELECT_ORDERS} WHERE ${conditions} ORDER BY created_at DESC, id DESC LIMIT ${limit}`)
+  return database.queryRows(
+    sql`${SELECT_ORDERS} WHERE ${conditions} ORDER BY created_at DESC, id DESC LIMIT ${limit}`,
+    { prepared: userId !== undefined },
+  )
 }
 
 export function listExpiredOrders(database: Queryable, now: Date): Promise<{ id: string }[]> {
@@ -125,12 +127,8 @@ export function countOpenOrders(database: Queryable): Promise<{ paid: number; at
       (SELECT count(*) FROM orders WHERE ${NEEDS_ATTENTION}) AS attention`)
 }
 
-export function sumDonations(
-  database: Queryable,
-): Promise<{ raisedSen: number; orderCount: number }> {
-  return database.queryOne(sql`
-    SELECT coalesce(sum(donation_sen), 0) AS raised_sen, count(*) AS order_count
-    FROM orders WHERE status IN ('paid', 'shipped')`)
+export function getShopImpact(database: Queryable): Promise<{ raisedSen: number }> {
+  return database.queryOne(sql`SELECT raised_sen FROM shop_impact`, { prepared: true })
 }
 
 /**

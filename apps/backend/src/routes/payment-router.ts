@@ -1,4 +1,6 @@
+import { idSchema } from '@pulang/shared/contracts/fields'
 import express, { Router } from 'express'
+import { parseInput } from '../lib/api-error'
 import {
   PAYMENT_CALLBACK_PATH,
   PAYMENT_RETURN_PATH,
@@ -28,6 +30,7 @@ export function createPaymentRouter(
     .use(PAYMENT_CALLBACK_PATH, createErrorHandler(logger, sendErrorJson))
     .get(PAYMENT_RETURN_PATH, (request, response) => {
       // The buyer controls this request, so any payment status in its query is ignored.
-      response.redirect(303, requireAllowedReturnUri(settings, request.query.returnUri))
+      const returnUri = requireAllowedReturnUri(settings, request.query.returnUri)
+      response.redirect(303, `${returnUri}?orderId=${parseInput(idSchema, request.query.orderId)}`)
     })
 }

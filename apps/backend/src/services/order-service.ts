@@ -3,7 +3,7 @@ import type { PageQuery } from '@pulang/shared/contracts/fields'
 import type { Order, OrderFilter, Shipment } from '@pulang/shared/contracts/orders'
 import { hasRole } from '@pulang/shared/rules/roles'
 import { canShipOrder, type AttentionReason } from '@pulang/shared/rules/shop'
-import { countOpenOrders, findOrder, listOrders, sumDonations, type OrderRow } from '../db/orders'
+import { countOpenOrders, findOrder, getShopImpact, listOrders, type OrderRow } from '../db/orders'
 import { ApiError, requireFound } from '../lib/api-error'
 import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
 import { writeOrdersCsv } from '../lib/shop/orders-csv'
@@ -33,8 +33,8 @@ export class OrderService {
     private readonly messages: OrderMessageService,
   ) {}
 
-  getShopImpact(): ReturnType<typeof sumDonations> {
-    return sumDonations(this.context.database)
+  getShopImpact(): ReturnType<typeof getShopImpact> {
+    return getShopImpact(this.context.database)
   }
 
   countOpenOrders(): ReturnType<typeof countOpenOrders> {

@@ -1,6 +1,7 @@
 import { ordersApi, type Order, type OrderRequest } from '@pulang/shared/contracts/orders'
+import { useFocusEffect } from '@react-navigation/native'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
-import { useRef } from 'react'
+import { useCallback, useRef } from 'react'
 import { generateId } from '@/lib/id'
 import { getErrorCode } from '@/lib/request-error'
 import { callApi } from '@/services/api-client'
@@ -11,6 +12,9 @@ import { invalidateShop, storeOrder } from './api/use-orders'
 /** An identical request reuses its order id, so a retry or a double tap places one order. */
 export function usePlaceOrder(): UseMutationResult<Order, Error, OrderRequest> {
   const orderIdsByRequest = useRef(new Map<string, string>())
+  // While this screen is covered, the buyer may pay or cancel the order whose response was lost.
+  useFocusEffect(useCallback(() => orderIdsByRequest.current.clear(), []))
+
   return useMutation({
     mutationFn: (request: OrderRequest) => {
       const requestKey = JSON.stringify(request)

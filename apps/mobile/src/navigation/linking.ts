@@ -1,15 +1,20 @@
-import type { LinkingOptions } from '@react-navigation/native'
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 import type { StackParamList } from '@/lib/navigation'
 import { getServerUrl } from '@/lib/server-url'
 import { BROWSER_RETURN_PATH } from '@/services/browser-return'
 import { STACK_ROUTES } from './stack-routes'
 
+const PAYMENT_RETURN_PATTERN = new RegExp(`${BROWSER_RETURN_PATH}/?\\?orderId=`)
+
 export function createLinkingOptions(): LinkingOptions<StackParamList> {
   return {
     prefixes: ['pulang://', createURL('/'), `${getServerUrl()}/share`],
-    // The browser session that is waiting for this address handles it.
-    filter: (url) => !url.includes(BROWSER_RETURN_PATH),
+    // The browser session that is waiting for this address handles it. A payment's return also
+    // opens its order, because the app may have been killed while the buyer was paying.
+    filter: (url) => !url.includes(BROWSER_RETURN_PATH) || PAYMENT_RETURN_PATTERN.test(url),
+    getStateFromPath: (path, config) =>
+      getStateFromPath(path.replace(PAYMENT_RETURN_PATTERN, 'orders/'), config),
     config: {
       // Places the tabs beneath a linked screen, so that it can always go back.
       initialRouteName: 'Tabs',

@@ -117,7 +117,7 @@ export const ordersApi = {
     path: '/shop/impact',
     summary: 'Get the total raised for animals by paid and shipped orders',
     access: 'public',
-    data: z.object({ raisedSen: z.int(), orderCount: z.int() }),
+    data: z.object({ raisedSen: z.int() }),
   }),
   createOrder: defineEndpoint({
     method: 'post',

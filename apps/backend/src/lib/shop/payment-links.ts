@@ -19,6 +19,9 @@ export function requireAllowedReturnUri(settings: Settings, returnUri: unknown):
 
 export function buildReturnUrl(settings: Settings, orderId: string, returnUri?: string): string {
   if (returnUri === undefined) return `${settings.PUBLIC_URL}${buildOrderPath(orderId)}`
-  const query = new URLSearchParams({ returnUri: requireAllowedReturnUri(settings, returnUri) })
+  const query = new URLSearchParams({
+    orderId,
+    returnUri: requireAllowedReturnUri(settings, returnUri),
+  })
   return `${settings.PUBLIC_URL}${PAYMENT_RETURN_PATH}?${query.toString()}`
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { ApiClient } from '@pulang/dev-backend/api-client'
 import { submitPayment } from '@pulang/dev-backend/samples/products'
 import { SignInFlow } from '@pulang/dev-backend/sign-in-flow'
@@ -121,12 +122,12 @@ describe('redirect', () => {
     const order = await createOrder(user, product, { returnUri: 'pulang://browser-return' })
     const returnUrl = (await submitPayment(order, 'decline')).headers.get('Location')
     const response = await fetch(`${returnUrl}&status=paid`, { redirect: 'manual' })
-    expect(response.headers.get('Location')).toBe('pulang://browser-return')
+    expect(response.headers.get('Location')).toBe(`pulang://browser-return?orderId=${order.id}`)
     expect((await getOrder(user, order)).status).toBe('failed')
   })
 
   test('an unlisted returnUri is refused', async ({ server }) => {
-    const url = `${server.url}/payments/return?returnUri=https://elsewhere.example`
+    const url = `${server.url}/payments/return?orderId=${randomUUID()}&returnUri=https://elsewhere.example`
     expect((await fetch(url, { redirect: 'manual' })).status).toBe(400)
   })
 })

@@ -1,7 +1,9 @@
 import type { Order } from '@pulang/shared/contracts/orders'
 import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useOrder } from '@/hooks/api/use-orders'
+import { spacing } from '@/theme/tokens'
 import { getVisibleData, QueryView } from '../ui/QueryView'
 import { ScrollScreen } from '../ui/Screen'
 import { RowsSkeleton } from '../ui/Skeleton'
@@ -21,12 +23,22 @@ export function OrderLayout({ orderId, renderFooter, children }: OrderLayoutProp
   return (
     <ScrollScreen
       title={order ? t('shop.order.number', { number: order.number }) : t('shop.order.title')}
+      actions={
+        order && (
+          <View style={styles.status}>
+            <OrderStatusBadge status={order.status} />
+          </View>
+        )
+      }
       footer={order && renderFooter(order)}
     >
-      {order && <OrderStatusBadge status={order.status} />}
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {children}
       </QueryView>
     </ScrollScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  status: { maxWidth: '45%', marginRight: spacing.md },
+})

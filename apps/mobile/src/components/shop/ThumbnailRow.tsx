@@ -25,9 +25,11 @@ export function ThumbnailRow({
     <Row gap="md" align="flex-start">
       <PhotoImage photo={photo} style={styles.photo} />
       <Column gap="xs" fill>
-        <Row wrap justify="space-between" style={styles.heading}>
+        <Row align="flex-start" justify="space-between">
           <Text variant="strong">{title}</Text>
-          <Text variant="strong">{formatRinggit(amountSen)}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.amount}>
+            {formatRinggit(amountSen)}
+          </Text>
         </Row>
         <Text variant="small" tone="secondary" numberOfLines={2}>
           {subtitle}
@@ -40,5 +42,5 @@ export function ThumbnailRow({
 
 const styles = StyleSheet.create({
   photo: { width: 64, height: 64, borderRadius: radii.control },
-  heading: { rowGap: 0 },
+  amount: { flexShrink: 0 },
 })

@@ -14,7 +14,7 @@ export const shop = {
   emptyBody: 'Come back soon. New products will appear here.',
   browse: 'Browse the shop',
   total: 'Total',
-  delivery: 'Delivery in Malaysia',
+  delivery: 'Delivery',
   included: 'Included',
   toAnimals: 'Goes to animals',
   product: {

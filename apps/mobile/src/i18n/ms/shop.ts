@@ -1,5 +1,5 @@
 export const shop = {
-  title: 'Beli & Selamatkan Nyawa',
+  title: 'Kedai Amal',
   impact: {
     raised: 'dikumpul untuk haiwan terbiar oleh pembeli seperti anda',
     firstTitle: 'Setiap pesanan membantu',
@@ -7,14 +7,14 @@ export const shop = {
   },
   donation: '{{amount}} untuk haiwan',
   soldOut: 'Habis dijual',
-  lowStock: 'Tinggal {{stock}} sahaja',
+  lowStock: 'Tinggal {{stock}}',
   noPayment:
     'Kedai tidak menerima bayaran buat masa ini. Anda masih boleh mengisi troli untuk kemudian.',
   emptyTitle: 'Belum ada barang dijual',
   emptyBody: 'Datang lagi nanti. Produk baharu akan dipaparkan di sini.',
   browse: 'Lihat kedai',
   total: 'Jumlah',
-  delivery: 'Penghantaran dalam Malaysia',
+  delivery: 'Penghantaran',
   included: 'Termasuk',
   toAnimals: 'Untuk haiwan',
   product: {

@@ -13,7 +13,7 @@ export const shop = {
   emptyBody: '请稍后再来，新商品会在这里出现。',
   browse: '逛逛商店',
   total: '总额',
-  delivery: '马来西亚境内运费',
+  delivery: '运费',
   included: '已包含',
   toAnimals: '用于帮助动物',
   product: {

@@ -26,6 +26,13 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })
 
+test("the gateway's redirect opens the order on a cold start", async () => {
+  await signInAs('adopter')
+  const { data } = await callApi(ordersApi.listOwnOrders, { query: {} })
+  renderApp(`/browser-return?orderId=${data[0].id}`)
+  expect(await screen.findByText(`Order #${data[0].number}`)).toBeOnTheScreen()
+})
+
 test('an admin can ship a paid order', async () => {
   await signInAs('admin')
   const { data } = await callApi(ordersApi.listManagedOrders, { query: { view: 'paid' } })
