@@ -3,6 +3,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCutenessHistory } from '@/hooks/api/use-assistant'
+import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import type { DraftPhoto } from '@/lib/draft-photo'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
@@ -90,6 +91,7 @@ function ToolContent({
 
 function ToolButton(props: ToolProps): JSX.Element {
   const { t } = useTranslation()
+  const requireSignIn = useRequireSignIn()
   const [isOpen, setIsOpen] = useState(false)
   const title = t(`assistant.${props.tool}.title`)
   const closeSheet = (): void => setIsOpen(false)
@@ -99,7 +101,7 @@ function ToolButton(props: ToolProps): JSX.Element {
         variant="tonal"
         icon={TOOL_ICONS[props.tool]}
         label={title}
-        onPress={() => setIsOpen(true)}
+        onPress={() => requireSignIn(() => setIsOpen(true))}
       />
       <Sheet visible={isOpen} title={title} onClose={closeSheet}>
         <ToolContent {...props} onClose={closeSheet} />

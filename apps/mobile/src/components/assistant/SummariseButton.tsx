@@ -9,6 +9,7 @@ import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useAiMutation, useAiQuota } from '@/hooks/api/use-assistant'
+import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import { showToast } from '@/store/overlay-store'
 import { TextField } from '../form/TextField'
 import { Button } from '../ui/Button'
@@ -25,6 +26,7 @@ interface SummariseButtonProps {
 
 export function SummariseButton({ description, onAccept }: SummariseButtonProps): JSX.Element {
   const { t } = useTranslation()
+  const requireSignIn = useRequireSignIn()
   const quota = useAiQuota()
   const summariser = useAiMutation(assistantApi.writeSummary)
   const [isOpen, setIsOpen] = useState(false)
@@ -78,7 +80,7 @@ export function SummariseButton({ description, onAccept }: SummariseButtonProps)
         variant="tonal"
         icon={ListChecks}
         label={t('assistant.summary.title')}
-        onPress={openSheet}
+        onPress={() => requireSignIn(openSheet)}
       />
       <Sheet
         visible={isOpen}

@@ -12,6 +12,7 @@ import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useAiMutation, useAiQuota } from '@/hooks/api/use-assistant'
+import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { ChoiceField } from '../form/ChoiceField'
 import { FormTextField } from '../form/FormTextField'
@@ -39,6 +40,7 @@ export function WriteWithAiButton({
   onAccept,
 }: WriteWithAiButtonProps): JSX.Element {
   const { t, i18n } = useTranslation()
+  const requireSignIn = useRequireSignIn()
   const quota = useAiQuota()
   const writer = useAiMutation(assistantApi.writeDescription)
   const [isOpen, setIsOpen] = useState(false)
@@ -86,7 +88,7 @@ export function WriteWithAiButton({
         variant="tonal"
         icon={Sparkles}
         label={t('assistant.writer.title')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => requireSignIn(() => setIsOpen(true))}
       />
       <Sheet
         visible={isOpen}

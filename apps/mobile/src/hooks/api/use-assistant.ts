@@ -5,7 +5,13 @@ import type { DraftPhoto } from '@/lib/draft-photo'
 import { callAiEndpoint, selectCurrentQuota } from '@/services/ai-calls'
 import { ensurePhotoUploaded } from '@/services/photos/photo-upload'
 import { invalidateEndpoints } from '@/services/query-client'
-import { useApiPages, useApiQuery, type ApiMutation, type PagedQuery } from './use-api'
+import {
+  useApiMutation,
+  useApiPages,
+  useApiQuery,
+  type ApiMutation,
+  type PagedQuery,
+} from './use-api'
 
 const HISTORY_PAGE_SIZE = 60
 
@@ -34,4 +40,11 @@ export function useCutenessHistory(petId: string | undefined): PagedQuery<Cutene
   return useApiPages(assistantApi.listCutenessHistory, {
     query: { petId, limit: HISTORY_PAGE_SIZE },
   })
+}
+
+export function useDeleteCutenessResult(
+  onSuccess: () => void,
+): ApiMutation<typeof assistantApi.deleteCutenessResult> {
+  const options = { invalidates: [assistantApi.listCutenessHistory], onSuccess }
+  return useApiMutation(assistantApi.deleteCutenessResult, options)
 }

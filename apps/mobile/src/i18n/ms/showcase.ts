@@ -1,1 +1,41 @@
-export const showcase = {}
+export const showcase = {
+  title: 'Profil pameran',
+  detailTitle: 'Profil pameran',
+  add: 'Tambah haiwan',
+  edit: 'Sunting profil',
+  emptyTitle: 'Tayangkan haiwan kesayangan anda',
+  emptyBody:
+    'Simpan foto, kisah dan hari jadi mereka di sini. Jika ada yang hilang, laporan boleh dibuat dengan satu ketikan.',
+  public: 'Umum',
+  private: 'Anda sahaja',
+  hidden: 'Disembunyikan',
+  born: 'Lahir {{date}}',
+  birthdayToday: 'Selamat hari jadi, {{name}}!',
+  storyTitle: 'Kisah {{name}}',
+  shareMessage: 'Kenali {{name}} di Pulang',
+  cutenessHistory: 'Sejarah skor comel',
+  reportLost: 'Laporkan hilang',
+  reportLostHint: 'Mulakan laporan dengan foto dan butiran ini',
+  delete: 'Padam profil',
+  deleteTitle: 'Padam profil {{name}}?',
+  deleteBody: 'Foto, kisah dan sejarah skor comelnya turut dipadam. Ini tidak boleh dibatalkan.',
+  fields: {
+    photos: 'Foto',
+    name: 'Nama',
+    birthday: 'Hari jadi',
+    birthdayHint: 'Anggaran pun boleh.',
+    clearBirthday: 'Buang hari jadi',
+    story: 'Kisah',
+    storyExample: 'Bagaimana anda bertemu, kegemaran, telatah lucu',
+    isPublic: 'Halaman kongsi umum',
+    isPublicHint:
+      'Jika dihidupkan, sesiapa yang ada pautan boleh melihat profil ini. Ia tidak dipaparkan dalam senarai adopsi.',
+  },
+  offer: {
+    title: 'Selamat pulang, {{name}}!',
+    body: 'Terima kasih kerana mengadopsi. Mulakan profil peribadi dengan foto, butiran dan anggaran hari jadi daripada iklan. Semuanya boleh diubah.',
+    accept: 'Cipta profil',
+    accepted: 'Anda sudah ada profil untuk {{name}}.',
+    open: 'Buka profil',
+  },
+}

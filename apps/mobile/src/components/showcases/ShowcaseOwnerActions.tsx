@@ -1,0 +1,87 @@
+import { showcasesApi, type Showcase } from '@pulang/shared/contracts/showcases'
+import { useNavigation } from '@react-navigation/native'
+import Siren from 'lucide-react-native/icons/siren'
+import Trash from 'lucide-react-native/icons/trash'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { SHOWCASE_READ_ENDPOINTS, useDeleteShowcase } from '@/hooks/api/use-showcases'
+import { usePendingPreview } from '@/hooks/use-pending-writes'
+import { buildRequest } from '@/lib/queued-write'
+import { formatBreedAndAge } from '@/lib/showcase-facts'
+import { enqueueWrite } from '@/services/queue/draft-queue'
+import { requestConfirmation, showErrorToast } from '@/store/overlay-store'
+import { SwitchField } from '../form/SwitchField'
+import { Card } from '../ui/Card'
+import { ListGroup } from '../ui/ListGroup'
+import { ListRow } from '../ui/ListRow'
+
+interface ShowcaseOwnerActionsProps {
+  readonly showcase: Showcase
+  readonly onDeleted: () => void
+}
+
+export function ShowcaseOwnerActions({
+  showcase,
+  onDeleted,
+}: ShowcaseOwnerActionsProps): JSX.Element {
+  const { t } = useTranslation()
+  const { id, name, photos } = showcase
+  const navigation = useNavigation()
+  const deletion = useDeleteShowcase(onDeleted)
+  const isPublic = usePendingPreview<boolean>('showcase', id) ?? showcase.isPublic
+
+  function changeVisibility(nextIsPublic: boolean): void {
+    const input = { params: { id }, body: { isPublic: nextIsPublic } }
+    enqueueWrite({
+      kind: 'showcase',
+      recordId: id,
+      title: name,
+      subtitle: t(nextIsPublic ? 'showcase.public' : 'showcase.private'),
+      cover: photos[0],
+      requests: [buildRequest(showcasesApi.updateShowcase, input)],
+      invalidates: SHOWCASE_READ_ENDPOINTS,
+      preview: nextIsPublic,
+    }).catch(showErrorToast)
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('showcase.deleteTitle', { name }),
+      message: t('showcase.deleteBody'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    })
+    if (isConfirmed) deletion.mutate({ params: { id } })
+  }
+
+  return (
+    <>
+      <Card>
+        <SwitchField
+          label={t('showcase.fields.isPublic')}
+          hint={t('showcase.fields.isPublicHint')}
+          value={isPublic}
+          disabled={showcase.isHidden}
+          onChange={changeVisibility}
+        />
+      </Card>
+      <ListGroup>
+        <ListRow
+          icon={Siren}
+          iconTone="lost"
+          title={t('showcase.reportLost')}
+          subtitle={t('showcase.reportLostHint')}
+          onPress={() => navigation.navigate('ReportEditor', { kind: 'lost', showcaseId: id })}
+        />
+        <ListRow
+          icon={Trash}
+          iconTone="neutral"
+          title={t('showcase.delete')}
+          trailing={null}
+          disabled={deletion.isPending}
+          onPress={confirmDeletion}
+        />
+      </ListGroup>
+    </>
+  )
+}

@@ -1,0 +1,36 @@
+import { assistantApi } from '@pulang/shared/contracts/assistant'
+import { showcasesApi } from '@pulang/shared/contracts/showcases'
+import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from './use-api'
+
+export const SHOWCASE_READ_ENDPOINTS = [
+  showcasesApi.listOwnShowcases,
+  showcasesApi.getShowcase,
+  showcasesApi.getShowcaseOffer,
+  assistantApi.listCutenessHistory,
+]
+
+export function useOwnShowcases(): ApiQuery<typeof showcasesApi.listOwnShowcases> {
+  return useApiQuery(showcasesApi.listOwnShowcases, {})
+}
+
+export function useShowcase(id: string): ApiQuery<typeof showcasesApi.getShowcase> {
+  return useApiQuery(showcasesApi.getShowcase, { params: { id } })
+}
+
+export function useShowcaseOffer(id: string): ApiQuery<typeof showcasesApi.getShowcaseOffer> {
+  return useApiQuery(showcasesApi.getShowcaseOffer, { params: { id } })
+}
+
+export function useAcceptShowcaseOffer(
+  onSuccess: (showcase: { id: string }) => void,
+): ApiMutation<typeof showcasesApi.acceptShowcaseOffer> {
+  const options = { invalidates: SHOWCASE_READ_ENDPOINTS, onSuccess }
+  return useApiMutation(showcasesApi.acceptShowcaseOffer, options)
+}
+
+export function useDeleteShowcase(
+  onSuccess: () => void,
+): ApiMutation<typeof showcasesApi.deleteShowcase> {
+  const options = { invalidates: SHOWCASE_READ_ENDPOINTS, onSuccess }
+  return useApiMutation(showcasesApi.deleteShowcase, options)
+}
