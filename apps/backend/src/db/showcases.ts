@@ -8,17 +8,17 @@ export interface ShowcaseRow extends Omit<Showcase, 'photos' | 'shareUrl'> {
 }
 
 const FIELD_COLUMNS = sql`
-  name, species, breed, gender, colours, birthday, story, photo_ids, is_public`
+  name, species, breed, gender, colours, birthday, story, photo_ids`
 
 const SELECT_SHOWCASES = sql`
-  SELECT id, owner_id, version, is_hidden OR NOT owner_is_active AS is_hidden, ${FIELD_COLUMNS},
-    ${buildPhotosJson(sql`photo_ids`)} AS photos
+  SELECT id, owner_id, version, is_public, is_hidden OR NOT owner_is_active AS is_hidden,
+    ${FIELD_COLUMNS}, ${buildPhotosJson(sql`photo_ids`)} AS photos
   FROM showcases`
 
 function buildFieldValues(fields: ShowcaseFields): Sql {
   return sql`
     ${fields.name}, ${fields.species}, ${fields.breed}, ${fields.gender}, ${fields.colours},
-    ${fields.birthday}, ${fields.story}, ${fields.photoIds}, ${fields.isPublic}`
+    ${fields.birthday}, ${fields.story}, ${fields.photoIds}`
 }
 
 export interface NewShowcaseRecord extends ShowcaseFields {
@@ -34,19 +34,26 @@ export async function insertShowcase(
   now: Date,
 ): Promise<boolean> {
   const rowCount = await transaction.execute(sql`
-    INSERT INTO showcases (id, owner_id, source_listing_id, created_at, ${FIELD_COLUMNS})
-    VALUES (${record.id}, ${ownerId}, ${record.sourceListingId}, ${now}, ${buildFieldValues(record)})
+    INSERT INTO showcases (id, owner_id, source_listing_id, is_public, created_at, ${FIELD_COLUMNS})
+    VALUES (${record.id}, ${ownerId}, ${record.sourceListingId}, ${record.isPublic}, ${now},
+      ${buildFieldValues(record)})
     ON CONFLICT (id) DO NOTHING`)
   return rowCount > 0
 }
 
+/** A change of `isPublic` alone keeps the version, so it cannot conflict with a queued edit. */
 export async function updateShowcase(
   transaction: Transaction,
   showcaseId: string,
   fields: ShowcaseFields,
 ): Promise<void> {
+  const values = buildFieldValues(fields)
   await transaction.execute(sql`
-    UPDATE showcases SET version = version + 1, (${FIELD_COLUMNS}) = (${buildFieldValues(fields)})
+    UPDATE showcases SET
+      version = CASE WHEN (${FIELD_COLUMNS}) IS DISTINCT FROM (${values})
+        THEN version + 1 ELSE version END,
+      is_public = ${fields.isPublic},
+      (${FIELD_COLUMNS}) = (${values})
     WHERE id = ${showcaseId}`)
 }
 

@@ -18,7 +18,7 @@ export interface EnhancedImage extends Omit<Enhancement, 'photo'> {
 export async function measureAnimals(content: Uint8Array): Promise<PhotoMeasurements | undefined> {
   const photo = await renderBitmap(sharp(content))
   const animals = await detectAnimals(photo)
-  return animals.length > 0 ? measurePhoto(photo, encloseRegions(animals)) : undefined
+  return animals.length > 0 ? measurePhoto(photo, animals) : undefined
 }
 
 export async function enhanceImage(task: {

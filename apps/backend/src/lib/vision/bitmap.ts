@@ -25,8 +25,11 @@ export function renderSquare(photo: Bitmap, region: Region, edge: number): Promi
   return renderBitmap(openRegion(photo, region).resize(edge, edge, { fit: 'fill' }))
 }
 
-export function renderGreyscale(photo: Bitmap, region: Region, longEdge: number): Promise<Bitmap> {
-  const resized = openRegion(photo, region).resize(longEdge, longEdge, { fit: 'inside' })
+export function renderGreyscale(photo: Bitmap, region: Region, maxEdge: number): Promise<Bitmap> {
+  const resized = openRegion(photo, region).resize(maxEdge, maxEdge, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  })
   return renderBitmap(resized.greyscale())
 }
 

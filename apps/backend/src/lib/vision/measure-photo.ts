@@ -1,6 +1,13 @@
 import type { Region } from '@pulang/shared/contracts/assistant'
 import { computePercentile, renderGreyscale, type Bitmap } from './bitmap'
-import { computeArea, computeCentre, containsPoint, FULL_FRAME, scaleRegion } from './region'
+import {
+  computeArea,
+  computeCentre,
+  containsPoint,
+  encloseRegions,
+  FULL_FRAME,
+  scaleRegion,
+} from './region'
 
 // The animal is measured at a fixed size, so the camera's resolution does not affect the score.
 const SUBJECT_EDGE = 320
@@ -69,22 +76,24 @@ function measureClutter(frame: Bitmap, subjectRegion: Region, highlightLevel: nu
   return edgeCount / frame.data.length
 }
 
-export async function measurePhoto(
-  photo: Bitmap,
-  subjectRegion: Region,
-): Promise<PhotoMeasurements> {
-  const subjectCore = scaleRegion(subjectRegion, SUBJECT_CORE_SCALE)
+/** Detail and light are measured on the largest of `animals`, and composition on all of them. */
+export async function measurePhoto(photo: Bitmap, animals: Region[]): Promise<PhotoMeasurements> {
+  const largestAnimal = animals.reduce((largest, animal) =>
+    computeArea(animal) > computeArea(largest) ? animal : largest,
+  )
+  const subjectRegion = encloseRegions(animals)
+  const subjectCore = scaleRegion(largestAnimal, SUBJECT_CORE_SCALE)
   const subject = await renderGreyscale(photo, subjectCore, SUBJECT_EDGE)
   const frame = await renderGreyscale(photo, FULL_FRAME, FRAME_EDGE)
   // Mean brightness would measure the coat. Highlights measure the light, also on a black cat.
-  const highlightLevel = Math.max(computePercentile(subject, 0.98), computePercentile(frame, 0.9))
+  const highlightLevel = Math.max(computePercentile(subject, 0.99), computePercentile(frame, 0.9))
   const centre = computeCentre(subjectRegion)
   const clippedCount = subject.data.filter((level) => level >= CLIPPED_LEVEL).length
   return {
     detailRatio: measureDetailRatio(subject),
     highlightLevel,
     clippedFraction: clippedCount / subject.data.length,
-    areaFraction: computeArea(subjectRegion),
+    areaFraction: animals.reduce((sum, animal) => sum + computeArea(animal), 0),
     centreOffset: Math.hypot(centre.x - 0.5, centre.y - 0.5),
     clutterFraction: measureClutter(frame, subjectRegion, highlightLevel),
   }

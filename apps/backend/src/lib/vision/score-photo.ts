@@ -10,7 +10,7 @@ import { clampValue } from './region'
 type TipCode = 'blurred' | 'dark' | 'overexposed' | 'distant' | 'offCentre' | 'cluttered'
 
 // A factor that loses fewer points than this is not worth a tip.
-const MIN_TIP_LOSS = 4
+const MIN_TIP_LOSS = 5
 
 interface PhotoScore {
   score: number
@@ -31,7 +31,7 @@ function rateFactors(
   const headroom = rateLinearly(measurements.clippedFraction, { worst: 0.6, best: 0.15 })
   return {
     sharpness: {
-      rating: rateLinearly(measurements.detailRatio, { worst: 0.3, best: 1.1 }),
+      rating: rateLinearly(measurements.detailRatio, { worst: 0.2, best: 1 }),
       tipCode: 'blurred',
     },
     light: {
