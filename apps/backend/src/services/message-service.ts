@@ -13,6 +13,7 @@ import {
   type MessageRow,
   type NewMessage,
 } from '../db/messages'
+import { markCollapsedNotificationRead } from '../db/notifications'
 import { translateChat } from '../i18n/chat'
 import { ApiError, requireFound } from '../lib/api-error'
 import type { Actor, Context } from './context'
@@ -68,10 +69,13 @@ export class MessageService {
       this.publishMessage(senderId, row)
       this.publishMessage(recipientId, row)
       this.inbox.publishUnreadCount(recipientId)
-      // Replying marks the conversation as read.
-      if (conversation.hasUnread) this.inbox.publishUnreadCount(senderId)
     })
     const path = buildChatPath(conversationId)
+    // Replying marks the conversation as read.
+    if (conversation.hasUnread) {
+      await markCollapsedNotificationRead(transaction, senderId, path)
+      transaction.runAfterCommit(() => this.inbox.publishUnreadCount(senderId))
+    }
     await this.notifications.notifyUsers(transaction, {
       userIds: [recipientId],
       sourceUserId: senderId,

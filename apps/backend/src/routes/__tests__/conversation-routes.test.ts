@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { blocksApi } from '@pulang/shared/contracts/blocks'
 import { conversationsApi } from '@pulang/shared/contracts/conversations'
 import { listingsApi } from '@pulang/shared/contracts/listings'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
@@ -14,6 +15,7 @@ import {
   startConversation,
 } from '../../../test/builders/chat'
 import { changeListingStatus, createDraft, publishListing } from '../../../test/builders/listings'
+import { changeReportStatus, createReport } from '../../../test/builders/reports'
 import type { TestUser } from '../../../test/test-server'
 
 function markRead(user: TestUser, id: string, sequence: number) {
@@ -77,6 +79,38 @@ describe('enquiring', () => {
     const { id, subjectType, subjectId } = await createConversation(user, stranger)
     const params = { subjectType, subjectId }
     expect(await stranger.call(conversationsApi.getEnquiry, { params })).toMatchObject({ id })
+  })
+})
+
+describe('writing about a report', () => {
+  function contactAuthor(finder: TestUser, subjectId: string) {
+    const body = { subjectType: 'report', subjectId, text: 'I saw her today' } as const
+    return finder.call(conversationsApi.startConversation, { body })
+  }
+
+  test('the conversation reaches the author', async ({ user, stranger }) => {
+    const report = await createReport(user, { kind: 'lost', petName: 'Luna' })
+    await contactAuthor(stranger, report.id)
+    expect(await listConversations(user)).toMatchObject([
+      { subject: { status: 'lost', name: 'Luna' } },
+    ])
+  })
+
+  test.for([
+    ['reunited', 'ENQUIRIES_CLOSED'],
+    ['closed', 'NOT_FOUND'],
+  ] as const)('a %s report is refused with %s', async ([status, code], { user, stranger }) => {
+    const { id } = await createReport(user)
+    await changeReportStatus(user, id, status)
+    await expect(contactAuthor(stranger, id)).rejects.toMatchObject({ code })
+  })
+
+  test('a block made elsewhere holds', async ({ user, stranger }) => {
+    const { id } = await createReport(user)
+    await user.call(blocksApi.blockUser, { body: { userId: stranger.id } })
+    await expect(contactAuthor(stranger, id)).rejects.toMatchObject({
+      code: 'RECIPIENT_UNAVAILABLE',
+    })
   })
 })
 

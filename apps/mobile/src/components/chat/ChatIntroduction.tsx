@@ -37,7 +37,6 @@ export function ChatIntroduction({ chat }: { readonly chat: Enquiry }): JSX.Elem
       )}
       {canAddCard && (
         <Notice
-          tone="action"
           icon={IdCard}
           message={t('chat.card.invitation', { name })}
           action={{

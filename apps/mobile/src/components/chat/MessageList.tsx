@@ -75,7 +75,8 @@ export function MessageList({ chat }: { readonly chat: Enquiry }): JSX.Element {
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onEndReached={loadOlderMessages}
-      contentContainerStyle={{ paddingHorizontal: gutter }}
+      contentContainerStyle={[styles.stretch, { paddingHorizontal: gutter }]}
+      ListFooterComponentStyle={styles.stretch}
       ListHeaderComponent={
         <Column gap="none">
           {outgoingMessages.map((message) => (
@@ -89,5 +90,7 @@ export function MessageList({ chat }: { readonly chat: Enquiry }): JSX.Element {
 }
 
 const styles = StyleSheet.create({
+  // In a short chat, the introduction stays at the top and the messages at the bottom.
+  stretch: { flexGrow: 1 },
   historyStart: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
 })

@@ -57,7 +57,7 @@ export const chat = {
   safety: {
     listing: 'Meet the animal in person before you agree to anything or pay.',
     report: 'Ask for a photo or a detail only the owner would know, and meet in a public place.',
-    payment: "Meet the animal first. Don't pay a deposit or transfer money before you have.",
+    payment: "Meet the animal first. Until then, don't pay a deposit or transfer any money.",
   },
   menu: {
     noReplyNeeded: 'No reply needed',
