@@ -33,3 +33,10 @@ export const REPORT_LIMITS = {
 export function isPublicReportStatus(status: ReportStatus): boolean {
   return status === 'open' || status === 'reunited'
 }
+
+const MAX_CLOCK_SKEW_MS = 5 * 60_000
+
+/** Allows for a phone's clock and the server's being a few minutes apart. */
+export function isFutureTime(timestamp: string, now: Date): boolean {
+  return Date.parse(timestamp) > now.getTime() + MAX_CLOCK_SKEW_MS
+}

@@ -1,10 +1,9 @@
 import type { ReportFields } from '@pulang/shared/contracts/reports'
 import { snapToGrid } from '@pulang/shared/geo/grid'
 import type { StateName } from '@pulang/shared/geo/states'
+import { isFutureTime } from '@pulang/shared/rules/reports'
 import { ApiError } from '../api-error'
 import { assertInMalaysia, findNearestTown } from '../geo/malaysia'
-
-const MAX_CLOCK_SKEW_MS = 5 * 60_000
 
 export const DEFAULT_REPORT_FIELDS = {
   placeLabel: '',
@@ -26,9 +25,8 @@ export interface ReportRecord extends ReportFields {
 
 /** Rejects a future time. One within the skew of a phone's clock is taken to mean `now`. */
 export function resolveSeenTime(timestamp: string, now: Date): string {
-  const time = Date.parse(timestamp)
-  if (time > now.getTime() + MAX_CLOCK_SKEW_MS) throw new ApiError('TIME_IN_FUTURE')
-  return new Date(Math.min(time, now.getTime())).toISOString()
+  if (isFutureTime(timestamp, now)) throw new ApiError('TIME_IN_FUTURE')
+  return new Date(Math.min(Date.parse(timestamp), now.getTime())).toISOString()
 }
 
 export function buildReportRecord(

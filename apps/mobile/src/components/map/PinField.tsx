@@ -29,18 +29,26 @@ interface PinFieldProps extends FieldProps {
   readonly value: Point | null
   /** Draws this radius around the pin. */
   readonly radiusKm?: number
+  /** Where the map starts while there is no pin. Defaults to the user's location. */
+  readonly initialCenter?: Point
   readonly onChange: (point: Point) => void
 }
 
 /** Picks a point by a tap on the map, by GPS or by town. The last two need no map. */
-export function PinField({ value, radiusKm, onChange, ...fieldProps }: PinFieldProps): JSX.Element {
+export function PinField({
+  value,
+  radiusKm,
+  initialCenter,
+  onChange,
+  ...fieldProps
+}: PinFieldProps): JSX.Element {
   const { t } = useTranslation()
   const userLocation = useUserLocation()
   const gps = useMutation({ mutationFn: readDevicePoint })
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const [lastTap, setLastTap] = useState<{ point: Point; center: Point }>()
 
-  const { lat, lng } = value ?? userLocation
+  const { lat, lng } = value ?? initialCenter ?? userLocation
   const point = { lat, lng }
   // A tap moves the pin but not the map, so the user keeps the zoom that they chose.
   const center = lastTap && computeDistanceKm(lastTap.point, point) === 0 ? lastTap.center : point

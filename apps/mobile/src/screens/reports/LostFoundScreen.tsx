@@ -1,3 +1,114 @@
-export function LostFoundScreen(): null {
-  return null
+import { DEFAULT_RADIUS_KM, REPORT_KINDS } from '@pulang/shared/rules/reports'
+import { useNavigation } from '@react-navigation/native'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import MapIcon from 'lucide-react-native/icons/map'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState, type JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AlertsPrompt } from '@/components/reports/AlertsPrompt'
+import { KIND_ICONS } from '@/components/reports/report-options'
+import { ReportFilterBar, type ReportFilters } from '@/components/reports/ReportFilterBar'
+import { ReportList } from '@/components/reports/ReportList'
+import { ReportMap } from '@/components/reports/ReportMap'
+import { PendingWrites } from '@/components/sync/PendingWrites'
+import { ActionSheet } from '@/components/ui/ActionSheet'
+import { Button } from '@/components/ui/Button'
+import { IconButton } from '@/components/ui/IconButton'
+import { Row } from '@/components/ui/Layout'
+import { Notice } from '@/components/ui/Notice'
+import { Screen } from '@/components/ui/Screen'
+import { useGateways } from '@/gateways/gateways'
+import { useRequireSignIn } from '@/hooks/use-require-sign-in'
+import { CARD_SHADOW, radii, spacing, TOUCH_TARGET } from '@/theme/tokens'
+
+// Leaves the map's logo and attribution uncovered.
+const BUTTONS_OFFSET = spacing.xxl
+const BUTTONS_INSET = BUTTONS_OFFSET + TOUCH_TARGET + spacing.sm
+
+export function LostFoundScreen(): JSX.Element {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const requireSignIn = useRequireSignIn()
+  const hasMap = useGateways().map !== undefined
+  const [filters, setFilters] = useState<ReportFilters>({ radiusKm: DEFAULT_RADIUS_KM })
+  const [showsMap, setShowsMap] = useState(false)
+  const [isKindSheetOpen, setIsKindSheetOpen] = useState(false)
+
+  const list = (
+    <ReportList
+      filters={filters}
+      onChangeFilters={setFilters}
+      header={
+        <>
+          {showsMap && <Notice tone="warning" message={t('reports.list.mapFailed')} />}
+          <PendingWrites kind="report" />
+          <AlertsPrompt />
+        </>
+      }
+      footer={<View style={styles.spacer} />}
+    />
+  )
+
+  return (
+    <Screen
+      isRoot
+      width="wide"
+      title={t('common.tabs.lostFound')}
+      toolbar={<ReportFilterBar filters={filters} onChange={setFilters} />}
+      actions={
+        <IconButton
+          icon={ClipboardList}
+          label={t('reports.mine.title')}
+          onPress={() => requireSignIn(() => navigation.navigate('MyReports'))}
+        />
+      }
+    >
+      {showsMap ? (
+        <ReportMap filters={filters} bottomInset={BUTTONS_INSET} fallback={list} />
+      ) : (
+        list
+      )}
+      <Row justify="center" style={styles.buttons}>
+        {hasMap && (
+          <Button
+            variant="tonal"
+            icon={showsMap ? LayoutGrid : MapIcon}
+            label={t(showsMap ? 'reports.list.title' : 'reports.map.title')}
+            onPress={() => setShowsMap(!showsMap)}
+            style={styles.button}
+          />
+        )}
+        <Button
+          icon={Plus}
+          label={t('reports.start.action')}
+          onPress={() => setIsKindSheetOpen(true)}
+          style={styles.button}
+        />
+      </Row>
+      <ActionSheet
+        visible={isKindSheetOpen}
+        title={t('reports.start.title')}
+        actions={REPORT_KINDS.map((kind) => ({
+          icon: KIND_ICONS[kind],
+          label: t(`reports.start.${kind}`),
+          onPress: () => navigation.navigate('ReportEditor', { kind }),
+        }))}
+        onClose={() => setIsKindSheetOpen(false)}
+      />
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  spacer: { height: BUTTONS_INSET - spacing.xl },
+  buttons: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: BUTTONS_OFFSET,
+    pointerEvents: 'box-none',
+  },
+  button: { borderRadius: radii.round, boxShadow: CARD_SHADOW },
+})

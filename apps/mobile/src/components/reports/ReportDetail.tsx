@@ -1,0 +1,128 @@
+import type { OwnReport, PublicReport } from '@pulang/shared/contracts/reports'
+import { isPublicReportStatus } from '@pulang/shared/rules/reports'
+import { useNavigation } from '@react-navigation/native'
+import Eye from 'lucide-react-native/icons/eye'
+import HouseHeart from 'lucide-react-native/icons/house-heart'
+import Share2 from 'lucide-react-native/icons/share-2'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import type { JSX, PropsWithChildren } from 'react'
+import { useTranslation } from 'react-i18next'
+import { endReport } from '@/hooks/api/report-writes'
+import { useReportStatus } from '@/hooks/use-report-status'
+import { joinFacts } from '@/lib/format'
+import { formatReportHeadline, formatReportName, formatSeenAgo } from '@/lib/report-text'
+import { shareLink } from '@/services/share-link'
+import { ReportChatButton } from '../chat/ReportChatButton'
+import { PhotoCarousel } from '../photos/PhotoCarousel'
+import { PendingWrites } from '../sync/PendingWrites'
+import { FlagButton } from '../trust/FlagButton'
+import { Button } from '../ui/Button'
+import { ButtonRow } from '../ui/ButtonRow'
+import { IconButton } from '../ui/IconButton'
+import { Column } from '../ui/Layout'
+import { ListGroup } from '../ui/ListGroup'
+import { Notice } from '../ui/Notice'
+import { ScrollScreen } from '../ui/Screen'
+import { Text } from '../ui/Text'
+import { AuthorTools } from './AuthorTools'
+import { PosterRow } from './PosterRow'
+import { ReportBadge } from './ReportBadge'
+import { ReportMenu } from './ReportMenu'
+import { ReportOutcome } from './ReportOutcome'
+import { ReportProfile } from './ReportProfile'
+
+interface ReportProps {
+  readonly report: PublicReport | OwnReport
+}
+
+function MainActions({ report }: ReportProps): JSX.Element {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { id, kind } = report
+  if ('version' in report) {
+    return (
+      <Button
+        icon={HouseHeart}
+        label={t('reports.outcome.reunited.action')}
+        onPress={() => endReport(report, 'reunited')}
+      />
+    )
+  }
+  return (
+    <ButtonRow>
+      {report.custody !== 'with_finder' && (
+        <Button
+          variant="tonal"
+          icon={Eye}
+          label={t('reports.sightings.report')}
+          onPress={() => navigation.navigate('SightingEditor', { id })}
+        />
+      )}
+      <ReportChatButton
+        reportId={id}
+        label={t(`reports.chat.${kind}`)}
+        suggestedText={t(`reports.chat.${kind}Text`)}
+      />
+    </ButtonRow>
+  )
+}
+
+function ShareButton({ report }: ReportProps): JSX.Element {
+  const { t } = useTranslation()
+  const message = joinFacts([formatReportHeadline(report), report.petName, report.placeLabel])
+  return (
+    <IconButton
+      icon={Share2}
+      label={t('common.share')}
+      onPress={() => shareLink(message, report.shareUrl)}
+    />
+  )
+}
+
+/** The loaded Report Detail screen. Children are drawn above the report. */
+export function ReportDetail({ report, children }: PropsWithChildren<ReportProps>): JSX.Element {
+  const { t } = useTranslation()
+  const status = useReportStatus(report)
+  const isOpen = status === 'open'
+  // Only the author's response has a version.
+  const isAuthor = 'version' in report
+  const actions = (
+    <>
+      {isPublicReportStatus(status) && <ShareButton report={report} />}
+      {isOpen && isAuthor && <ReportMenu report={report} />}
+    </>
+  )
+
+  return (
+    <ScrollScreen
+      // A new status starts again at the top, where its outcome is shown.
+      key={status}
+      title={formatReportHeadline(report)}
+      actions={actions}
+      footer={isOpen && <MainActions report={report} />}
+    >
+      {children}
+      <PendingWrites kind="report" recordId={report.id} />
+      {!isOpen && <ReportOutcome status={status} isAuthor={isAuthor} />}
+      {status !== 'hidden' && <PhotoCarousel photos={report.photos} />}
+      <Column gap="xs">
+        <ReportBadge kind={report.kind} status={status} />
+        <Text variant="display" role="heading" aria-level={2}>
+          {formatReportName(report)}
+        </Text>
+        <Text tone="secondary">{joinFacts([report.placeLabel, formatSeenAgo(report)])}</Text>
+      </Column>
+      {isOpen && isAuthor && <AuthorTools report={report} />}
+      <ReportProfile report={report} isAuthor={isAuthor} />
+      {isOpen && !isAuthor && (
+        <>
+          <ListGroup>
+            <PosterRow reportId={report.id} />
+          </ListGroup>
+          <Notice icon={ShieldCheck} message={t(`reports.detail.safety.${report.kind}`)} />
+        </>
+      )}
+      {!isAuthor && <FlagButton targetType="report" targetId={report.id} />}
+    </ScrollScreen>
+  )
+}

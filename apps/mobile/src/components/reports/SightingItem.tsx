@@ -1,0 +1,90 @@
+import { sightingsApi, type Sighting } from '@pulang/shared/contracts/sightings'
+import Trash from 'lucide-react-native/icons/trash'
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useApiMutation } from '@/hooks/api/use-api'
+import { formatDateTime, formatTimeAgo, joinFacts } from '@/lib/format'
+import { requestConfirmation } from '@/store/overlay-store'
+import { useColors } from '@/theme/theme'
+import { radii, spacing } from '@/theme/tokens'
+import { PhotoImage } from '../photos/PhotoImage'
+import { Card } from '../ui/Card'
+import { IconButton } from '../ui/IconButton'
+import { Column, Row } from '../ui/Layout'
+import { Text } from '../ui/Text'
+
+interface SightingItemProps {
+  readonly reportId: string
+  readonly sighting: Sighting
+  readonly isSelected: boolean
+}
+
+/** One entry of the timeline. */
+export function SightingItem({ reportId, sighting, isSelected }: SightingItemProps): JSX.Element {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const { placeLabel, seenAt, note, photo, witnessName } = sighting
+  const removal = useApiMutation(sightingsApi.deleteSighting, {
+    invalidates: [sightingsApi.listSightings],
+  })
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('reports.sightings.removeTitle'),
+      message: t('reports.sightings.removeBody'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    })
+    if (isConfirmed) removal.mutate({ params: { id: reportId, sightingId: sighting.id } })
+  }
+
+  return (
+    <Row align="stretch">
+      <View style={styles.rail}>
+        <View style={[styles.line, { backgroundColor: colors.accent }]} />
+        <View style={[styles.dot, { backgroundColor: colors.success }]} />
+      </View>
+      <Card style={[styles.card, { borderColor: isSelected ? colors.success : colors.card }]}>
+        <Row align="flex-start">
+          <Column gap="none" fill>
+            <Text variant="label" tone="success">
+              {formatTimeAgo(seenAt)}
+            </Text>
+            <Text variant="strong">{placeLabel}</Text>
+          </Column>
+          <IconButton
+            icon={Trash}
+            tone="secondary"
+            label={t('common.removeItem', { name: placeLabel })}
+            onPress={confirmRemoval}
+            style={styles.remove}
+          />
+        </Row>
+        {note !== '' && <Text selectable>{note}</Text>}
+        {photo && (
+          <PhotoImage
+            photo={photo}
+            size="large"
+            contentFit="contain"
+            label={t('reports.sightings.photoLabel')}
+            style={styles.photo}
+          />
+        )}
+        <Text variant="small" tone="secondary">
+          {joinFacts([witnessName ?? t('reports.sightings.anonymous'), formatDateTime(seenAt)])}
+        </Text>
+      </Card>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  rail: { width: 12, alignItems: 'center' },
+  // Reaches across the gap between list items, so that the entries share one line.
+  line: { position: 'absolute', top: -spacing.sm, bottom: -spacing.sm, width: 2 },
+  dot: { width: 12, height: 12, marginTop: 22, borderRadius: radii.round },
+  card: { flex: 1, gap: spacing.sm, borderWidth: 2 },
+  remove: { marginTop: -spacing.sm, marginRight: -spacing.md },
+  photo: { aspectRatio: 4 / 3, borderRadius: radii.control },
+})

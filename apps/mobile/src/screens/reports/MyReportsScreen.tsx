@@ -1,0 +1,32 @@
+import type { JSX } from 'react'
+import { useTranslation } from 'react-i18next'
+import { HomeReportActions } from '@/components/reports/HomeReportActions'
+import { ReportCard } from '@/components/reports/ReportCard'
+import { PendingWrites } from '@/components/sync/PendingWrites'
+import { QueryList } from '@/components/ui/QueryList'
+import { Screen } from '@/components/ui/Screen'
+import { useOwnReports } from '@/hooks/api/use-reports'
+
+export function MyReportsScreen(): JSX.Element {
+  const { t } = useTranslation()
+  const query = useOwnReports()
+  return (
+    <Screen title={t('reports.mine.title')}>
+      <QueryList
+        query={query}
+        header={
+          <>
+            <HomeReportActions />
+            <PendingWrites kind="report" />
+          </>
+        }
+        renderItem={(report) => <ReportCard report={report} layout="row" />}
+        empty={{
+          illustration: 'lost',
+          title: t('reports.mine.emptyTitle'),
+          message: t('reports.mine.emptyBody'),
+        }}
+      />
+    </Screen>
+  )
+}
