@@ -2,6 +2,7 @@ import type { OwnListingCard, OwnListingFilters } from '@pulang/shared/contracts
 import { useNavigation } from '@react-navigation/native'
 import { useState, type JSX, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useListingPrefetch } from '@/hooks/api/use-listing-prefetch'
 import { useOwnListings } from '@/hooks/api/use-own-listings'
 import type { ListingSelector } from '@/hooks/use-listing-selection'
 import type { EmptyStateProps } from '../ui/EmptyState'
@@ -27,6 +28,7 @@ export function OwnPetList({ filters, selector, header, empty }: OwnPetListProps
   const { t } = useTranslation()
   const navigation = useNavigation()
   const query = useOwnListings(filters)
+  useListingPrefetch(query.data)
   // The listing outlives the open sheet, because its actions run after the sheet has closed.
   const [menu, setMenu] = useState<{ listing: OwnListingCard; isOpen: boolean }>()
   const groupStartIds = findGroupStartIds(query.data ?? [])

@@ -24,8 +24,13 @@ import {
 
 export type OwnerStatusChange = ListingStatusChange & { status: Exclude<ListingStatus, 'draft'> }
 
+/** Always stale, because other users change the enquiry and favourite counts. */
 export function useOwnListings(query: OwnListingFilters): PagedQuery<OwnListingCard> {
-  return useApiPages(listingsApi.listOwnListings, { query }, { keepsPreviousData: true })
+  return useApiPages(
+    listingsApi.listOwnListings,
+    { query },
+    { keepsPreviousData: true, staleTime: 0 },
+  )
 }
 
 export function useOwnListingCounts(q?: string): ApiQuery<typeof listingsApi.countOwnListings> {
