@@ -7,6 +7,8 @@ import type { MapCamera } from '@/gateways/map'
 import { useColors } from '@/theme/theme'
 import {
   computePointsPerKm,
+  GRID_LINES,
+  MIN_GRID_ZOOM,
   projectPoint,
   unprojectOffset,
   type LocalCanvasProps,
@@ -27,7 +29,7 @@ function buildPath(rings: Position[][], camera: MapCamera, { width, height }: Ma
     })
     return `M${vertices.filter((vertex, index) => vertex !== vertices[index - 1]).join('L')}Z`
   })
-  return subpaths.join('')
+  return [...new Set(subpaths)].join('')
 }
 
 function BaseLayers(props: LocalCanvasProps & { readonly size: MapSize }): JSX.Element {
@@ -50,6 +52,9 @@ function BaseLayers(props: LocalCanvasProps & { readonly size: MapSize }): JSX.E
       {townDiscs.map(({ x, y, radius }, index) => (
         <Circle key={index} cx={x} cy={y} r={radius} fill={palette.town} />
       ))}
+      {camera.zoom >= MIN_GRID_ZOOM && (
+        <Path d={buildPath(GRID_LINES, camera, size)} stroke={palette.grid} />
+      )}
       {area && <AreaPath path={buildPath(area.geometry.coordinates, camera, size)} />}
     </Svg>
   )

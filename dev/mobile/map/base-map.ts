@@ -1,12 +1,43 @@
 import type { Town } from '@pulang/shared/contracts/geo'
 import { EARTH_RADIUS_KM, projectToMercator, type Point } from '@pulang/shared/geo/distance'
-import type { Feature, MultiPolygon } from 'geojson'
+import type { Feature, MultiPolygon, Position } from 'geojson'
 import { WORLD_SIZE, type MapCamera, type MapCanvasProps } from '@/gateways/map'
 
 export const MAP_PALETTES = {
-  light: { outside: '#CFE3EE', land: '#DDEBD0', town: '#F6F1E7', border: '#9DB8A8' },
-  dark: { outside: '#0E1A26', land: '#18241E', town: '#2A2F37', border: '#3D5248' },
+  light: {
+    outside: '#CFE3EE',
+    land: '#DDEBD0',
+    town: '#EFE8DB',
+    border: '#9DB8A8',
+    grid: '#FFFFFF',
+  },
+  dark: {
+    outside: '#0E1A26',
+    land: '#18241E',
+    town: '#2A2F37',
+    border: '#3D5248',
+    grid: '#39404A',
+  },
 }
+
+const GRID_STEP_DEGREES = 0.01
+const GRID_BOUNDS = { west: 99.5, south: 0.8, east: 119.5, north: 7.5 }
+
+function listGridValues(start: number, end: number): number[] {
+  const length = (end - start) / GRID_STEP_DEGREES
+  return Array.from({ length }, (_unused, index) => start + index * GRID_STEP_DEGREES)
+}
+
+function buildGridLines({ west, south, east, north }: typeof GRID_BOUNDS): Position[][] {
+  return [
+    ...listGridValues(west, east).map((lng) => [south, north].map((lat) => [lng, lat])),
+    ...listGridValues(south, north).map((lat) => [west, east].map((lng) => [lng, lat])),
+  ]
+}
+
+/** There are no streets in the data, so a graticule of about 1 km gives close views a scale. */
+export const GRID_LINES = buildGridLines(GRID_BOUNDS)
+export const MIN_GRID_ZOOM = 10
 
 export interface SizedTown extends Town {
   radiusKm: number

@@ -19,8 +19,8 @@ const GAP = 14
 const BANNER_HEIGHT = 100
 const MAX_HEADLINE_SIZE = 72
 const FOOTER_HEIGHT = 44
-const QR_SIZE = 164
-const QR_PIXELS_PER_MODULE = 12
+const QR_SIZE = 170
+const QR_PIXELS_PER_MODULE = 16
 const PHOTO_PIXELS_PER_UNIT = 2.5
 const BACKDROP_BLUR_SIGMA = 30
 const LINE_HEIGHT = 1.36
@@ -43,6 +43,12 @@ async function framePhoto(photo: Uint8Array, box: Box): Promise<Buffer> {
     .composite([{ input }])
     .jpeg()
     .toBuffer()
+}
+
+// A module fills whole JPEG blocks, so its edges stay exact. The page adds to the quiet zone.
+async function renderQrCode(url: string): Promise<Buffer> {
+  const image = await QRCode.toBuffer(url, { margin: 1, scale: QR_PIXELS_PER_MODULE })
+  return sharp(image).jpeg({ quality: 100 }).toBuffer()
 }
 
 /** Draws one centred line, at a smaller size if it would not fit. */
@@ -105,8 +111,7 @@ export async function drawPoster(surface: Surface, content: PosterContent): Prom
     lineTop += style.size * LINE_HEIGHT
   }
 
-  // The gaps around the code are its quiet zone.
-  const qrCode = await QRCode.toBuffer(content.url, { margin: 0, scale: QR_PIXELS_PER_MODULE })
+  const qrCode = await renderQrCode(content.url)
   const qrCorner = { x: SURFACE_WIDTH - MARGIN - QR_SIZE, y: detailsMiddle - QR_SIZE / 2 }
   await surface.drawImage(qrCode, { ...qrCorner, width: QR_SIZE, height: QR_SIZE })
 

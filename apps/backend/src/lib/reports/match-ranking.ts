@@ -132,7 +132,7 @@ function scoreMatch<Candidate extends MatchProfile>(
   return { candidate, score, isMicrochipMatch, isStrong: isMicrochipMatch || isLikely, reasons }
 }
 
-/** Returns the candidates, likeliest first. `looksSimilarities` holds 0 to 1 by candidate id. */
+/** Returns the plausible candidates, best first. `looksSimilarities` holds 0 to 1 by candidate id. */
 export function rankMatches<Candidate extends MatchProfile>(
   subject: MatchProfile,
   candidates: Candidate[],
@@ -140,6 +140,7 @@ export function rankMatches<Candidate extends MatchProfile>(
 ): RankedMatch<Candidate>[] {
   return candidates
     .map((candidate) => scoreMatch(subject, candidate, looksSimilarities?.get(candidate.id)))
+    .filter(({ score, isMicrochipMatch }) => isMicrochipMatch || score > 0)
     .sort(
       (first, second) =>
         Number(second.isMicrochipMatch) - Number(first.isMicrochipMatch) ||
