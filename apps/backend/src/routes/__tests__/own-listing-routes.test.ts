@@ -1,7 +1,8 @@
 import { favouritesApi } from '@pulang/shared/contracts/favourites'
+import { importsApi } from '@pulang/shared/contracts/imports'
 import { listingsApi } from '@pulang/shared/contracts/listings'
 import { describe, expect } from 'vitest'
-import { test } from '../../../test/api-test'
+import { startIsolatedServer, test } from '../../../test/api-test'
 import { startConversation } from '../../../test/builders/chat'
 import {
   changeListingStatus,
@@ -10,6 +11,7 @@ import {
   insertDrafts,
   publishListing,
 } from '../../../test/builders/listings'
+import { createReport } from '../../../test/builders/reports'
 
 const ALL_LISTINGS = { filters: {}, excludedIds: [] }
 
@@ -72,6 +74,12 @@ describe('list', () => {
     },
   )
 
+  test("search finds an imported pet by the lister's own code", async ({ user }) => {
+    const file = new File(['code,name\nTT-104,Oyen\nTT-205,Milo\n'], 'pets.csv')
+    await user.call(importsApi.importListings, { query: {}, body: {}, file })
+    expect(await listNames(user, { q: 'tt-104' })).toEqual(['Oyen'])
+  })
+
   test('search treats wildcard characters as text', async ({ user }) => {
     await createDraft(user, { photoIds: [] })
     expect(await listNames(user, { q: '%' })).toEqual([])
@@ -85,7 +93,9 @@ describe('list', () => {
 })
 
 describe('bulk status change', () => {
-  test('one call publishes 5,000 drafts', async ({ server, user }) => {
+  test('one call publishes 5,000 drafts', async () => {
+    const server = await startIsolatedServer()
+    const user = await server.createUser()
     await insertDrafts(server, user, 5000)
     expect(await changeStatuses(user, 'available')).toMatchObject({ changedCount: 5000 })
     expect(await countOwnListings(user)).toEqual({ available: 5000 })
@@ -147,6 +157,16 @@ describe('bulk status change', () => {
     await changeStatuses(user, status)
     const response = await fetch(photos[0].url)
     expect(response.headers.get('cache-control')).toContain(expectedCaching)
+  })
+
+  test('publishing alerts the owner of a similar lost pet', async ({ server, user, stranger }) => {
+    const appearance = { species: 'bird', gender: 'male', colours: ['grey', 'white'] }
+    await createReport(stranger, appearance)
+    await createDraft(user, appearance)
+    await server.waitForJobs()
+    await changeStatuses(user, 'available')
+    await server.waitForJobs()
+    expect(stranger.listPushes()).toHaveLength(1)
   })
 
   test('a misspelled filter is rejected instead of selecting everything', async ({ user }) => {

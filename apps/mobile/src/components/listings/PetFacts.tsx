@@ -6,33 +6,12 @@ import Palette from 'lucide-react-native/icons/palette'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import Syringe from 'lucide-react-native/icons/syringe'
 import VenusAndMars from 'lucide-react-native/icons/venus-and-mars'
-import type { ComponentProps, JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { formatAge } from '@/lib/format'
 import { Card } from '../ui/Card'
-import { IconTile } from '../ui/IconTile'
-import { Column, Row } from '../ui/Layout'
-import { Text } from '../ui/Text'
-
-interface FactProps extends ComponentProps<typeof IconTile> {
-  readonly label: string
-  readonly value: string
-}
-
-function Fact({ label, value, icon, tone = 'neutral' }: FactProps): JSX.Element {
-  return (
-    <Row accessible style={styles.fact}>
-      <IconTile icon={icon} tone={tone} size={36} />
-      <Column gap="none" fill>
-        <Text variant="caption" tone="secondary">
-          {label}
-        </Text>
-        <Text variant="label">{value}</Text>
-      </Column>
-    </Row>
-  )
-}
+import { Fact } from '../ui/Fact'
+import { Row } from '../ui/Layout'
 
 export function PetFacts({ listing }: { readonly listing: PublicListing }): JSX.Element {
   const { t } = useTranslation()
@@ -77,7 +56,3 @@ export function PetFacts({ listing }: { readonly listing: PublicListing }): JSX.
     </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  fact: { flexGrow: 1, flexBasis: '40%' },
-})

@@ -24,17 +24,15 @@ import {
 
 export type OwnerStatusChange = ListingStatusChange & { status: Exclude<ListingStatus, 'draft'> }
 
-/** Always stale, because other users change the enquiry and favourite counts. */
+// Always stale, because enquirers and moderators change what My Pets shows.
+const MY_PETS_OPTIONS = { keepsPreviousData: true, staleTime: 0 }
+
 export function useOwnListings(query: OwnListingFilters): PagedQuery<OwnListingCard> {
-  return useApiPages(
-    listingsApi.listOwnListings,
-    { query },
-    { keepsPreviousData: true, staleTime: 0 },
-  )
+  return useApiPages(listingsApi.listOwnListings, { query }, MY_PETS_OPTIONS)
 }
 
 export function useOwnListingCounts(q?: string): ApiQuery<typeof listingsApi.countOwnListings> {
-  return useApiQuery(listingsApi.countOwnListings, { query: { q } }, { keepsPreviousData: true })
+  return useApiQuery(listingsApi.countOwnListings, { query: { q } }, MY_PETS_OPTIONS)
 }
 
 export function useEnquirers(id: string): PagedQuery<Enquirer> {
