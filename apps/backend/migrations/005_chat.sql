@@ -71,3 +71,8 @@ CREATE TABLE adopter_cards (
   experience text NOT NULL CHECK (experience IN ('none', 'some', 'extensive')),
   will_neuter boolean
 );
+
+-- Pushes that committed with their message, and wait to join one delivery job.
+CREATE TABLE pending_pushes (
+  notification_id uuid NOT NULL
+);

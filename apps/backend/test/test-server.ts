@@ -91,7 +91,9 @@ export async function startTestServer({ environment, gateways, logger }: TestSer
   /** Resolves when no job is running or due. Jobs delayed into the future are ignored. */
   async function waitForJobs() {
     const deadline = Date.now() + JOB_TIMEOUT_MS
-    const query = sql`SELECT FROM graphile_worker.jobs WHERE run_at <= now() LIMIT 1`
+    const query = sql`
+      SELECT FROM graphile_worker.jobs WHERE run_at <= now()
+      UNION ALL SELECT FROM pending_pushes LIMIT 1`
     while (await database.queryOptional(query)) {
       if (Date.now() > deadline) throw new Error(`Jobs still pending after ${JOB_TIMEOUT_MS} ms`)
       await setTimeout(JOB_POLL_INTERVAL_MS)

@@ -13,6 +13,7 @@ import { SavedReplyService } from '../services/saved-reply-service'
 import type { Core, Feature } from './feature'
 
 export function assembleChat({ context, photos, notifications }: Core): Feature {
+  const { pushQueue } = notifications
   const inbox = new InboxService(context)
   const messages = new MessageService(context, inbox, photos, notifications)
   return {
@@ -24,9 +25,11 @@ export function assembleChat({ context, photos, notifications }: Core): Feature 
     ],
     socketRoutes: createChatSocketRoutes(messages),
     jobs: [
+      defineScheduledJob('flush_push_batch', '* * * * *', () => pushQueue.flushBatch()),
       defineScheduledJob('detach_message_photos', '40 18 * * *', () =>
         messages.detachOrphanedPhotos(),
       ),
     ],
+    stop: () => Promise.resolve(pushQueue.cancelFlush()),
   }
 }

@@ -24,7 +24,7 @@ export function insertNotifications(
   texts: { locale: string; title: string; body: string }[],
   now: Date,
 ): Promise<(Notification & { userId: string })[]> {
-  return database.queryRows(sql`
+  const query = sql`
     INSERT INTO notifications
       (user_id, source_user_id, category, collapse_key, title, body, path, created_at)
     SELECT users.id, ${target.sourceUserId}, ${target.category}, ${target.collapseKey},
@@ -36,7 +36,8 @@ export function insertNotifications(
     ON CONFLICT (user_id, collapse_key) DO UPDATE SET
       source_user_id = excluded.source_user_id, title = excluded.title, body = excluded.body,
       path = excluded.path, created_at = excluded.created_at, is_read = false
-    RETURNING user_id, ${NOTIFICATION_COLUMNS}`)
+    RETURNING user_id, ${NOTIFICATION_COLUMNS}`
+  return database.queryRows(query, { prepared: true })
 }
 
 export function listNotifications(

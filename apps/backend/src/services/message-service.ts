@@ -51,7 +51,7 @@ export class MessageService {
     )
   }
 
-  /** Stores the message and its push job in `transaction`; sockets hear after the commit. */
+  /** Stores the message and its push in `transaction`; sockets hear after the commit. */
   async deliverMessage(transaction: Transaction, message: NewMessage): Promise<void> {
     const { senderId, conversationId } = message
     const conversation = requireFound(await lockConversation(transaction, senderId, conversationId))
@@ -82,6 +82,8 @@ export class MessageService {
       category: 'messages',
       path,
       collapseKey: path,
+      // Enquiries are few, but the messages that follow can be hundreds a second.
+      isPushBatched: row.sequence > 1,
       renderText: (locale) => renderNotification(locale, conversation, row),
     })
   }

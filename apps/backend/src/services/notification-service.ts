@@ -5,7 +5,6 @@ import { LOCALES, type Locale } from '@pulang/shared/rules/locale'
 import { truncateText } from '@pulang/shared/rules/text'
 import { subDays } from 'date-fns/subDays'
 import type { Transaction } from '../db/database'
-import { enqueueJob } from '../db/job-queue'
 import {
   countUnreadNotifications,
   deleteNotificationsBefore,
@@ -16,20 +15,25 @@ import {
 } from '../db/notifications'
 import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
-import { DELIVER_PUSH_JOB } from './push-service'
+import { PushQueue } from './push-queue'
 
 // At four bytes a code point, these keep a payload well under the 4,096 bytes of APNs and FCM.
 const MAX_TITLE_LENGTH = 100
 const MAX_BODY_LENGTH = 240
-const PUSH_BATCH_SIZE = 500
 const RETENTION_DAYS = 90
 
 interface NotificationRequest extends NotificationTarget {
   renderText: (locale: Locale) => { title: string; body: string }
+  /** See `PushQueue.addToBatch`. */
+  isPushBatched?: boolean
 }
 
 export class NotificationService {
-  constructor(private readonly context: Context) {}
+  readonly pushQueue: PushQueue
+
+  constructor(private readonly context: Context) {
+    this.pushQueue = new PushQueue(context)
+  }
 
   /** Stores the notifications and their push jobs in `transaction`; sockets hear after the commit. */
   async notifyUsers(transaction: Transaction, request: NotificationRequest): Promise<void> {
@@ -44,10 +48,10 @@ export class NotificationService {
     })
     const rows = await insertNotifications(transaction, request, texts, clock.now())
 
-    const pushIds = gateways.push ? rows.map((row) => row.id) : []
-    for (let offset = 0; offset < pushIds.length; offset += PUSH_BATCH_SIZE) {
-      const notificationIds = pushIds.slice(offset, offset + PUSH_BATCH_SIZE)
-      await enqueueJob(transaction, DELIVER_PUSH_JOB, { notificationIds })
+    if (gateways.push) {
+      const notificationIds = rows.map((row) => row.id)
+      if (request.isPushBatched) await this.pushQueue.addToBatch(transaction, notificationIds)
+      else await this.pushQueue.enqueuePushes(transaction, notificationIds)
     }
     transaction.runAfterCommit(() => {
       for (const { userId, ...notification } of rows) {

@@ -76,6 +76,24 @@ test('the messages of a conversation share one notification', async ({
   expect(data).toMatchObject([{ body: 'Hello?' }])
 })
 
+test('a message is pushed to its recipient', async ({ server, user, stranger, conversationId }) => {
+  await sendMessage(user, { conversationId, text: 'Yes' })
+  await server.waitForJobs()
+  expect(stranger.listPushes()).toMatchObject([{ body: 'Yes', path: `/chats/${conversationId}` }])
+})
+
+test('a push that a stopped process left behind is still sent', async ({
+  server,
+  user,
+  stranger,
+  conversationId,
+}) => {
+  await sendMessage(user, { conversationId, text: 'Yes' })
+  server.core.notifications.pushQueue.cancelFlush()
+  await server.runScheduledJob('flush_push_batch')
+  expect(stranger.listPushes()).toHaveLength(1)
+})
+
 test('a third user cannot write', async ({ server, conversationId }) => {
   const message = sendMessage(await server.createUser(), { conversationId, text: 'Hi' })
   await expect(message).rejects.toMatchObject({ code: 'NOT_FOUND' })
