@@ -3,15 +3,15 @@ import { clampValue, FULL_FRAME } from './region'
 
 const SAMPLE_EDGE = 160
 // A photo whose levels already lie within these bounds is left as it is.
-const TARGET_BLACK_LEVEL = 16
-const TARGET_WHITE_LEVEL = 235
-const TARGET_UPPER_QUARTILE = 120
+const TARGET_BLACK_LEVEL = 28
+const TARGET_WHITE_LEVEL = 215
+const TARGET_UPPER_QUARTILE = 105
 // Stronger corrections amplify sensor noise and change the colour of a coat.
-const MAX_BLACK_OFFSET = 40
+const MAX_BLACK_OFFSET = 48
 const MAX_GAIN = 2.5
 const MIN_GAMMA = 0.75
 // The smallest change of level, out of 255, that is worth reporting to the user.
-const MIN_VISIBLE_CHANGE = 6
+const MIN_VISIBLE_CHANGE = 10
 
 /** Returns the output level for each of the 256 input levels. */
 async function buildToneCurve(photo: Bitmap): Promise<Uint8Array> {

@@ -19,9 +19,19 @@ interface PhotoScore {
   tipCodes: TipCode[]
 }
 
+interface RatingRange {
+  worst: number
+  best: number
+}
+
 /** Returns 0 at `worst`, 1 at `best`, and a linear value between them. */
-function rateLinearly(value: number, { worst, best }: { worst: number; best: number }): number {
+function rateLinearly(value: number, { worst, best }: RatingRange): number {
   return clampValue((value - worst) / (best - worst))
+}
+
+/** Like `rateLinearly`, with diminishing returns towards `best`. */
+function rateConcavely(value: number, range: RatingRange): number {
+  return 1 - (1 - rateLinearly(value, range)) ** 2
 }
 
 function rateFactors(
@@ -31,7 +41,7 @@ function rateFactors(
   const headroom = rateLinearly(measurements.clippedFraction, { worst: 0.6, best: 0.15 })
   return {
     sharpness: {
-      rating: rateLinearly(measurements.detailRatio, { worst: 0.2, best: 1 }),
+      rating: rateConcavely(measurements.detailRatio, { worst: 0.2, best: 1.35 }),
       tipCode: 'blurred',
     },
     light: {
@@ -39,7 +49,7 @@ function rateFactors(
       tipCode: brightness < headroom ? 'dark' : 'overexposed',
     },
     size: {
-      rating: rateLinearly(Math.sqrt(measurements.areaFraction), { worst: 0.2, best: 0.7 }),
+      rating: rateConcavely(Math.sqrt(measurements.areaFraction), { worst: 0.2, best: 0.85 }),
       tipCode: 'distant',
     },
     framing: {
