@@ -1,3 +1,4 @@
+import { readFixture } from '@pulang/backend/test/builders/photos'
 import { showcasesApi, type ShowcaseFields } from '@pulang/shared/contracts/showcases'
 import { renderPetPicture } from '../drawings/pet-picture'
 import type { SampleAccountName } from './accounts'
@@ -49,4 +50,10 @@ export async function loadSampleShowcases({ clients }: SampleContext): Promise<v
     )
     await client.call(showcasesApi.createShowcase, { body: { ...fields, photoIds } })
   }
+
+  // The detector does not recognise drawings, so one profile has a photograph to score.
+  const photoIds = [await uploadPicture(clients.owner, await readFixture('cat.jpg'))]
+  await clients.owner.call(showcasesApi.createShowcase, {
+    body: { name: 'Chelsea', species: 'cat', colours: ['brown', 'orange'], photoIds },
+  })
 }

@@ -1,8 +1,11 @@
 import type { ApiClient } from '@pulang/dev-backend/api-client'
 import { assistantApi, type DescriptionRequest } from '@pulang/shared/contracts/assistant'
+import { listingsApi } from '@pulang/shared/contracts/listings'
 import { showcasesApi, type NewShowcase } from '@pulang/shared/contracts/showcases'
 import { DAILY_AI_CALL_LIMIT } from '@pulang/shared/rules/assistant'
 import sharp, { type Sharp } from 'sharp'
+import { startConversation } from './chat'
+import { publishListing } from './listings'
 import { resolveFixturePath, uploadPhoto } from './photos'
 
 type ImageEdit = (image: Sharp) => Sharp
@@ -33,6 +36,14 @@ export async function getRemainingQuota(client: ApiClient) {
 
 export async function exhaustQuota(client: ApiClient) {
   await Promise.all(Array.from({ length: DAILY_AI_CALL_LIMIT }, () => writeDescription(client)))
+}
+
+/** Returns a listing that records `adopter` as the enquirer who adopted it. */
+export async function createAdoption(lister: ApiClient, adopter: ApiClient & { id: string }) {
+  const listing = await publishListing(lister, { breed: 'Siamese', ageMonths: 5 })
+  await startConversation(adopter, listing)
+  const body = { status: 'adopted', adopterId: adopter.id } as const
+  return lister.call(listingsApi.changeListingStatus, { params: { id: listing.id }, body })
 }
 
 export function createShowcase(owner: ApiClient, fields: Partial<NewShowcase> = {}) {

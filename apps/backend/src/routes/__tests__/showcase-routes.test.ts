@@ -3,8 +3,8 @@ import { showcasesApi } from '@pulang/shared/contracts/showcases'
 import sql from 'sql-template-tag'
 import { describe, expect } from 'vitest'
 import { test } from '../../../test/api-test'
-import { createShowcase } from '../../../test/builders/assistant'
-import { changeListingStatus, publishListing } from '../../../test/builders/listings'
+import { createAdoption, createShowcase } from '../../../test/builders/assistant'
+import { hideListing } from '../../../test/builders/listings'
 import { uploadPhoto } from '../../../test/builders/photos'
 
 function getShowcase(client, id: string) {
@@ -104,22 +104,12 @@ test('concurrent creates stop at 50 profiles', async ({ user }) => {
 })
 
 describe('an adopted listing', () => {
-  async function createAdoption(server, adopter) {
-    const lister = await server.createUser()
-    const { id } = await publishListing(lister, { breed: 'Siamese', ageMonths: 5 })
-    const listing = await changeListingStatus(lister, id, 'adopted')
-    await server.database.execute(
-      sql`UPDATE listings SET adopter_id = ${adopter.id} WHERE id = ${id}`,
-    )
-    return listing
-  }
-
   function acceptOffer(client, id: string) {
     return client.call(showcasesApi.acceptShowcaseOffer, { params: { id } })
   }
 
   test('becomes a private profile of the adopter', async ({ server, user }) => {
-    const listing = await createAdoption(server, user)
+    const listing = await createAdoption(await server.createUser(), user)
     expect(await acceptOffer(user, listing.id)).toMatchObject({
       ownerId: user.id,
       name: 'Milo',
@@ -130,26 +120,26 @@ describe('an adopted listing', () => {
   })
 
   test("gives photos that outlive the lister's account", async ({ server, user }) => {
-    const listing = await createAdoption(server, user)
+    const listing = await createAdoption(await server.createUser(), user)
     const { photos } = await acceptOffer(user, listing.id)
     await server.database.execute(sql`DELETE FROM users WHERE id = ${listing.ownerId}`)
     expect((await fetch(photos[0].url)).status).toBe(200)
   })
 
   test('gives one profile for concurrent requests', async ({ server, user }) => {
-    const listing = await createAdoption(server, user)
+    const listing = await createAdoption(await server.createUser(), user)
     await Promise.all([acceptOffer(user, listing.id), acceptOffer(user, listing.id)])
     expect(await user.call(showcasesApi.listOwnShowcases)).toHaveLength(1)
   })
 
   test('is refused to anyone but the adopter', async ({ server, user, stranger }) => {
-    const listing = await createAdoption(server, user)
+    const listing = await createAdoption(await server.createUser(), user)
     await expect(acceptOffer(stranger, listing.id)).rejects.toMatchObject({ status: 404 })
   })
 
   test('is refused while hidden', async ({ server, user }) => {
-    const { id } = await createAdoption(server, user)
-    await server.database.execute(sql`UPDATE listings SET is_hidden = true WHERE id = ${id}`)
+    const { id } = await createAdoption(await server.createUser(), user)
+    await hideListing(server, id)
     await expect(acceptOffer(user, id)).rejects.toMatchObject({ status: 404 })
   })
 })

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useCutenessHistory, type useScorePhoto } from '@/hooks/api/use-assistant'
 import { usePetGallery } from '@/hooks/use-pet-gallery'
 import { formatDate, joinFacts } from '@/lib/format'
-import { RequestError, translateError } from '@/lib/request-error'
+import { getErrorCode, RequestError, translateError } from '@/lib/request-error'
 import { Column } from '../ui/Layout'
 import { Notice } from '../ui/Notice'
 import { QueryList } from '../ui/QueryList'
@@ -50,6 +50,11 @@ function AttemptCard({ scoring }: Pick<CutenessHistoryProps, 'scoring'>): JSX.El
             <Skeleton width="70%" height={16} />
           </SkeletonGroup>
         </>
+      )}
+      {getErrorCode(error) === 'NO_PET_FOUND' && (
+        <Text variant="small" tone="secondary">
+          {t('assistant.cuteness.noPetHint')}
+        </Text>
       )}
     </CutenessCard>
   )

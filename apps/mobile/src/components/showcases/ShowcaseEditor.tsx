@@ -20,11 +20,8 @@ import { PhotoAssistant } from '../assistant/PhotoAssistant'
 import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
 import { DateTimeField } from '../form/DateTimeField'
 import { FormTextField } from '../form/FormTextField'
-import {
-  buildColourOptions,
-  buildGenderOptions,
-  buildSpeciesOptions,
-} from '../listings/pet-options'
+import { buildColourOptions, buildGenderOptions } from '../listings/pet-options'
+import { SpeciesField } from '../listing-editor/SpeciesField'
 import { PhotoField } from '../photos/PhotoField'
 import { RestoredDraftNotice } from '../sync/RestoredDraftNotice'
 import { Button } from '../ui/Button'
@@ -110,10 +107,8 @@ export function ShowcaseEditor({ title, showcase, onSaved }: ShowcaseEditorProps
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ChoiceField
-        label={t('pets.fields.species')}
+      <SpeciesField
         error={formState.errors.species?.message}
-        options={buildSpeciesOptions()}
         value={species.value}
         onChange={species.onChange}
       />

@@ -50,6 +50,8 @@ export const assistant = {
     pick: 'Score a photo',
     pickAnother: 'Score another photo',
     scoring: 'Looking for your pet',
+    noPetHint:
+      'Try a photo that shows your pet clearly. Drawings, fish and most reptiles are not recognised.',
     gauge: 'Cuteness score {{score}} out of 100',
     outOf: 'out of 100',
     verdicts: {

@@ -50,6 +50,8 @@ export const assistant = {
     pick: 'Nilai foto',
     pickAnother: 'Nilai foto lain',
     scoring: 'Mencari haiwan anda',
+    noPetHint:
+      'Cuba foto yang menunjukkan haiwan anda dengan jelas. Lukisan, ikan dan kebanyakan reptilia tidak dapat dikenal pasti.',
     gauge: 'Skor comel {{score}} daripada 100',
     outOf: 'daripada 100',
     verdicts: {

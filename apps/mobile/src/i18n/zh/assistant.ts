@@ -47,6 +47,7 @@ export const assistant = {
     pick: '给照片评分',
     pickAnother: '再评一张',
     scoring: '正在寻找你的宠物',
+    noPetHint: '请换一张能看清宠物的照片。插画、鱼类和大多数爬行动物无法识别。',
     gauge: '萌度 {{score}} 分，满分 100',
     outOf: '满分 100',
     verdicts: {
