@@ -22,6 +22,7 @@ const FOOTER_HEIGHT = 44
 const QR_SIZE = 170
 const QR_PIXELS_PER_MODULE = 16
 const PHOTO_PIXELS_PER_UNIT = 2.5
+const MIN_UNCROPPED_SHARE = 0.8
 const BACKDROP_BLUR_SIGMA = 30
 const LINE_HEIGHT = 1.36
 // The distance from the middle of a line to its baseline, as a fraction of the font size.
@@ -32,11 +33,14 @@ interface TextLine {
   style: TextStyle
 }
 
-/** Fits the whole photo in the box, over a blurred copy, since a crop could cut the animal. */
+/** Where a crop could cut the animal, the whole photo is shown over a blurred copy. */
 async function framePhoto(photo: Uint8Array, box: Box): Promise<Buffer> {
   const width = Math.round(box.width * PHOTO_PIXELS_PER_UNIT)
   const height = Math.round(box.height * PHOTO_PIXELS_PER_UNIT)
-  const input = await sharp(photo).resize(width, height, { fit: 'inside' }).toBuffer()
+  const source = await sharp(photo).metadata()
+  const shapeRatio = source.width / source.height / (width / height)
+  const fit = Math.min(shapeRatio, 1 / shapeRatio) >= MIN_UNCROPPED_SHARE ? 'cover' : 'inside'
+  const input = await sharp(photo).resize(width, height, { fit }).toBuffer()
   return sharp(photo)
     .resize(width, height)
     .blur(BACKDROP_BLUR_SIGMA)

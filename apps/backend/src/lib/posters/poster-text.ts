@@ -13,6 +13,7 @@ export function toPrintableText(text: string): string {
     .replace(UNSUPPORTED_CHARACTER, (character) => character.normalize('NFKD'))
     .replace(UNSUPPORTED_CHARACTER, '')
     .replace(/ +/g, ' ')
+    .replace(/ (?=[.,!?，。！？])/g, '')
     .trim()
 }
 

@@ -12,6 +12,7 @@ import {
   moveNorth,
   updateReport,
 } from '../../../test/builders/reports'
+import { insertDescriptor } from '../../db/photo-descriptors'
 
 const MICROCHIP = '458098500123456'
 const GINGER_TOM = { gender: 'male' as const, colours: ['orange' as const] }
@@ -80,6 +81,18 @@ test.for([
     expect(match.reasons.map(({ text }) => text)).toEqual(expectedTexts)
   },
 )
+
+test('the rank changes once the photos have been described', async ({ server, user, stranger }) => {
+  const nearer = await createReport(stranger, { kind: 'found' })
+  const lookalike = await createReport(stranger, { kind: 'found', ...moveNorth(PETALING_JAYA, 1) })
+  const lost = await createReport(user)
+  expect(await listMatchIds(user, lost.id)).toEqual([nearer.id, lookalike.id])
+
+  for (const { photoIds } of [lost, lookalike]) {
+    await insertDescriptor(server.database, photoIds[0], Int8Array.of(127, 0))
+  }
+  expect(await listMatchIds(user, lost.id)).toEqual([lookalike.id, nearer.id])
+})
 
 test('a recent adoption listing is a match', async ({ user, stranger }) => {
   const { id } = await publishListing(stranger)

@@ -8,7 +8,7 @@ const printableText = fc
   .map(toPrintableText)
 
 test.for([
-  ['Oyen 🐱❤️ hilang', 'Oyen hilang'],
+  ['Oyen 🐱❤️ hilang 🙏.', 'Oyen hilang.'],
   ['👨‍👩‍👧🇲🇾', ''],
   ['𝐌𝐢𝐥𝐨', 'Milo'],
   ['Café\n\nMāo', 'Café Mao'],
