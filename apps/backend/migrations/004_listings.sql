@@ -51,15 +51,21 @@ CREATE TABLE listings (
     ON UPDATE CASCADE ON DELETE CASCADE
 );
 CREATE INDEX listings_owner_index ON listings (owner_id, created_at, id);
-CREATE INDEX listings_newest_index ON listings (published_at, id)
-  WHERE visible_status = 'available';
-CREATE INDEX listings_newest_by_state_index ON listings (state, published_at, id)
-  WHERE visible_status = 'available';
-CREATE INDEX listings_newest_by_species_index ON listings (species, published_at, id)
-  WHERE visible_status = 'available';
--- The filters are index keys, so "cats in Penang" asked from Kuala Lumpur skips the Klang Valley.
-CREATE INDEX listings_nearest_index ON listings USING gist (sort_point, state, species, birth_day)
-  WHERE visible_status = 'available';
+
+-- Browse runs on cached plans, which cannot adapt to filter values. So the filters are index keys,
+-- which skips non-matching pets without reading their rows, and each sort order has a predicate
+-- that admits only the indexes that already deliver that order.
+CREATE INDEX listings_newest_index
+  ON listings (published_at, id, birth_day, gender, vaccinated, spayed)
+  WHERE visible_status = 'available' AND published_at IS NOT NULL;
+CREATE INDEX listings_newest_by_state_index
+  ON listings (state, published_at, id, birth_day, gender, vaccinated, spayed, species)
+  WHERE visible_status = 'available' AND published_at IS NOT NULL;
+CREATE INDEX listings_newest_by_species_index
+  ON listings (species, published_at, id, birth_day, gender, vaccinated, spayed)
+  WHERE visible_status = 'available' AND published_at IS NOT NULL;
+CREATE INDEX listings_nearest_index ON listings USING gist (sort_point, birth_day, state, species)
+  WHERE visible_status = 'available' AND sort_point IS NOT NULL;
 CREATE INDEX listings_search_index ON listings USING gin (search_vector)
   WHERE visible_status = 'available';
 CREATE INDEX listings_adopted_index ON listings (adopted_at) WHERE visible_status = 'adopted';

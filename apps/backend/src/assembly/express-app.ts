@@ -9,7 +9,7 @@ import { createRequestLog } from '../middleware/request-log'
 import { createSecurityHeaders } from '../middleware/security-headers'
 import { sendErrorPage } from '../pages/error-page'
 import { createApiRouter } from '../routes/api-router'
-import { createOpenApiRouter } from '../routes/openapi-router'
+import { createOpenApiHandler } from '../routes/openapi'
 import { createWebAppRouter } from '../routes/web-app-router'
 import type { Core, Feature } from './feature'
 
@@ -34,7 +34,10 @@ export function createExpressApp({ context, sessions }: Core, features: Feature[
     }),
   )
 
-  app.use(createOpenApiRouter(routes.map((route) => route.endpoint)))
+  app.get(
+    ['/openapi.json', `${API_PREFIX}/openapi.json`],
+    createOpenApiHandler(routes.map((route) => route.endpoint)),
+  )
   app.use(API_PREFIX, createApiRouter(context, sessions, routes))
   app.use(SHARE_PREFIX, createRateLimiter(settings, SHARE_PAGE_RATE_LIMIT))
   app.use(features.flatMap((feature) => feature.routers ?? []))

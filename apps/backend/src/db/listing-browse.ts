@@ -29,16 +29,24 @@ export function buildFilterCondition(filters: ListingFilters, now: Date): Sql {
   ])
 }
 
+// The best plan for a text search depends on how common its words are.
+function canReusePlan(filters: ListingFilters): boolean {
+  return !filters.q
+}
+
 export function listNewestCards(
   database: Queryable,
   { filters, now, rowCount }: BrowseOptions,
   cursor: TimeCursor | undefined,
 ): Promise<SortedCardRow[]> {
-  return database.queryRows(sql`
+  return database.queryRows(
+    sql`
     SELECT ${CARD_COLUMNS}, published_at AS sort_key FROM listings
-    WHERE ${buildFilterCondition(filters, now)}
+    WHERE ${buildFilterCondition(filters, now)} AND published_at IS NOT NULL
       AND ${buildOlderThanCondition(sql`published_at, id`, cursor)}
-    ORDER BY published_at DESC, id DESC LIMIT ${rowCount}`)
+    ORDER BY published_at DESC, id DESC LIMIT ${rowCount}`,
+    { prepared: canReusePlan(filters) },
+  )
 }
 
 // Ordering by (distance, id) would lose the index order, so the inner query takes ties instead.
@@ -52,12 +60,16 @@ export function listNearestCards(
   const distance = sql`sort_point <-> point(${x}, ${y})`
   const conditions = joinConditions([
     buildFilterCondition(filters, now),
+    sql`sort_point IS NOT NULL`,
     cursor && sql`(${distance}, id) > (${cursor[0]}::float8, ${cursor[1]}::uuid)`,
   ])
-  return database.queryRows(sql`
+  return database.queryRows(
+    sql`
     SELECT * FROM (
       SELECT ${CARD_COLUMNS}, ${distance} AS sort_key FROM listings WHERE ${conditions}
       ORDER BY sort_key FETCH FIRST (${rowCount}) ROWS WITH TIES
     ) AS nearest
-    ORDER BY sort_key, id LIMIT ${rowCount}`)
+    ORDER BY sort_key, id LIMIT ${rowCount}`,
+    { prepared: canReusePlan(filters) },
+  )
 }

@@ -1,6 +1,6 @@
 import { API_PREFIX, type Endpoint } from '@pulang/shared/contracts/endpoint'
 import { errorResponseSchema } from '@pulang/shared/errors/codes'
-import { Router } from 'express'
+import type { RequestHandler } from 'express'
 import { z } from 'zod'
 import {
   createDocument,
@@ -63,10 +63,10 @@ function buildDocument(endpoints: Endpoint[]): object {
   })
 }
 
-export function createOpenApiRouter(endpoints: Endpoint[]): Router {
+export function createOpenApiHandler(endpoints: Endpoint[]): RequestHandler {
   let document: object | undefined
-  return Router().get(['/openapi.json', `${API_PREFIX}/openapi.json`], (_request, response) => {
+  return (_request, response) => {
     document ??= buildDocument(endpoints)
     response.json(document)
-  })
+  }
 }
