@@ -46,7 +46,7 @@ export class AdoptionService {
     if (adopterId && !enquiries.some(({ enquirerId }) => enquirerId === adopterId)) {
       throw new ApiError('ADOPTER_NOT_ENQUIRER')
     }
-    const recipientIds = enquiries.filter((row) => !row.isBlocked).map((row) => row.enquirerId)
+    const recipientIds = enquiries.filter((row) => row.isReachable).map((row) => row.enquirerId)
 
     await this.notifications.notifyUsers(transaction, {
       userIds: recipientIds.filter((userId) => userId === adopterId),

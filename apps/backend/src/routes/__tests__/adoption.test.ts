@@ -1,3 +1,4 @@
+import { blocksApi } from '@pulang/shared/contracts/blocks'
 import { listingsApi } from '@pulang/shared/contracts/listings'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
 import sql from 'sql-template-tag'
@@ -28,10 +29,8 @@ async function listNotifications(client) {
   return (await client.call(notificationsApi.listNotifications, { query: {} })).data
 }
 
-function insertBlock(server, blocker, blocked) {
-  return server.database.execute(
-    sql`INSERT INTO blocks VALUES (${blocker.id}, ${blocked.id}, now())`,
-  )
+function blockUser(blocker, { id }) {
+  return blocker.call(blocksApi.blockUser, { body: { userId: id } })
 }
 
 test('enquirers are paged, latest message first', async ({ server, user, stranger, listing }) => {
@@ -49,13 +48,8 @@ test('only the owner can list the enquirers', async ({ stranger, listing }) => {
   await expect(listEnquirers(stranger, listing)).rejects.toMatchObject({ status: 403 })
 })
 
-test('an enquirer whom the owner blocked is not listed', async ({
-  server,
-  user,
-  stranger,
-  listing,
-}) => {
-  await insertBlock(server, user, stranger)
+test('an enquirer whom the owner blocked is not listed', async ({ user, stranger, listing }) => {
+  await blockUser(user, stranger)
   expect((await listEnquirers(user, listing)).data).toEqual([])
 })
 
@@ -92,13 +86,8 @@ test('concurrent and repeated requests send one push', async ({
   expect(stranger.listPushes()).toMatchObject([{ title: 'Milo has found a home' }])
 })
 
-test('an enquirer who blocked the owner is not told', async ({
-  server,
-  user,
-  stranger,
-  listing,
-}) => {
-  await insertBlock(server, stranger, user)
+test('an enquirer who blocked the owner is not told', async ({ user, stranger, listing }) => {
+  await blockUser(stranger, user)
   await markAdopted(user, listing)
   expect(await listNotifications(stranger)).toEqual([])
 })

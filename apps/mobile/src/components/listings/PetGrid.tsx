@@ -43,6 +43,7 @@ interface PetGridProps {
   readonly query: PagedQuery<ListingCard>
   readonly layout?: keyof typeof COLUMNS
   readonly header?: ReactNode
+  readonly footer?: ReactNode
   readonly scrollResetKey?: string
   readonly empty: EmptyStateProps
 }

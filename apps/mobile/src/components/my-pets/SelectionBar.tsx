@@ -15,13 +15,14 @@ type BulkStatus = BulkStatusChange['status']
 
 interface SelectionBarProps {
   readonly selector: ListingSelector
-  readonly canPublish: boolean
+  /** The number of drafts in the list; only drafts can be published. */
+  readonly draftCount: number
   readonly onIncomplete: (result: BulkStatusResult) => void
 }
 
 export function SelectionBar({
   selector,
-  canPublish,
+  draftCount,
   onIncomplete,
 }: SelectionBarProps): JSX.Element {
   const { t } = useTranslation()
@@ -35,10 +36,11 @@ export function SelectionBar({
   }
 
   async function changeStatuses(status: BulkStatus): Promise<void> {
+    const count = status === 'available' ? Math.min(selectedCount, draftCount) : selectedCount
     const isConfirmed = await requestConfirmation({
       title: t(`myPets.bulk.${status}.title`),
       message: t(status === 'archived' ? 'myPets.archiveBody' : 'myPets.bulk.publishBody'),
-      confirmLabel: t(`myPets.bulk.${status}.confirm`, { count: selectedCount }),
+      confirmLabel: t(`myPets.bulk.${status}.confirm`, { count }),
       isDestructive: status === 'archived',
     })
     if (!isConfirmed) return
@@ -73,7 +75,7 @@ export function SelectionBar({
           label={t('myPets.actions.archive')}
           {...buildButtonProps('archived')}
         />
-        {canPublish && (
+        {draftCount > 0 && (
           <Button
             icon={Send}
             label={t('myPets.actions.publish')}

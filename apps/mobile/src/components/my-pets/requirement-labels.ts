@@ -1,7 +1,9 @@
 import type { PublishRequirement } from '@pulang/shared/rules/listing-lifecycle'
 import { t } from 'i18next'
 
+/** `requirements` must not be empty. */
 export function formatMissingRequirements(requirements: readonly PublishRequirement[]): string {
   const labels = requirements.map((requirement) => t(`myPets.requirements.${requirement}`))
-  return t('myPets.needs', { requirements: labels.join(', ') })
+  const labelList = labels.reduce((list, item) => t('myPets.requirementList', { list, item }))
+  return t('myPets.needs', { requirements: labelList })
 }

@@ -64,7 +64,7 @@ export const myPets = {
     body: "We'll thank everyone else who asked, and let them know that {{name}} has a home.",
     noEnquirers: 'Nobody has asked about {{name}} on Pulang, so there is nobody else to tell.',
     unavailable:
-      "We can't load who enquired right now. To name one of them, try again when you are connected.",
+      "We can't load who enquired right now. If one of them adopted, wait until you are connected so that you can choose them.",
     lastMessage: 'Last message {{timeAgo}}',
     other: 'Someone else',
     otherHint: "They didn't enquire on Pulang",
@@ -108,4 +108,5 @@ export const myPets = {
   pendingStatus: 'New status: {{status}}',
   queued: 'Saved. It will be sent when you are connected.',
   deleted: 'Listing deleted',
+  requirementList: '{{list}}, {{item}}',
 }

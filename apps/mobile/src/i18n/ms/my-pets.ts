@@ -65,7 +65,7 @@ export const myPets = {
     noEnquirers:
       'Tiada sesiapa bertanya tentang {{name}} di Pulang, jadi tiada yang perlu dimaklumkan.',
     unavailable:
-      'Senarai orang yang bertanya tidak dapat dimuatkan sekarang. Untuk memilih salah seorang, cuba lagi apabila ada sambungan.',
+      'Senarai orang yang bertanya tidak dapat dimuatkan sekarang. Jika salah seorang daripada mereka yang mengadopsi, tunggu sehingga ada sambungan untuk memilihnya.',
     lastMessage: 'Mesej terakhir {{timeAgo}}',
     other: 'Orang lain',
     otherHint: 'Tidak bertanya melalui Pulang',
@@ -109,4 +109,5 @@ export const myPets = {
   pendingStatus: 'Status baharu: {{status}}',
   queued: 'Disimpan. Ia akan dihantar apabila ada sambungan.',
   deleted: 'Senarai dipadam',
+  requirementList: '{{list}}, {{item}}',
 }

@@ -61,7 +61,7 @@ export const myPets = {
     title: '谁领养了{{name}}？',
     body: '我们会感谢其他咨询过的人，并告诉他们{{name}}已经有家了。',
     noEnquirers: '还没有人在 Pulang 咨询过{{name}}，所以不需要通知任何人。',
-    unavailable: '暂时无法载入咨询者名单。如需选择其中一位，请联网后再试。',
+    unavailable: '暂时无法载入咨询者名单。如果领养人是其中一位，请等联网后再选择。',
     lastMessage: '最后消息：{{timeAgo}}',
     other: '其他人',
     otherHint: '没有通过 Pulang 咨询',
@@ -105,4 +105,5 @@ export const myPets = {
   pendingStatus: '新状态：{{status}}',
   queued: '已保存，联网后会自动发送。',
   deleted: '已删除这则发布',
+  requirementList: '{{list}}、{{item}}',
 }

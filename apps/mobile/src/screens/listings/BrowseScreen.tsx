@@ -44,6 +44,9 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): JSX.Element {
   const filterLabels = listFilterLabels(filters)
   const isFiltered = q !== undefined || filterLabels.length > 0
   const layoutToggle = LAYOUT_TOGGLES[layout]
+  // With no results the notice follows the empty state, so "Clear filters" fits a small screen.
+  const isEmpty = listings.data?.length === 0
+  const saveSearchNotice = <SaveSearchNotice filters={{ ...filters, q }} />
 
   const toolbar = (
     <>
@@ -108,9 +111,8 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): JSX.Element {
         query={listings}
         scrollResetKey={JSON.stringify(browseQuery)}
         layout={layout}
-        header={
-          isFiltered ? <SaveSearchNotice filters={{ ...filters, q }} /> : <JustAdoptedStrip />
-        }
+        header={isFiltered ? !isEmpty && saveSearchNotice : <JustAdoptedStrip />}
+        footer={isFiltered && isEmpty && saveSearchNotice}
         empty={{
           illustration: 'search',
           title: t('listings.browse.emptyTitle'),

@@ -32,6 +32,7 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
   const selector = useListingSelection({ status, q }, countGroup(counts, status))
   const isFiltered = status !== undefined || searchText !== '' || q !== undefined
   const hasListings = countGroup(counts, undefined) > 0
+  const includesDrafts = status === undefined || status === 'draft'
   const includesQuietPets = status === undefined || status === 'available' || status === 'quiet'
 
   function clearFilters(): void {
@@ -80,7 +81,7 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
   const footer = selector.isActive ? (
     <SelectionBar
       selector={selector}
-      canPublish={status === undefined || status === 'draft'}
+      draftCount={includesDrafts ? countGroup(counts, 'draft') : 0}
       onIncomplete={setBulkResult}
     />
   ) : (
