@@ -7,8 +7,8 @@ import { Platform } from 'react-native'
 const NEEDS_COPIES = Platform.OS === 'ios'
 const MAX_COPY_COUNT = 1500
 
-// Read once, so that an image's source does not change while it is on screen.
-let initialFileNames: Set<string> | undefined
+// Resolved once per URL, so that an image's source does not change while it is on screen.
+const resolvedSources = new Map<string, string>()
 
 function getDirectory(): Directory {
   return new Directory(Paths.cache, 'offline-photos')
@@ -19,24 +19,25 @@ function listCopies(): File[] {
   return directory.exists ? directory.list().filter((entry) => entry instanceof File) : []
 }
 
-function toFileName(photoUrl: string): string {
-  return photoUrl.split('/').slice(-2).join('-')
+function getCopy(photoUrl: string): File {
+  return new File(getDirectory(), photoUrl.split('/').slice(-2).join('-'))
 }
 
 /** Returns the URI of the photo's offline copy, or `photoUrl` if it has none. */
 export function resolvePhotoSource(photoUrl: string): string {
   if (!NEEDS_COPIES) return photoUrl
-  initialFileNames ??= new Set(listCopies().map(({ name }) => name))
-  if (!initialFileNames.has(toFileName(photoUrl))) return photoUrl
-  const copy = new File(getDirectory(), toFileName(photoUrl))
-  return copy.exists ? copy.uri : photoUrl
+  if (!resolvedSources.has(photoUrl)) {
+    const copy = getCopy(photoUrl)
+    resolvedSources.set(photoUrl, copy.exists ? copy.uri : photoUrl)
+  }
+  return resolvedSources.get(photoUrl) ?? photoUrl
 }
 
 /** Keeps a photo that has just loaded readable offline. */
 export async function retainPhoto(photoUrl: string): Promise<void> {
   if (!NEEDS_COPIES) return
   try {
-    const copy = new File(getDirectory(), toFileName(photoUrl))
+    const copy = getCopy(photoUrl)
     const cachePath = copy.exists ? null : await Image.getCachePathAsync(photoUrl)
     if (!cachePath) return
     getDirectory().create({ idempotent: true })
@@ -54,4 +55,5 @@ export function prunePhotoCache(maxCount = MAX_COPY_COUNT): void {
     .map((file) => ({ file, lastModified: file.lastModified ?? 0 }))
     .sort((first, second) => second.lastModified - first.lastModified)
   for (const { file } of newestFirst.slice(maxCount)) file.delete()
+  resolvedSources.clear()
 }
