@@ -40,6 +40,9 @@ export type RichBlock =
 
 /** Deeper lists and quotes are flattened, since their indentation would fill a phone's width. */
 const MAX_NESTING_DEPTH = 3
+// The lexer recurses once for each quote or list marker on a line, so thousands overflow the stack.
+const NESTING_MARKER = /[ \t]*(?:>|(?:[-+*]|\d+[.)])[ \t])/.source
+const EXCESS_NESTING = new RegExp(`^((?:${NESTING_MARKER}){10})(?:${NESTING_MARKER})+`, 'gm')
 const CALLOUT_MARKER = /^\[!(WARNING|TIP)\]\s*/
 
 // A tokenizer that returns undefined never matches, so its syntax is read as plain text.
@@ -136,7 +139,7 @@ function parseBlocks(tokens: Token[], depth: number): RichBlock[] {
  * `[!TIP]` callouts, and http(s) links and images. HTML is kept as plain text.
  */
 export function parseRichText(source: string): RichBlock[] {
-  return parseBlocks(markdown.lexer(source), 0)
+  return parseBlocks(markdown.lexer(source.replace(EXCESS_NESTING, '$1')), 0)
 }
 
 /** Returns the text of `blocks` on one line, without formatting or images. */

@@ -5,6 +5,11 @@ const NON_CONTENT_TAG =
   /^(audio|button|embed|form|head|iframe|nav|noscript|object|script|select|style|svg|template|textarea|title|video)$/i
 /** Smaller images are tracking pixels and icons. */
 const MIN_IMAGE_EDGE = 50
+const MAX_HTML_LENGTH = 200_000
+// These include NUL and unpaired surrogates, which PostgreSQL cannot store.
+const UNPRINTABLE_CHARACTERS = /(?!\s)[\p{Cc}\p{Cs}]/gu
+// Pasted text can have these between all of its words, and would then not wrap.
+const NO_BREAK_SPACES = /\u00A0|&nbsp;|&#160;/g
 
 interface HtmlElement {
   getAttribute: (name: string) => string | null
@@ -27,6 +32,13 @@ export function resolveImageUrl(
 ): string | null {
   const url = resolveWebUrl(reference, baseUrl)
   return url?.startsWith('https:') ? url : null
+}
+
+function cleanHtml(html: string): string {
+  return html
+    .slice(0, MAX_HTML_LENGTH)
+    .replace(UNPRINTABLE_CHARACTERS, '')
+    .replace(NO_BREAK_SPACES, ' ')
 }
 
 function isTinyImage(image: HtmlElement): boolean {
@@ -67,7 +79,7 @@ export function convertHtml(
     .addRule('bold', { filter: ['strong', 'b'], replacement: (text) => addEmphasis(text, '**') })
     .addRule('italic', { filter: ['em', 'i'], replacement: (text) => addEmphasis(text, '*') })
     .remove(({ nodeName }: { nodeName: string }) => NON_CONTENT_TAG.test(nodeName))
-  const markdown = converter.turndown(html)
+  const markdown = converter.turndown(cleanHtml(html))
   return { markdown, coverUrl }
 }
 

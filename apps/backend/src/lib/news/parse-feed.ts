@@ -6,11 +6,8 @@ import { buildExcerpt } from './excerpt'
 import { readFeedItems, type FeedItem } from './feed-items'
 
 export const MAX_ENTRY_COUNT = 50
-const MAX_HTML_LENGTH = 200_000
 const DERIVED_TITLE_LENGTH = 80
 const XML_DECLARATION_LENGTH = 200
-// PostgreSQL can store neither NUL nor an unpaired surrogate.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu
 
 export interface FeedDocument {
   url: string
@@ -57,16 +54,20 @@ function computeFingerprint(sourceUrl: string, title: string): string {
   return hash('sha256', JSON.stringify([location, title]))
 }
 
+/** Cuts between blocks where it can, so that no link or emphasis is left unclosed. */
+function truncateBody(markdown: string): string {
+  const body = truncateText(markdown, NEWS_LIMITS.maxBodyLength)
+  const breakIndex = body.lastIndexOf('\n\n')
+  return body === markdown || breakIndex === -1 ? body : `${body.slice(0, breakIndex)}\n\n…`
+}
+
 function convertItem(item: FeedItem, feedUrl: string): FeedEntry | undefined {
   const sourceUrl = resolveWebUrl(item.link, feedUrl)
   const baseUrl = sourceUrl ?? feedUrl
-  const convertText = (html: string): ReturnType<typeof convertHtml> =>
-    convertHtml(html.slice(0, MAX_HTML_LENGTH).replace(UNSTORABLE_CHARACTERS, ''), baseUrl)
-
-  const { markdown, coverUrl } = convertText(item.bodyHtml)
-  const body = truncateText(markdown.trim(), NEWS_LIMITS.maxBodyLength)
+  const { markdown, coverUrl } = convertHtml(item.bodyHtml, baseUrl)
+  const body = truncateBody(markdown.trim())
   const title =
-    buildExcerpt(convertText(item.titleHtml).markdown, NEWS_LIMITS.maxTitleLength) ||
+    buildExcerpt(convertHtml(item.titleHtml, baseUrl).markdown, NEWS_LIMITS.maxTitleLength) ||
     buildExcerpt(body, DERIVED_TITLE_LENGTH)
   if (!title) return undefined
 

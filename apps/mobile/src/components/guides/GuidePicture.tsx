@@ -4,6 +4,7 @@ import type { JSX } from 'react'
 import { FIRST_AID_PICTURES } from '@/lib/first-aid'
 import { getServerUrl } from '@/lib/server-url'
 import { useColors } from '@/theme/theme'
+import { RetainedImage } from '../rich-text/RetainedImage'
 
 interface GuidePictureProps {
   readonly name: string
@@ -11,13 +12,10 @@ interface GuidePictureProps {
 }
 
 export function GuidePicture({ name, style }: GuidePictureProps): JSX.Element {
-  const backgroundColor = useColors().tint
+  const pictureStyle = [{ aspectRatio: 16 / 9, backgroundColor: useColors().tint }, style]
+  const asset = FIRST_AID_PICTURES[name]
+  if (asset) return <Image source={asset} accessibilityLabel="" style={pictureStyle} />
   return (
-    <Image
-      source={FIRST_AID_PICTURES[name] ?? `${getServerUrl()}${buildGuidePicturePath(name)}`}
-      accessible={false}
-      accessibilityLabel=""
-      style={[{ aspectRatio: 16 / 9, backgroundColor }, style]}
-    />
+    <RetainedImage url={`${getServerUrl()}${buildGuidePicturePath(name)}`} style={pictureStyle} />
   )
 }

@@ -1,9 +1,9 @@
 import type { Article } from '@pulang/shared/contracts/news'
 import type { PhotoSize } from '@pulang/shared/rules/photos'
-import { Image } from 'expo-image'
 import type { JSX } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { PhotoImage } from '../photos/PhotoImage'
+import { RetainedImage } from '../rich-text/RetainedImage'
 
 interface ArticlePictureProps {
   readonly article: Pick<Article, 'photo' | 'imageUrl'>
@@ -21,13 +21,7 @@ export function ArticlePicture({
     <View style={[styles.frame, style]}>
       <PhotoImage photo={photo} size={size} style={StyleSheet.absoluteFill} />
       {!photo && imageUrl !== null && (
-        <Image
-          source={imageUrl}
-          recyclingKey={imageUrl}
-          accessible={false}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        <RetainedImage url={imageUrl} style={StyleSheet.absoluteFill} />
       )}
     </View>
   )

@@ -1,9 +1,9 @@
 import type { RichImage } from '@pulang/shared/rules/rich-text'
-import { Image } from 'expo-image'
 import { useState, type JSX } from 'react'
 import { StyleSheet } from 'react-native'
 import { useColors } from '@/theme/theme'
 import { radii } from '@/theme/tokens'
+import { RetainedImage } from './RetainedImage'
 
 /** A picture within text. It takes its own shape once loaded, and no space if it cannot load. */
 export function RichPicture({ image }: { readonly image: RichImage }): JSX.Element | null {
@@ -12,10 +12,9 @@ export function RichPicture({ image }: { readonly image: RichImage }): JSX.Eleme
   const [failedUrl, setFailedUrl] = useState<string>()
   if (failedUrl === image.url) return null
   return (
-    <Image
-      source={image.url}
-      accessible={image.description !== ''}
-      accessibilityLabel={image.description}
+    <RetainedImage
+      url={image.url}
+      label={image.description}
       onLoad={({ source: { width, height } }) =>
         setShape({ aspectRatio: width / height, maxWidth: width })
       }

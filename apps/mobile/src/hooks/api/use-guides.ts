@@ -6,6 +6,7 @@ import { Image } from 'expo-image'
 import { FIRST_AID_PICTURES, listFirstAidGuides, type ReadableGuide } from '@/lib/first-aid'
 import { getServerUrl } from '@/lib/server-url'
 import { callApi } from '@/services/api-client'
+import { retainPhoto } from '@/services/photos/photo-cache'
 import { buildQueryKey } from '@/services/query-client'
 import { useGuideStore } from '@/store/guide-store'
 import { useLocale } from '@/store/preferences-store'
@@ -25,13 +26,16 @@ interface GuideLibrary {
   download: UseQueryResult<null>
 }
 
+async function savePicture(name: string): Promise<void> {
+  if (FIRST_AID_PICTURES[name]) return
+  const url = `${getServerUrl()}${buildGuidePicturePath(name)}`
+  if (await Image.prefetch(url, 'disk')) await retainPhoto(url)
+}
+
 async function downloadGuides(locale: Locale, signal: AbortSignal): Promise<null> {
   const guides = await callApi(guidesApi.listGuides, { query: { locale } }, { signal })
   useGuideStore.setState({ locale, guides })
-  const pictureUrls = guides
-    .filter(({ picture }) => !FIRST_AID_PICTURES[picture])
-    .map(({ picture }) => `${getServerUrl()}${buildGuidePicturePath(picture)}`)
-  void Image.prefetch(pictureUrls, 'disk')
+  for (const { picture } of guides) void savePicture(picture)
   return null
 }
 
