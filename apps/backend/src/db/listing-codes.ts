@@ -23,7 +23,7 @@ export function lockListingsByImportKey(
   transaction: Transaction,
   ownerId: string,
   { importKeys, listingIds }: { importKeys: string[]; listingIds: string[] },
-): Promise<(MatchedListing & { importKey: string })[]> {
+): Promise<MatchedListing[]> {
   return transaction.queryRows(sql`
     SELECT ${LISTING_COLUMNS}, import_key, value_hashes
     FROM (
@@ -61,14 +61,12 @@ export async function countImportedListings(database: Queryable, ownerId: string
   return count
 }
 
-export async function listOpenListingNames(
+export function listOpenListingNames(
   database: Queryable,
   ownerId: string,
-): Promise<string[]> {
-  const rows = await database.queryRows<{ name: string }>(sql`
-    SELECT DISTINCT name FROM listings
-    WHERE owner_id = ${ownerId} AND name <> '' AND ${IS_OPEN_LISTING}`)
-  return rows.map(({ name }) => name)
+): Promise<{ id: string; name: string }[]> {
+  return database.queryRows(sql`
+    SELECT id, name FROM listings WHERE owner_id = ${ownerId} AND ${IS_OPEN_LISTING}`)
 }
 
 export function listPhotoCandidates(

@@ -49,8 +49,8 @@ function buildSortKey(origin: Point | undefined): Sql {
   return sql`sort_point <-> point(${x}, ${y})`
 }
 
-export async function hasPlaceMatching(database: Queryable, terms: SearchTerm[]): Promise<boolean> {
-  const query = sql`SELECT FROM places WHERE ${buildCondition({ terms })} LIMIT 1`
+export async function hasPlaceMatching(database: Queryable, term: SearchTerm): Promise<boolean> {
+  const query = sql`SELECT FROM places WHERE ${buildCondition({ terms: [term] })} LIMIT 1`
   return (await database.queryOptional(query)) !== undefined
 }
 

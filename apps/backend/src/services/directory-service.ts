@@ -24,14 +24,6 @@ const MAX_EDIT_COUNT = 2
 
 const nameCursorSchema = z.tuple([z.string().regex(/^[^\0]*$/), idSchema])
 
-/** A word of three or four letters may have one typo; a longer one may have two. */
-function buildSearchTerms(words: string[], editCount: number): SearchTerm[] {
-  return words.map((word) => ({
-    word,
-    maxEditCount: Math.min(editCount, Math.floor((word.length - 1) / 2)),
-  }))
-}
-
 export function toPlace(row: PlaceRow, now: Date): Place {
   return {
     id: row.id,
@@ -79,23 +71,28 @@ export class DirectoryService {
   }
 
   private async buildCriteria(query: PlacePinsQuery, now: Date): Promise<PlaceCriteria> {
+    const terms: SearchTerm[] = []
+    for (const word of toSearchWords(query.q ?? '').slice(0, MAX_SEARCH_TERM_COUNT)) {
+      terms.push(await this.resolveSearchTerm(word))
+    }
     const hasOrigin = query.lat !== undefined || query.lng !== undefined
     return {
       type: query.type,
       state: query.state,
       origin: hasOrigin ? parseInput(pointSchema, query) : undefined,
       openAtMinute: query.openNow ? getMinuteOfWeek(now) : undefined,
-      terms: query.q ? await this.resolveSearchTerms(query.q) : [],
+      terms,
     }
   }
 
-  /** Allows the fewest typos that find anything, so a correct name is never buried in near misses. */
-  private async resolveSearchTerms(searchText: string): Promise<SearchTerm[]> {
-    const words = toSearchWords(searchText).slice(0, MAX_SEARCH_TERM_COUNT)
-    for (let editCount = 0; editCount < MAX_EDIT_COUNT; editCount += 1) {
-      const terms = buildSearchTerms(words, editCount)
-      if (await hasPlaceMatching(this.context.database, terms)) return terms
+  /** Allows the fewest typos that find anything, so a correct word is never buried in near misses. */
+  private async resolveSearchTerm(word: string): Promise<SearchTerm> {
+    // A word of three or four letters may have one typo; a longer one may have two.
+    const editLimit = Math.min(MAX_EDIT_COUNT, Math.floor((word.length - 1) / 2))
+    for (let maxEditCount = 0; maxEditCount < editLimit; maxEditCount += 1) {
+      const term = { word, maxEditCount }
+      if (await hasPlaceMatching(this.context.database, term)) return term
     }
-    return buildSearchTerms(words, MAX_EDIT_COUNT)
+    return { word, maxEditCount: editLimit }
   }
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import type { PhotoMatch } from '@pulang/shared/contracts/imports'
-import { isPublicStatus, LISTING_LIMITS } from '@pulang/shared/rules/listing-lifecycle'
+import { getPhotoVisibility, LISTING_LIMITS } from '@pulang/shared/rules/listing-lifecycle'
 import { listPhotoCandidates } from '../db/listing-codes'
 import { findListing, lockListing, updateListings } from '../db/listings'
 import { ApiError, requireFound } from '../lib/api-error'
@@ -45,7 +45,7 @@ export class ImportPhotoService {
         ownerId: actor.id,
         subject: { type: 'listing', id: listingId },
         photoIds,
-        visibility: isPublicStatus(row.visibleStatus) ? 'public' : 'private',
+        visibility: getPhotoVisibility(row.visibleStatus),
       })
       const now = clock.now()
       const fields = { ...toListingFields(row, now), photoIds }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { idSchema } from '@pulang/shared/contracts/fields'
 import type { ImportOptions, ImportResult, ImportRow } from '@pulang/shared/contracts/imports'
 import { IMPORT_LIMITS, type ImportAction } from '@pulang/shared/rules/imports'
 import pLimit from 'p-limit'
+import { z } from 'zod'
 import type { Transaction } from '../db/database'
 import {
   countImportedListings,
@@ -15,6 +15,7 @@ import { insertListings, updateListings } from '../db/listings'
 import { acquireLock } from '../db/locks'
 import { findUser } from '../db/users'
 import { ApiError } from '../lib/api-error'
+import { findNamesakes } from '../lib/imports/find-namesakes'
 import type { ParsedRow } from '../lib/imports/parse-spreadsheet'
 import {
   planCreation,
@@ -30,34 +31,39 @@ import type { Actor, Context } from './context'
 const BATCH_SIZE = 200
 const MAX_QUEUED_IMPORTS = 8
 
-interface ImportRun {
+type RunOptions = ImportOptions & { dryRun: boolean }
+
+interface ImportRun extends RunOptions {
   transaction: Transaction
   ownerId: string
   now: Date
-  /** Lower-case. */
-  existingNames: Set<string>
+  namesakeIds: Map<ParsedRow, string | null>
 }
 
 interface PlannedRow extends RowPlan {
   row: ParsedRow
   listingId: string
   existing: MatchedListing | undefined
+  /** The row is new and has no code, but an existing listing has its name. */
+  hasNamesake: boolean
 }
 
 async function planBatch(run: ImportRun, rows: ParsedRow[]): Promise<PlannedRow[]> {
+  const { transaction, ownerId, now, namesakeIds } = run
+  const getNamesakeKey = (row: ParsedRow): string =>
+    (run.sameName === 'update' && namesakeIds.get(row)) || ''
   const importKeys = rows.map(({ importKey }) => importKey)
-  const listingIds = importKeys.filter((key) => idSchema.safeParse(key).success)
-  const listings = await lockListingsByImportKey(run.transaction, run.ownerId, {
-    importKeys,
-    listingIds,
-  })
+  const listingIds = [...importKeys, ...rows.map(getNamesakeKey)].filter((key) =>
+    z.regexes.guid.test(key),
+  )
+  const listings = await lockListingsByImportKey(transaction, ownerId, { importKeys, listingIds })
   const listingsByKey = new Map(listings.map((listing) => [listing.importKey, listing]))
+
   return rows.map((row) => {
-    const existing = listingsByKey.get(row.importKey)
-    const plan = existing
-      ? planUpdate(row, existing, run.now)
-      : planCreation(row, run.existingNames)
-    return { ...plan, row, existing, listingId: existing?.id ?? randomUUID() }
+    const hasNamesake = !listingsByKey.has(row.importKey) && namesakeIds.has(row)
+    const existing = listingsByKey.get(hasNamesake ? getNamesakeKey(row) : row.importKey)
+    const plan = existing ? planUpdate(row, existing, now) : planCreation(row, hasNamesake)
+    return { ...plan, row, existing, hasNamesake, listingId: existing?.id ?? randomUUID() }
   })
 }
 
@@ -72,9 +78,12 @@ async function saveBatch(
         existing && !changedColumns.includes('age') ? existing.birthDay : row.birthDay
       return buildListingRecord(listingId, fields, now, birthDay)
     })
-  // A row that names a listing by its id needs no code.
+  // A listing that was found by its id keeps the code that it has.
   const codes = plans
-    .filter(({ action, row, listingId }) => action !== 'skipped' && row.importKey !== listingId)
+    .filter(
+      ({ action, existing, listingId }) =>
+        action !== 'skipped' && existing?.importKey !== listingId,
+    )
     .map(({ row: { importKey, code, valueHashes, photoFileNames }, listingId }): ListingCode => ({
       importKey,
       code,
@@ -105,46 +114,44 @@ export class ImportService {
 
   constructor(private readonly context: Context) {}
 
-  importListings(
-    actor: Actor,
-    content: Buffer,
-    { dryRun, ...options }: ImportOptions & { dryRun: boolean },
-  ): Promise<ImportResult> {
+  importListings(actor: Actor, content: Buffer, options: RunOptions): Promise<ImportResult> {
     if (this.importQueue.pendingCount >= MAX_QUEUED_IMPORTS) throw new ApiError('SERVER_BUSY')
     const { database, clock } = this.context
     return this.importQueue(async () => {
       const now = clock.now()
       const defaultState = (await findUser(database, actor.id))?.state ?? undefined
       const task = { content, options: { defaultState, ...options }, now }
-      const { rows, ...spreadsheet } = await parseSpreadsheetInWorker(task)
-      return { ...spreadsheet, rows: await this.importRows(actor.id, rows, { dryRun, now }) }
+      const spreadsheet = await parseSpreadsheetInWorker(task)
+      const plans = await this.importRows(actor.id, spreadsheet.rows, { ...options, now })
+
+      if (plans.some(({ hasNamesake }) => hasNamesake)) spreadsheet.questions.push('sameName')
+      return { ...spreadsheet, rows: plans.map((plan) => toImportRow(plan, options.dryRun)) }
     })
   }
 
   private importRows(
     ownerId: string,
     rows: ParsedRow[],
-    { dryRun, now }: { dryRun: boolean; now: Date },
-  ): Promise<ImportRow[]> {
+    options: RunOptions & { now: Date },
+  ): Promise<PlannedRow[]> {
     return this.context.database.runTransaction(async (transaction) => {
       // Without the lock, two simultaneous imports of one file would both create its listings.
       await acquireLock(transaction, `import:${ownerId}`)
-      const names = await listOpenListingNames(transaction, ownerId)
-      const existingNames = new Set(names.map((name) => name.toLowerCase()))
-      const run = { transaction, ownerId, now, existingNames }
+      const namesakeIds = findNamesakes(rows, await listOpenListingNames(transaction, ownerId))
+      const run = { ...options, transaction, ownerId, namesakeIds }
 
-      const results: ImportRow[] = []
+      const plans: PlannedRow[] = []
       for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-        const plans = await planBatch(run, rows.slice(start, start + BATCH_SIZE))
-        if (!dryRun) await saveBatch(run, plans)
-        results.push(...plans.map((plan) => toImportRow(plan, dryRun)))
+        const batch = await planBatch(run, rows.slice(start, start + BATCH_SIZE))
+        if (!run.dryRun) await saveBatch(run, batch)
+        plans.push(...batch)
       }
 
       const importedCount = await countImportedListings(transaction, ownerId)
       if (importedCount > IMPORT_LIMITS.maxAnimalCountPerAccount) {
         throw new ApiError('IMPORT_LIMIT_REACHED')
       }
-      return results
+      return plans
     })
   }
 }

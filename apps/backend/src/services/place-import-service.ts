@@ -31,7 +31,7 @@ function listRecords(outcomes: PlaceImportOutcome[], action: 'created' | 'update
 }
 
 export class PlaceImportService {
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: Pick<Context, 'database' | 'clock'>) {}
 
   /** Upserts by sourceRef in one transaction, and returns an outcome for each entry of the file. */
   async importPlaces(

@@ -6,6 +6,7 @@ import {
   IMPORT_COLUMNS,
   IMPORT_LIMITS,
   IMPORT_PROBLEM_CODES,
+  SAME_NAME_ACTIONS,
 } from '../rules/imports'
 import { LISTING_STATUSES } from '../rules/listing-lifecycle'
 import { MAX_PHOTO_BYTES } from '../rules/photos'
@@ -34,6 +35,9 @@ const importOptionsSchema = z
     columns: columnListSchema.describe('What each column holds, in order: "code,name,,age"'),
     ageUnit: z.enum(AGE_UNITS).describe('The unit of ages that are bare numbers'),
     dateOrder: z.enum(DATE_ORDERS).describe('How to read a date such as 01/02/2024'),
+    sameName: z
+      .enum(SAME_NAME_ACTIONS)
+      .describe('For rows without a code that are named like an existing pet; else add'),
     defaultSpecies: speciesSchema.describe('For rows without a species'),
     defaultState: stateSchema.describe("For rows without a location; else the account's state"),
   })

@@ -58,3 +58,6 @@ export type AgeUnit = (typeof AGE_UNITS)[number]
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const
 export type DateOrder = (typeof DATE_ORDERS)[number]
+
+/** What to do with a row that has no code and the name of an existing pet. */
+export const SAME_NAME_ACTIONS = ['update', 'add'] as const

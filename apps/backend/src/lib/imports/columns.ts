@@ -41,6 +41,8 @@ const SUBJECT_PATTERN = /^(animal|pet|cat|dog)('s)?[ _]?|[ _](haiwan|kucing|anji
 
 /** Returns the header, and the header without its subject: "Pet name" also reads as "name". */
 function listSpellings(header: string): string[] {
+  // In Animal Shelter Manager this is a place inside the shelter, not a town.
+  if (header.toUpperCase() === 'ANIMALLOCATION') return []
   return [header, header.replace(SUBJECT_PATTERN, '')]
 }
 

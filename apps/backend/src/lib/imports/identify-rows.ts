@@ -17,13 +17,13 @@ export function hashValues({ values, birthDay }: RowValues): ValueHashes {
   )
 }
 
-/** Ignores case, and the zeros that a spreadsheet drops from "007" or adds in "7.0". */
+/** Ignores case, and the zeros that a spreadsheet drops from "007". */
 function normalizeCode(code: string): string {
   return code
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\p{Dash}/gu, '-')
-    .replace(/^0*(\d+)(\.0+)?$/, '$1')
+    .replace(/^0+(\d+)$/, '$1')
 }
 
 /**

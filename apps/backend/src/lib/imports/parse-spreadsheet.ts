@@ -8,7 +8,7 @@ import type {
 import { IMPORT_COLUMNS, IMPORT_LIMITS, type ImportColumn } from '@pulang/shared/rules/imports'
 import { LISTING_LIMITS } from '@pulang/shared/rules/listing-lifecycle'
 import { ApiError } from '../api-error'
-import { hasExtraCells, isBlankCell } from '../tables/cells'
+import { hasExtraCells, isBlankCell, normalizeNumber } from '../tables/cells'
 import { readTable } from '../tables/read-table'
 import { detectColumns, findImportColumn } from './columns'
 import { createImportKeyBuilder, hashValues, type ValueHashes } from './identify-rows'
@@ -45,6 +45,7 @@ interface TextRow extends AnimalRow {
 }
 
 const IDENTIFYING_COLUMNS: ImportColumn[] = ['code', 'name', 'species', 'description']
+const FREE_TEXT_COLUMNS: ImportColumn[] = ['name', 'breed', 'city']
 // Bounds the work of the value parsers. It exceeds every limit but the description's.
 const MAX_SHORT_CELL_LENGTH = 1000
 
@@ -62,7 +63,8 @@ function readTexts({ cells }: AnimalRow, columns: (ImportColumn | null)[]): RowT
     if (isBlankCell(cell)) return [column, '']
     if (column === 'description') return [column, cell]
     const singleLine = cell.replaceAll('\n', column === 'photos' ? ',' : ' ')
-    return [column, parseText(singleLine, MAX_SHORT_CELL_LENGTH).value]
+    const text = FREE_TEXT_COLUMNS.includes(column) ? singleLine : normalizeNumber(singleLine)
+    return [column, parseText(text, MAX_SHORT_CELL_LENGTH).value]
   })
   return Object.fromEntries(entries) as RowTexts
 }
@@ -128,7 +130,7 @@ function listQuestions(
   implied: ImportOptions,
 ): ImportQuestion[] {
   const acceptedRows = rows.filter(({ rejection }) => !rejection)
-  const isRelevant: Record<ImportQuestion, boolean> = {
+  const isRelevant: Partial<Record<ImportQuestion, boolean>> = {
     ageUnit: textRows.some(
       ({ texts }) => parseAge(texts.age, implied.ageUnit).problem === 'ambiguous_age_unit',
     ),

@@ -55,6 +55,9 @@ const COAT_COLOURS: Record<string, Colour[]> = {
   tuxedo: ['black', 'white'],
 }
 
+// As in "1 250" and "1.250,00". A bare "1.250" is ambiguous, so it stays unrecognised.
+const THOUSANDS_SEPARATOR_PATTERN = /(?<=\d)( (?=\d{3}\b)|\.(?=\d{3},))/
+
 const findFeeWord = createAliasLookup({
   free: 'foc, none, nil, no fee, percuma, tiada, 免费, 免費',
 })
@@ -127,7 +130,10 @@ export function parseQuantity(text: string): CellResult<number> {
 
 /** Parses ringgit into sen. */
 export function parseFee(text: string): CellResult<number> {
-  const amount = text.normalize('NFKC').replace(/^\+| ?(ringgit|myr|rm|令吉|\/-)$/gi, '')
+  const amount = text
+    .normalize('NFKC')
+    .replace(/^\+| ?(ringgit|myr|rm|令吉|\/-)$/gi, '')
+    .replace(THOUSANDS_SEPARATOR_PATTERN, '')
   const value = findFeeWord(text) ? 0 : parseRinggit(amount)
   if (value === undefined) return { problem: 'unrecognised' }
   return value <= LISTING_LIMITS.maxFeeSen ? { value } : { problem: 'out_of_range' }

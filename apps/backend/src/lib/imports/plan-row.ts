@@ -20,6 +20,8 @@ import { buildProblem } from './problems'
 export interface MatchedListing extends StoredListingFields {
   id: string
   visibleStatus: ListingStatus
+  /** The key that it was found by: an import key, or its own id. */
+  importKey: string
   valueHashes: ValueHashes
 }
 
@@ -68,11 +70,11 @@ function applyValues(
   return { ...current, ...values, species, ...resolveLocation(current, { state, city }) }
 }
 
-export function planCreation(row: ParsedRow, existingNames: ReadonlySet<string>): RowPlan {
+export function planCreation(row: ParsedRow, hasNamesake: boolean): RowPlan {
   if (row.rejection) return planSkip(row.rejection)
   const fields = applyValues(EMPTY_LISTING_FIELDS, row.values, row)
   const problems = addMissingRequirements(row.problems, fields)
-  if (row.code === null && existingNames.has(fields.name.toLowerCase())) {
+  if (hasNamesake) {
     problems.push(buildProblem('possible_duplicate', 'name', fields.name))
   }
   return { action: 'created', fields, changedColumns: [], problems }

@@ -28,7 +28,7 @@ const MESSAGES: Record<ImportProblemCode, (column: string, value: string) => str
   ambiguous_date: (column, value) =>
     `${column} "${value}" could be day/month or month/day. Use YYYY-MM-DD, or set dateOrder.`,
   possible_duplicate: (_column, value) =>
-    `The row has no code, and the account already has a pet named "${value}".`,
+    `The row has no code, and the account already has a pet named "${value}". Set sameName=update if it is that pet.`,
   edited_in_app: (column) => `${column} was edited in the app after the last import, and was kept.`,
   too_short_to_stay_published: (column) =>
     `${column} was kept: a published listing needs ${minDescriptionLength} characters.`,

@@ -1,4 +1,4 @@
-import { isBlankCell } from '../tables/cells'
+import { isBlankCell, normalizeNumber } from '../tables/cells'
 import type { Table } from '../tables/read-table'
 import type { TableRow } from '../tables/sheet'
 
@@ -43,7 +43,7 @@ export function readShelterManagerRows(table: Table): AnimalRow[] {
   const names = table.headers.map((header) => header.toUpperCase())
 
   return mergeRowsByCode(table, names.indexOf('ANIMALCODE')).map(({ rowNumber, cells }) => {
-    const getCell = (name: string): string => cells[names.indexOf(name)] ?? ''
+    const getCell = (name: string): string => normalizeNumber(cells[names.indexOf(name)] ?? '')
     const breeds = new Set([getCell('ANIMALBREED1'), getCell('ANIMALBREED2')].filter(Boolean))
     const derivedCells: Record<string, string> = {
       ANIMALBREED1: [...breeds].join(' / '),

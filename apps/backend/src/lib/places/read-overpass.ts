@@ -1,23 +1,29 @@
 import type { Point } from '@pulang/shared/geo/distance'
 import { OSM_SOURCE_PREFIX, type KnownService, type PlaceType } from '@pulang/shared/rules/places'
 import { z } from 'zod'
+import { cleanCell } from '../tables/sheet'
 import { buildEntryLabel, buildSourceEntry, type SourceEntry } from './source-entry'
 
 const coordinatesSchema = z.object({ lat: z.number(), lon: z.number() })
 type Coordinates = z.output<typeof coordinatesSchema>
 
-const elementSchema = coordinatesSchema.partial().extend({
+// A malformed coordinate or tag costs one element, not the whole file.
+const elementSchema = z.object({
   type: z.string(),
   id: z.number(),
+  lat: z.number().optional().catch(undefined),
+  lon: z.number().optional().catch(undefined),
   center: coordinatesSchema.optional(),
   geometry: z.array(coordinatesSchema.nullable()).optional(),
   nodes: z.array(z.number()).optional(),
-  tags: z.record(z.string(), z.coerce.string().trim()).optional(),
+  tags: z.record(z.string(), z.string().transform(cleanCell).catch('')).optional(),
 })
 type Element = z.output<typeof elementSchema>
 type Tags = NonNullable<Element['tags']>
 
 const responseSchema = z.object({ elements: z.array(elementSchema), remark: z.string().optional() })
+
+const NAME_KEYS = ['name', 'name:ms', 'name:en', 'name:zh', 'brand']
 
 const SERVICE_TAGS: [service: KnownService, key: string][] = [
   ['emergency', 'emergency'],
@@ -58,8 +64,8 @@ function locateElement(element: Element, nodesById: Map<number, Element>): Point
 
 function readElement(element: Element, tags: Tags, nodesById: Map<number, Element>): SourceEntry {
   const elementPath = `${element.type}/${element.id}`
-  const name = tags.name ?? tags['name:ms'] ?? tags['name:en'] ?? tags['name:zh'] ?? tags.brand
-  const label = buildEntryLabel(elementPath, name ?? '')
+  const name = NAME_KEYS.map((key) => tags[key]).find(Boolean) ?? ''
+  const label = buildEntryLabel(elementPath, name)
   const type = getPlaceType(tags)
   if (!type) return { label, skipReason: 'not tagged as a vet or a pet store' }
   const point = locateElement(element, nodesById)
@@ -69,7 +75,7 @@ function readElement(element: Element, tags: Tags, nodesById: Map<number, Elemen
     ...point,
     type,
     sourceRef: `${OSM_SOURCE_PREFIX}${elementPath}`,
-    name: name ?? '',
+    name,
     address: buildAddress(tags),
     city: tags['addr:city'] ?? '',
     state: tags['addr:state'] ?? '',

@@ -43,11 +43,12 @@ const findService = createAliasLookup<KnownService>({
 })
 
 const DEGREES_PATTERN =
-  /^[NE+]? ?(-?\d+(?:\.\d+)?(?:e[+-]?\d+)?) ?(?:° ?(?:([\d.]+) ?['′’] ?(?:([\d.]+) ?["″”])?)?)? ?[NE]?$/i
+  /^[NE+]? ?(-?\d+(?:\.\d+)?(?:e[+-]?\d+)?) ?(?:° ?(?:([\d.]+) ?['′’] ?(?:([\d.]+) ?(?:["”]|′′))?)?)? ?[NE]?$/i
 
 /** Parses 3.1412, 3,1412, 3.1412° N or 3°8'28.3"N. Returns NaN for other text. */
 function parseDegrees(text: string): number {
-  const [, degrees, minutes = 0, seconds = 0] = DEGREES_PATTERN.exec(text.replace(',', '.')) ?? []
+  const [, degrees, minutes = 0, seconds = 0] =
+    DEGREES_PATTERN.exec(text.normalize('NFKC').replace(',', '.')) ?? []
   return Number((Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600).toFixed(7))
 }
 

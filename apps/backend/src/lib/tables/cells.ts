@@ -23,3 +23,8 @@ export function createHeaderLookup<Column extends string>(
     return [header, ...withoutRemark.split(/[/\n]/, 3)].map(findColumn).find(Boolean)
   }
 }
+
+/** Returns "1" for "1.0" or "1E+00", as programs write numbers, and other text as it is. */
+export function normalizeNumber(cell: string): string {
+  return /^\d+(\.00?|(\.\d+)?E[+-]\d+)$/i.test(cell) ? String(Number(cell)) : cell
+}

@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer'
-import { detect } from 'chardet'
+import { analyse } from 'chardet'
 import iconv from 'iconv-lite'
 import Papa from 'papaparse'
 import { ApiError } from '../api-error'
@@ -8,15 +8,30 @@ import { unescapeFormula } from './write-csv'
 
 export const CSV_DELIMITERS = [',', ';', '\t', '|']
 
-// The encodings other than Windows-1252 that Excel and Notepad write on Malaysian computers.
-const MULTIBYTE_ENCODING_PATTERN = /^(UTF-|GB18030|Big5)/
+// Chinese text and UTF-16's byte-order mark have adjacent high bytes; Western text rarely does.
+const DOUBLE_BYTE_PATTERN = /[\xA1-\xFF]{2}/
+// chardet reports 10 for any encoding that is merely possible.
+const MIN_CONFIDENCE = 11
+
+/** Chooses among the encodings that Excel and Notepad write on Malaysian computers. */
+function detectEncoding(content: Buffer): string {
+  if (isUtf8(content)) return 'UTF-8'
+  if (!DOUBLE_BYTE_PATTERN.test(content.toString('latin1'))) return 'windows-1252'
+  const match = analyse(content).find(
+    ({ name, confidence }) => confidence >= MIN_CONFIDENCE && /^(UTF-|GB18030|Big5)/.test(name),
+  )
+  return match?.name ?? 'GB18030'
+}
 
 export function decodeText(content: Buffer): string {
-  const encoding = isUtf8(content) ? 'UTF-8' : (detect(content) ?? '')
-  return iconv.decode(
-    content,
-    MULTIBYTE_ENCODING_PATTERN.test(encoding) ? encoding : 'windows-1252',
-  )
+  return iconv.decode(content, detectEncoding(content))
+}
+
+/** People type `Oyen, "Calm, kind"`, but a quote only counts as the first character of a cell. */
+function trimBeforeQuotedCells(text: string, delimiter: string): string {
+  const quotedCell = '"[^"]*(?:""[^"]*){0,1000}"'
+  const pattern = new RegExp(`(^|[${delimiter}]) *(${quotedCell})(?= *(?:[${delimiter}]|$))`, 'gm')
+  return text.replace(pattern, '$1$2')
 }
 
 /** Returns the non-empty rows among the first `rowCount`, ignoring quoting errors. */
@@ -29,7 +44,7 @@ export function previewCsv(text: string, delimiter: string, rowCount: number): T
 export function parseCsv(text: string, delimiter: string): TableRow[] {
   const rows: TableRow[] = []
   let rowNumber = 0
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(trimBeforeQuotedCells(text, delimiter), {
     delimiter,
     newline: '\n',
     step: ({ data, errors }) => {

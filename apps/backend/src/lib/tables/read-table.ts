@@ -9,7 +9,7 @@ export interface Table {
   /** Every worksheet that has content; empty for CSV. */
   sheetNames: string[]
   headers: string[]
-  /** The rows below the header, without empty rows and repeats of the header. */
+  /** The rows below the header, without empty rows, repeated headers, units and totals. */
   rows: TableRow[]
 }
 
@@ -25,7 +25,20 @@ const HEADER_SEARCH_TEXT_LENGTH = 65_536
 const MAX_HEADER_LENGTH = 200
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
 // Binary data, PDF, markup or JSON.
-const OTHER_FORMAT_PATTERN = /\0|^\s*(%PDF|<[?!a-z]|(\[\s*)?\{)/i
+const OTHER_FORMAT_PATTERN = /\0.?\0|^\s*(%PDF|<[?!a-z]|(\[\s*)?\{)/i
+const TOTAL_LABEL_PATTERN = /^((grand |sub ?)?total|jumlah( besar)?|总计|合计):?$/i
+const UNIT_PATTERN = /^([([].{1,20}[)\]]|RM|MYR|[$-])$/
+
+/** Whether the row is a repeated header, a row of units or a row of totals. */
+function isAnnotation({ cells }: TableRow, headers: string[]): boolean {
+  const texts = cells.filter(Boolean)
+  const [label = '', ...figures] = texts
+  return (
+    headers.every((header, index) => header === cells[index]) ||
+    texts.every((text) => UNIT_PATTERN.test(text)) ||
+    (TOTAL_LABEL_PATTERN.test(label) && figures.every((figure) => /^(RM ?)?\d/.test(figure)))
+  )
+}
 
 /** Returns the first item with the highest score. */
 function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
@@ -69,8 +82,7 @@ export async function readTable(content: Buffer, options: ReadOptions): Promise<
   if (!sheet || !header) throw new ApiError('TABLE_EMPTY')
 
   const rows = sheet.rows.filter(
-    ({ rowNumber, cells }) =>
-      rowNumber > header.rowNumber && header.cells.some((cell, index) => cell !== cells[index]),
+    (row) => row.rowNumber > header.rowNumber && !isAnnotation(row, header.cells),
   )
   if (rows.length === 0) throw new ApiError('TABLE_EMPTY')
   const sheetNames = sheets.flatMap(({ name }) => name ?? [])

@@ -25,8 +25,8 @@ export function cleanCell(cell: string): string {
     .trim()
 }
 
-/** Returns undefined for an empty row. */
+/** Returns undefined for a row that is empty or holds only a rule, such as "-----". */
 export function buildTableRow(rawCells: string[], rowNumber: number): TableRow | undefined {
   const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell && cleanCell(cell))
-  return cells.some(Boolean) ? { rowNumber, cells } : undefined
+  return cells.some((cell) => /[^-–—=_*`~ ]/.test(cell)) ? { rowNumber, cells } : undefined
 }

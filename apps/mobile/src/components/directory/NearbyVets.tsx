@@ -1,4 +1,5 @@
 import type { Place } from '@pulang/shared/contracts/places'
+import { computeDistanceKm } from '@pulang/shared/geo/distance'
 import { getOpenStatus } from '@pulang/shared/rules/weekly-schedule'
 import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -16,6 +17,7 @@ import { PlaceCard } from './PlaceCard'
 import { PlaceSummary } from './PlaceSummary'
 
 const MAX_SECTION_LENGTH = 3
+const MAX_DETOUR_KM = 50
 
 interface NearbyVetsProps {
   /** Nearest first, whether open or not. */
@@ -74,6 +76,9 @@ export function NearbyVets({ nearestVets, openVets }: NearbyVetsProps): JSX.Elem
   const [featuredVet, ...otherOpenVets] = vets.filter(
     ({ schedule }) => getOpenStatus(schedule, minuteOfWeek) === 'open',
   )
+  const alternativeVets = otherOpenVets.filter(
+    (vet) => featuredVet && computeDistanceKm(featuredVet, vet) <= MAX_DETOUR_KM,
+  )
   // Many clinics list no hours, and in an emergency a closer one is worth a call.
   const closerVets = featuredVet ? vets.slice(0, vets.indexOf(featuredVet)) : vets
   const possiblyOpenVets = closerVets.filter(
@@ -89,7 +94,7 @@ export function NearbyVets({ nearestVets, openVets }: NearbyVetsProps): JSX.Elem
         <Notice tone="warning" message={t('directory.nearestVet.noneOpen')} />
       )}
       <VetSection title={t('directory.nearestVet.possiblyOpen')} vets={possiblyOpenVets} />
-      <VetSection title={t('directory.nearestVet.alsoOpen')} vets={otherOpenVets} />
+      <VetSection title={t('directory.nearestVet.alsoOpen')} vets={alternativeVets} />
       <VetSection title={t('directory.nearestVet.closedNow')} vets={closedVets} />
       <OsmCredit />
     </>

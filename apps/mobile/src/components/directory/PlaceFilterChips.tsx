@@ -6,7 +6,6 @@ import Clock from 'lucide-react-native/icons/clock'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { OptionSheet } from '../form/OptionSheet'
-import { LocationChip } from '../location/LocationChip'
 import { Carousel } from '../ui/Carousel'
 import { Chip } from '../ui/Chip'
 import { buildOptions } from '../ui/option'
@@ -48,7 +47,6 @@ export function PlaceFilterChips({ filters, onChange }: PlaceFilterChipsProps): 
         selected={filters.state !== undefined}
         onPress={() => setIsStateSheetOpen(true)}
       />
-      <LocationChip />
       <OptionSheet
         visible={isStateSheetOpen}
         title={t('pets.fields.state')}

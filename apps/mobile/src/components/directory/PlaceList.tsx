@@ -13,6 +13,7 @@ interface PlaceListProps {
   readonly query: PagedQuery<Place>
   readonly empty: EmptyStateProps
   readonly scrollResetKey: string
+  readonly header?: ReactNode
   readonly renderItem?: (place: Place) => ReactNode
 }
 

@@ -1,5 +1,6 @@
 import type { Place } from '@pulang/shared/contracts/places'
 import { listPhoneNumbers, OSM_SOURCE_PREFIX } from '@pulang/shared/rules/places'
+import Check from 'lucide-react-native/icons/check'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Phone from 'lucide-react-native/icons/phone'
 import type { JSX } from 'react'
@@ -75,15 +76,18 @@ export function PlaceProfile({ place }: PlaceProps): JSX.Element {
       </ListGroup>
       {place.services.length > 0 && (
         <Section title={t('directory.servicesTitle')}>
-          <Row wrap>
-            {place.services.map((service) => (
-              <Badge
-                key={service}
-                tone={service === 'emergency' ? 'action' : 'neutral'}
-                label={formatService(service)}
-              />
-            ))}
-          </Row>
+          <Card>
+            <Row wrap>
+              {place.services.map((service) => (
+                <Badge
+                  key={service}
+                  icon={Check}
+                  tone={service === 'emergency' ? 'action' : 'neutral'}
+                  label={formatService(service)}
+                />
+              ))}
+            </Row>
+          </Card>
         </Section>
       )}
       <Section title={t('directory.hours.title')}>

@@ -1,5 +1,5 @@
 import { STATE_NAMES } from '@pulang/shared/geo/states'
-import { AGE_UNITS, DATE_ORDERS } from '@pulang/shared/rules/imports'
+import { AGE_UNITS, DATE_ORDERS, SAME_NAME_ACTIONS } from '@pulang/shared/rules/imports'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ImportPreview, ImportSettings } from '@/hooks/api/use-listing-import'
@@ -29,6 +29,15 @@ export function ImportQuestions({ preview, onChange }: ImportQuestionsProps): JS
           options={buildOptions(sheets, (name) => name)}
           value={sheet}
           onChange={(name) => onChange({ sheet: name, columns: undefined })}
+        />
+      )}
+      {questions.includes('sameName') && (
+        <ChoiceField
+          label={t('imports.questions.sameName')}
+          hint={t('imports.questions.sameNameHint')}
+          options={buildOptions(SAME_NAME_ACTIONS, (action) => t(`imports.questions.${action}`))}
+          value={settings.sameName}
+          onChange={(sameName) => onChange({ sameName })}
         />
       )}
       {questions.includes('ageUnit') && (

@@ -78,10 +78,11 @@ function FileSummary({ importer, preview: { file, result } }: ImportReviewProps)
 export function ImportReview({ importer, preview }: ImportReviewProps): JSX.Element {
   const { t } = useTranslation()
   const [selectedGroup, setSelectedGroup] = useState<RowGroup>('all')
-  const { rows } = preview.result
+  const { rows, questions } = preview.result
   const countRows = (group: RowGroup): number => filterRows(rows, group).length
   const items = filterRows(rows, selectedGroup).map((row) => ({ id: String(row.row), row }))
   const importedCount = rows.length - countRows('skipped')
+  const mayDuplicate = questions.includes('sameName') && !preview.settings.sameName
 
   const header = (
     <>
@@ -109,7 +110,7 @@ export function ImportReview({ importer, preview }: ImportReviewProps): JSX.Elem
       <ImportErrorNotice importer={importer} />
       <Button
         label={t('imports.preview.save', { count: importedCount })}
-        disabled={importedCount === 0}
+        disabled={importedCount === 0 || mayDuplicate}
         loading={importer.isSaving || importer.isPreviewing}
         onPress={importer.saveImport}
       />

@@ -4,7 +4,7 @@ export const directory = {
   showList: 'List',
   call: 'Call',
   directions: 'Directions',
-  noApp: 'This device has no app that can open this.',
+  nearestTo: 'Nearest to',
   emptyTitle: 'No places listed yet',
   emptyBody: 'Vets and pet stores will appear here as they are added.',
   noMatchTitle: 'No places match',

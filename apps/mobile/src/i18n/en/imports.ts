@@ -46,6 +46,11 @@ export const imports = {
     apply: 'Use these columns',
   },
   questions: {
+    sameName:
+      'Some rows have no code, but the name of a pet you already have. Are they the same pets?',
+    sameNameHint: 'Answer this to go on. With a code column we never need to ask.',
+    update: 'Yes, update them',
+    add: 'No, add them',
     ageUnit: 'Some ages are only a number. What do they count?',
     months: 'Months',
     years: 'Years',

@@ -4,7 +4,7 @@ export const directory = {
   showList: 'Senarai',
   call: 'Telefon',
   directions: 'Arah',
-  noApp: 'Tiada aplikasi pada peranti ini yang boleh membukanya.',
+  nearestTo: 'Terdekat dengan',
   emptyTitle: 'Belum ada tempat disenaraikan',
   emptyBody: 'Klinik haiwan dan kedai haiwan akan muncul di sini apabila ditambah.',
   noMatchTitle: 'Tiada tempat yang sepadan',

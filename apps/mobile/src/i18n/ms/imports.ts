@@ -46,6 +46,11 @@ export const imports = {
     apply: 'Guna lajur ini',
   },
   questions: {
+    sameName:
+      'Ada baris tanpa kod yang sama nama dengan haiwan anda yang sedia ada. Adakah ia haiwan yang sama?',
+    sameNameHint: 'Jawab untuk meneruskan. Dengan lajur kod, kami tidak perlu bertanya.',
+    update: 'Ya, kemas kini',
+    add: 'Tidak, tambah',
     ageUnit: 'Ada umur yang hanya nombor. Apakah unitnya?',
     months: 'Bulan',
     years: 'Tahun',

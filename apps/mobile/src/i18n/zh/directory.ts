@@ -4,7 +4,7 @@ export const directory = {
   showList: '列表',
   call: '拨打电话',
   directions: '导航',
-  noApp: '这台设备没有可以打开它的应用。',
+  nearestTo: '距离起点',
   emptyTitle: '还没有收录任何地点',
   emptyBody: '兽医诊所和宠物店收录后会显示在这里。',
   noMatchTitle: '没有符合的地点',

@@ -45,6 +45,10 @@ export const imports = {
     apply: '使用这些列',
   },
   questions: {
+    sameName: '有些行没有编号，但与你现有的宠物同名。它们是同一批宠物吗？',
+    sameNameHint: '回答后才能继续。加上编号列就不必再问了。',
+    update: '是，更新资料',
+    add: '不是，另外新增',
     ageUnit: '有些年龄只有数字，单位是什么？',
     months: '月',
     years: '岁',

@@ -7,10 +7,13 @@ import { StyleSheet } from 'react-native'
 import { PlaceFilterChips } from '@/components/directory/PlaceFilterChips'
 import { PlaceList } from '@/components/directory/PlaceList'
 import { PlaceMap } from '@/components/directory/PlaceMap'
+import { LocationChip } from '@/components/location/LocationChip'
 import { Button } from '@/components/ui/Button'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
+import { Row } from '@/components/ui/Layout'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
+import { Text } from '@/components/ui/Text'
 import { useGateways } from '@/gateways/gateways'
 import { usePlaces } from '@/hooks/api/use-places'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
@@ -45,8 +48,21 @@ export function DirectoryScreen(): JSX.Element {
         title: t('directory.emptyTitle'),
         message: t('directory.emptyBody'),
       }
+  const listHeader = (
+    <Row>
+      <Text variant="small" tone="secondary">
+        {t('directory.nearestTo')}
+      </Text>
+      <LocationChip />
+    </Row>
+  )
   const list = (
-    <PlaceList query={places} empty={emptyState} scrollResetKey={JSON.stringify(query)} />
+    <PlaceList
+      query={places}
+      header={listHeader}
+      empty={emptyState}
+      scrollResetKey={JSON.stringify(query)}
+    />
   )
 
   const toolbar = (

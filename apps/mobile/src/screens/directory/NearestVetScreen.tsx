@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { NearbyVets } from '@/components/directory/NearbyVets'
 import { LocationChip } from '@/components/location/LocationChip'
 import { LocationProblemNotice } from '@/components/location/LocationProblemNotice'
+import { Carousel } from '@/components/ui/Carousel'
 import { Chip } from '@/components/ui/Chip'
-import { Row } from '@/components/ui/Layout'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { RowsSkeleton } from '@/components/ui/Skeleton'
@@ -23,7 +23,7 @@ export function NearestVetScreen(): JSX.Element {
   const openVets = usePlaces({ type: 'vet', openNow: true, lat, lng, limit: OPEN_VET_COUNT })
 
   const toolbar = (
-    <Row wrap>
+    <Carousel gap="sm">
       <LocationChip />
       {source !== 'gps' && (
         <Chip
@@ -33,7 +33,7 @@ export function NearestVetScreen(): JSX.Element {
           onPress={startLocating}
         />
       )}
-    </Row>
+    </Carousel>
   )
 
   return (
