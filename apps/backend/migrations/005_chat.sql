@@ -21,6 +21,8 @@ CREATE INDEX conversations_owner_index ON conversations (owner_id, last_message_
 CREATE INDEX conversations_enquirer_index ON conversations (enquirer_id, last_message_at, id);
 CREATE INDEX conversations_owner_unread_index ON conversations (owner_id)
   WHERE owner_unread_count > 0;
+CREATE INDEX conversations_enquirer_unread_index ON conversations (enquirer_id)
+  WHERE enquirer_unread_count > 0;
 
 -- Each conversation twice: once from the side of each participant.
 CREATE VIEW inbox_entries AS

@@ -17,9 +17,20 @@ export interface InboxFilters {
   rowCount: number
 }
 
+// The largest page, and the row that signals another.
+const MAX_ROW_COUNT = sql`101`
+
 // An adoption answers the enquiries that came before it.
-const NEEDS_REPLY = sql`(
-  is_last_from_peer AND is_reply_expected AND coalesce(last_message_at > adopted_at, true))`
+function buildNeedsReply(adoptedAt: Sql): Sql {
+  return sql`(
+    is_last_from_peer AND is_reply_expected AND coalesce(last_message_at > ${adoptedAt}, true))`
+}
+
+const NEEDS_REPLY = buildNeedsReply(sql`subject.adopted_at`)
+
+// A subquery rather than a join, so that only unanswered conversations read their listing.
+const NEEDS_REPLY_COUNT = sql`count(*) FILTER (
+  WHERE ${buildNeedsReply(sql`(SELECT adopted_at FROM listings WHERE id = subject_id)`)})`
 
 const CONVERSATION_QUERY = sql`
   SELECT entries.id, ${SUBJECT_COLUMNS}, ${PUBLIC_USER_JSON} AS peer,
@@ -56,10 +67,13 @@ export function listConversations(
     filters.needsReply && NEEDS_REPLY,
     buildOlderThanCondition(sql`last_message_at, entries.id`, filters.cursor),
   ])
+  // With only a parameter as its limit, PostgreSQL would plan the statement anew on every call.
   return database.queryRows(
     sql`
-      ${CONVERSATION_QUERY} WHERE ${conditions}
-      ORDER BY last_message_at DESC, entries.id DESC LIMIT ${filters.rowCount}`,
+      SELECT * FROM (
+        ${CONVERSATION_QUERY} WHERE ${conditions}
+        ORDER BY last_message_at DESC, entries.id DESC LIMIT ${MAX_ROW_COUNT}
+      ) AS page ORDER BY last_message_at DESC, id DESC LIMIT ${filters.rowCount}`,
     { prepared: true },
   )
 }
@@ -69,21 +83,23 @@ export function listConversationGroups(
   filters: Omit<InboxFilters, 'subjectId'>,
 ): Promise<ConversationGroupRow[]> {
   const groupConditions = joinConditions([
-    filters.needsReply && sql`bool_or(${NEEDS_REPLY})`,
-    buildOlderThanCondition(sql`max(last_message_at), subject_id`, filters.cursor),
+    filters.needsReply && sql`needs_reply_count > 0`,
+    buildOlderThanCondition(sql`last_message_at, subject_id`, filters.cursor),
   ])
   return database.queryRows(sql`
-    SELECT ${SUBJECT_COLUMNS}, conversation_count, needs_reply_count, unread_count, last_message_at
-    FROM (
+    WITH groups AS MATERIALIZED (
       SELECT subject_type, subject_id, count(*) AS conversation_count,
-        count(*) FILTER (WHERE ${NEEDS_REPLY}) AS needs_reply_count,
+        ${NEEDS_REPLY_COUNT} AS needs_reply_count,
         sum(unread_count) AS unread_count, max(last_message_at) AS last_message_at
       FROM inbox_entries
-      LEFT JOIN listings ON subject_type = 'listing' AND listings.id = subject_id
       WHERE ${buildInboxCondition(filters.userId)}
-      GROUP BY subject_type, subject_id HAVING ${groupConditions}
+      GROUP BY subject_type, subject_id
+    )
+    SELECT ${SUBJECT_COLUMNS}, conversation_count, needs_reply_count, unread_count, last_message_at
+    FROM (
+      SELECT * FROM groups WHERE ${groupConditions}
       ORDER BY last_message_at DESC, subject_id DESC LIMIT ${filters.rowCount}
-    ) AS groups
+    ) AS page
     ${SUBJECT_JOIN}
     ORDER BY last_message_at DESC, subject_id DESC`)
 }

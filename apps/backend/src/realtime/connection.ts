@@ -14,6 +14,8 @@ export const CLOSE_CODES = {
 const MAX_QUEUED_TASK_COUNT = 16
 const MAX_BUFFERED_BYTES = 512 * 1024
 const MAX_RATE_LIMITED_FRAME_COUNT = 100
+// Revocation is immediate through the event bus; this check ends a session that has expired.
+const HEARTBEATS_PER_REAUTHENTICATION = 120
 
 /** One authenticated socket. Its frames are handled one at a time, in the order they arrived. */
 export class Connection {
@@ -21,6 +23,7 @@ export class Connection {
   private lastTask: Promise<void> = Promise.resolve()
   private queuedTaskCount = 0
   private rateLimitedFrameCount = 0
+  private heartbeatCount = 0
   private isAwaitingPong = false
   private isClosedByServer = false
 
@@ -49,6 +52,8 @@ export class Connection {
     if (this.isAwaitingPong) return this.socket.terminate()
     this.isAwaitingPong = true
     this.socket.ping()
+    this.heartbeatCount += 1
+    if (this.heartbeatCount % HEARTBEATS_PER_REAUTHENTICATION === 0) this.reauthenticate()
   }
 
   /** Later frames wait for the result. A token that cannot be checked also closes the socket. */

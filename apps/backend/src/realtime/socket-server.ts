@@ -17,8 +17,6 @@ const MAX_FRAME_BYTES = 32 * 1024
 const MAX_SOCKETS_PER_USER = 20
 // Below the 60 s idle timeout of common proxies.
 const HEARTBEAT_INTERVAL_MS = 30_000
-// Revocation is immediate through the event bus; this interval ends sessions that expired.
-const REAUTHENTICATION_INTERVAL_MS = 3_600_000
 // Leaves the rest of the pool to requests while every socket is checked.
 const MAX_CONCURRENT_REAUTHENTICATIONS = 2
 const DRAIN_TIMEOUT_MS = 2000
@@ -98,14 +96,10 @@ export function attachSocketServer(
   const heartbeatTimer = setInterval(() => {
     for (const connection of registry.listConnections()) connection.checkHeartbeat()
   }, HEARTBEAT_INTERVAL_MS)
-  const reauthenticationTimer = setInterval(() => {
-    reauthenticateConnections(registry.listConnections())
-  }, REAUTHENTICATION_INTERVAL_MS)
 
   return async () => {
     isDraining = true
     clearInterval(heartbeatTimer)
-    clearInterval(reauthenticationTimer)
     const connections = registry.listConnections()
     await Promise.all(connections.map((connection) => connection.drain(DRAIN_TIMEOUT_MS)))
   }

@@ -8,6 +8,8 @@ import { createPrivateStore } from './private-store'
 export interface OutgoingMessage extends SubjectReference {
   id: string
   chatKey: string
+  /** The conversation did not exist yet, so the inbox has no row for it. */
+  isEnquiry: boolean
   text?: string
   photo?: DraftPhoto
   errorCode?: RequestErrorCode
@@ -60,3 +62,13 @@ export const useChatActivityStore = create<ChatActivity>(() => ({
   sendingIds: [],
   openConversationId: null,
 }))
+
+/** Returns the first matching message that is waiting for the user to retry it. */
+export function useUnsentMessage(
+  isMatch: (message: OutgoingMessage) => boolean,
+): OutgoingMessage | undefined {
+  const sendingIds = useChatActivityStore((activity) => activity.sendingIds)
+  return useOutboxStore(({ messages }) =>
+    messages.find((message) => isMatch(message) && !sendingIds.includes(message.id)),
+  )
+}

@@ -3,12 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatSubjectName } from '@/lib/chat/format'
-import {
-  buildChatKey,
-  useChatActivityStore,
-  useChatDraftStore,
-  useOutboxStore,
-} from '@/store/chat-store'
+import { buildChatKey, useChatDraftStore, useUnsentMessage } from '@/store/chat-store'
 import { Avatar } from '../ui/Avatar'
 import { Text } from '../ui/Text'
 import { InboxCard } from './InboxCard'
@@ -26,10 +21,7 @@ function MessagePreview({
   const { t } = useTranslation()
   const chatKey = buildChatKey(conversation)
   const draftText = useChatDraftStore(({ texts }) => texts[chatKey])
-  const sendingIds = useChatActivityStore((activity) => activity.sendingIds)
-  const unsentMessage = useOutboxStore(({ messages }) =>
-    messages.find((message) => message.chatKey === chatKey && !sendingIds.includes(message.id)),
-  )
+  const unsentMessage = useUnsentMessage((message) => message.chatKey === chatKey)
 
   if (unsentMessage || draftText) {
     return (

@@ -1,5 +1,5 @@
 import type { Enquiry } from '@pulang/shared/contracts/conversations'
-import { CommonActions, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { JSX } from 'react'
 import { StyleSheet } from 'react-native'
@@ -39,9 +39,7 @@ export function PinnedSubject({
   return (
     <PressableCard
       flush
-      onPress={() =>
-        navigation.dispatch(CommonActions.navigate(screenName, { id: subjectId }, { pop: true }))
-      }
+      onPress={() => navigation.navigate(screenName, { id: subjectId }, { pop: true })}
     >
       {content}
     </PressableCard>

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListingStatusBadge } from '../listings/ListingStatusBadge'
+import { ReportBadge } from '../reports/ReportBadge'
 import { Badge } from '../ui/Badge'
 
 export function SubjectStatusBadge({ status }: Pick<SubjectSummary, 'status'>): JSX.Element {
@@ -10,10 +11,11 @@ export function SubjectStatusBadge({ status }: Pick<SubjectSummary, 'status'>): 
   switch (status) {
     case 'lost':
     case 'found':
+      return <ReportBadge kind={status} status="open" />
     case 'reunited':
-      return <Badge label={t(`chat.status.${status}`)} />
+      return <ReportBadge kind="lost" status={status} />
     case 'unavailable':
-      return <Badge icon={Archive} label={t('chat.status.unavailable')} />
+      return <Badge icon={Archive} label={t('chat.notListed')} />
     default:
       return <ListingStatusBadge status={status} />
   }

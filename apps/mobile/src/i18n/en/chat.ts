@@ -11,12 +11,7 @@ export const chat = {
   connecting: 'Reconnecting…',
   unnamedPet: 'Unnamed pet',
   removedPet: 'Removed post',
-  status: {
-    lost: 'Lost',
-    found: 'Found',
-    reunited: 'Reunited',
-    unavailable: 'No longer listed',
-  },
+  notListed: 'No longer listed',
   inbox: {
     title: 'Inbox',
     layout: 'Inbox layout',
@@ -37,6 +32,8 @@ export const chat = {
     answeredTitle: "You're all caught up",
     answeredBody: 'Nobody is waiting for your reply.',
     showAll: 'Show all chats',
+    unsentEnquiry: 'One of your enquiries has not been sent.',
+    openEnquiry: 'Open enquiry',
   },
   composer: {
     label: 'Message',

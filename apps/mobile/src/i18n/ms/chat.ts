@@ -12,12 +12,7 @@ export const chat = {
   connecting: 'Menyambung semula…',
   unnamedPet: 'Haiwan tanpa nama',
   removedPet: 'Siaran yang dibuang',
-  status: {
-    lost: 'Hilang',
-    found: 'Dijumpai',
-    reunited: 'Sudah pulang',
-    unavailable: 'Tidak lagi disiarkan',
-  },
+  notListed: 'Tidak lagi disiarkan',
   inbox: {
     title: 'Peti masuk',
     layout: 'Susunan peti masuk',
@@ -39,6 +34,8 @@ export const chat = {
     answeredTitle: 'Semua sudah dibalas',
     answeredBody: 'Tiada sesiapa yang menunggu balasan anda.',
     showAll: 'Tunjuk semua perbualan',
+    unsentEnquiry: 'Satu pertanyaan anda belum dihantar.',
+    openEnquiry: 'Buka pertanyaan',
   },
   composer: {
     label: 'Mesej',

@@ -11,12 +11,7 @@ export const chat = {
   connecting: '正在重新连接…',
   unnamedPet: '未命名的宠物',
   removedPet: '已移除的帖子',
-  status: {
-    lost: '走失',
-    found: '拾获',
-    reunited: '已团聚',
-    unavailable: '已下架',
-  },
+  notListed: '已下架',
   inbox: {
     title: '收件箱',
     layout: '收件箱排列方式',
@@ -37,6 +32,8 @@ export const chat = {
     answeredTitle: '全部回复完了',
     answeredBody: '没有人在等你的回复。',
     showAll: '显示全部对话',
+    unsentEnquiry: '你有一条咨询尚未发送。',
+    openEnquiry: '打开咨询',
   },
   composer: {
     label: '消息',

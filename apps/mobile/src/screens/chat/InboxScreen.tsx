@@ -5,6 +5,7 @@ import { ConversationCard } from '@/components/chat/ConversationCard'
 import { ConversationGroupCard } from '@/components/chat/ConversationGroupCard'
 import { InboxMenu } from '@/components/chat/InboxMenu'
 import { PinnedSubject } from '@/components/chat/PinnedSubject'
+import { UnsentEnquiryNotice } from '@/components/chat/UnsentEnquiryNotice'
 import { Chip } from '@/components/ui/Chip'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
 import { Row } from '@/components/ui/Layout'
@@ -75,7 +76,9 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): JSX.Element {
         illustration: 'inbox',
         title: t('chat.inbox.emptyTitle'),
         message: t(subjectId ? 'chat.inbox.emptySubjectBody' : 'chat.inbox.emptyBody'),
-        action: subjectId ? undefined : { label: t('chat.inbox.browse'), onPress: () => openBrowse() },
+        action: subjectId
+          ? undefined
+          : { label: t('chat.inbox.browse'), onPress: () => openBrowse() },
       }
 
   const toolbar = (
@@ -108,6 +111,7 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): JSX.Element {
           onPress={() => setNeedsReply(true)}
         />
       </Row>
+      {!subjectId && <UnsentEnquiryNotice />}
     </>
   )
 

@@ -73,6 +73,7 @@ export function sendMessage(chat: Enquiry, content: Pick<OutgoingMessage, 'text'
   const message = {
     id: generateId(),
     chatKey: buildChatKey(chat),
+    isEnquiry: chat.id === null,
     subjectType,
     subjectId,
     ...content,
