@@ -56,3 +56,6 @@ globalThis.WebSocket = class extends jest.requireActual('ws') {
 }
 
 configure({ asyncUtilTimeout: 30_000 })
+
+// Transforming a module blocks the event loop for long enough that the server closes idle sockets.
+jest.requireActual('node:http').globalAgent.keepAlive = false

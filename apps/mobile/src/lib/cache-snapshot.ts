@@ -18,6 +18,7 @@ type StoredQuery = PersistedClient['clientState']['queries'][number]
 interface SerializedQuery {
   json: string
   byteCount: number
+  data: unknown
   dataUpdatedAt: number
 }
 
@@ -40,7 +41,7 @@ function serializeQuery(query: StoredQuery): SerializedQuery {
   const { queryKey, state } = query
   const { data, dataUpdatedAt } = state
   const previous = serializedQueries.get(queryKey)
-  if (previous?.dataUpdatedAt === dataUpdatedAt) return previous
+  if (previous?.dataUpdatedAt === dataUpdatedAt && previous.data === data) return previous
 
   // A failed refresh leaves the earlier data, which is restored without the error.
   const storedState = {
@@ -52,7 +53,12 @@ function serializeQuery(query: StoredQuery): SerializedQuery {
     fetchMeta: null,
   }
   const json = JSON.stringify({ ...query, state: storedState })
-  const serialized = { json, dataUpdatedAt, byteCount: new TextEncoder().encode(`${json},`).length }
+  const serialized = {
+    json,
+    data,
+    dataUpdatedAt,
+    byteCount: new TextEncoder().encode(`${json},`).length,
+  }
   serializedQueries.set(queryKey, serialized)
   return serialized
 }

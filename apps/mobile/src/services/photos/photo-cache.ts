@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { Image } from 'expo-image'
 import { Platform } from 'react-native'
+import { v5 } from 'uuid'
 
 // On iOS, expo-image's disk cache expires after a week and has no setting for that, so photos
 // that were shown are copied out of it. Android evicts by size only.
@@ -20,7 +21,7 @@ function listCopies(): File[] {
 }
 
 function getCopy(photoUrl: string): File {
-  return new File(getDirectory(), photoUrl.split('/').slice(-2).join('-'))
+  return new File(getDirectory(), `${v5(photoUrl, v5.URL)}.img`)
 }
 
 /** Returns the URI of the photo's offline copy, or `photoUrl` if it has none. */
