@@ -1,8 +1,11 @@
-import { readFixture } from '@pulang/backend/test/builders/photos'
+import { readFile } from 'node:fs/promises'
+import path from 'node:path'
 import { showcasesApi, type ShowcaseFields } from '@pulang/shared/contracts/showcases'
 import { renderPetPicture } from '../drawings/pet-picture'
 import type { SampleAccountName } from './accounts'
 import { uploadPicture, type SampleContext } from './sample-context'
+
+const CAT_PHOTO_PATH = path.join(import.meta.dirname, '../../../apps/backend/test/fixtures/cat.jpg')
 
 interface SampleShowcase extends Omit<ShowcaseFields, 'photoIds'> {
   owner: SampleAccountName
@@ -52,7 +55,7 @@ export async function loadSampleShowcases({ clients }: SampleContext): Promise<v
   }
 
   // The detector does not recognise drawings, so one profile has a photograph to score.
-  const photoIds = [await uploadPicture(clients.owner, await readFixture('cat.jpg'))]
+  const photoIds = [await uploadPicture(clients.owner, await readFile(CAT_PHOTO_PATH))]
   await clients.owner.call(showcasesApi.createShowcase, {
     body: { name: 'Chelsea', species: 'cat', colours: ['brown', 'orange'], photoIds },
   })
