@@ -198,3 +198,19 @@ test('the list is shown when the map fails to load', async ({
     expect.stringContaining('The base map failed to load'),
   ])
 })
+
+test('an unsent report shows its checklist, and is published on reconnect @offline', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await openApp('/', { user })
+  await page.route('**/api/v1/reports', (route) => route.abort())
+  await reportOrangeCat(page, 'I lost a pet')
+  await expect(getVisibleText(page, 'Call the council pound today')).toBeVisible()
+  await expect(getButton(page, 'View my report')).toBeHidden()
+
+  await page.unrouteAll()
+  await expect(getButton(page, 'View my report')).toBeVisible()
+  expect(await listOwnReports(user)).toHaveLength(1)
+})

@@ -41,7 +41,7 @@ function buildReportPage(
 ): PageContent {
   const { id, description, author } = report
   const isOpen = report.status === 'open'
-  const hasForm = isOpen && report.allowsAnonymousSightings
+  const hasForm = isOpen && report.allowsAnonymousSightings && report.custody !== 'with_finder'
   const title = formatReportTitle(locale, report)
   const place = formatReportPlace(report)
   const time = formatReportTime(locale, report)

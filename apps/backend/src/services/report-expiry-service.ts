@@ -2,6 +2,7 @@ import { REPORT_LIMITS } from '@pulang/shared/rules/reports'
 import { addDays } from 'date-fns/addDays'
 import { subHours } from 'date-fns/subHours'
 import type { Transaction } from '../db/database'
+import { updatePhotoVisibility } from '../db/photos'
 import { closeExpiredReports, markClosingAnnounced, type DueReportRow } from '../db/reports'
 import { translateReport } from '../i18n/reports'
 import { formatReportTitle } from '../lib/reports/report-text'
@@ -27,9 +28,13 @@ export class ReportExpiryService {
     await this.processBatches('closing', (transaction) =>
       markClosingAnnounced(transaction, { dueBy, earliestClosing }, BATCH_SIZE),
     )
-    await this.processBatches('closed', (transaction) =>
-      closeExpiredReports(transaction, now, BATCH_SIZE),
-    )
+    await this.processBatches('closed', async (transaction) => {
+      const rows = await closeExpiredReports(transaction, now, BATCH_SIZE)
+      for (const { id } of rows) {
+        await updatePhotoVisibility(transaction, { type: 'report', id }, 'private')
+      }
+      return rows
+    })
   }
 
   // A batch and its notifications commit together, so each author hears exactly once.

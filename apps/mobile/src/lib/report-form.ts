@@ -3,6 +3,7 @@ import { reportFieldsSchema, type OwnReport } from '@pulang/shared/contracts/rep
 import type { Showcase } from '@pulang/shared/contracts/showcases'
 import { newSightingSchema } from '@pulang/shared/contracts/sightings'
 import { isFutureTime, REPORT_LIMITS, type ReportKind } from '@pulang/shared/rules/reports'
+import { truncateText } from '@pulang/shared/rules/text'
 import { z } from 'zod'
 import type { DraftPhoto } from './draft-photo'
 
@@ -35,8 +36,8 @@ export const sightingFormSchema = newSightingSchema.pick({ placeLabel: true, not
   seenAt: seenTimeSchema,
 })
 
-/** A showcase's story is left out: it may be private, and it does not describe the animal. */
 export function buildNewReportValues(kind: ReportKind, pet?: Showcase): ReportFormValues {
+  const description = [pet?.breed, pet?.story].filter(Boolean).join('\n')
   return {
     kind,
     photos: pet?.photos.slice(0, REPORT_LIMITS.maxPhotoCount) ?? [],
@@ -44,7 +45,7 @@ export function buildNewReportValues(kind: ReportKind, pet?: Showcase): ReportFo
     petName: pet?.name ?? null,
     gender: pet?.gender ?? 'unknown',
     colours: pet?.colours ?? [],
-    description: pet?.breed ?? '',
+    description: truncateText(description, REPORT_LIMITS.maxDescriptionLength),
     point: null,
     placeLabel: '',
     lastSeenAt: new Date().toISOString(),

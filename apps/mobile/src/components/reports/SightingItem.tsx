@@ -1,14 +1,17 @@
 import { sightingsApi, type Sighting } from '@pulang/shared/contracts/sightings'
+import Navigation from 'lucide-react-native/icons/navigation'
 import Trash from 'lucide-react-native/icons/trash'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useApiMutation } from '@/hooks/api/use-api'
 import { formatDateTime, formatTimeAgo, joinFacts } from '@/lib/format'
+import { openDirections } from '@/services/place-links'
 import { requestConfirmation } from '@/store/overlay-store'
 import { useColors } from '@/theme/theme'
 import { radii, spacing } from '@/theme/tokens'
 import { PhotoImage } from '../photos/PhotoImage'
+import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { IconButton } from '../ui/IconButton'
 import { Column, Row } from '../ui/Layout'
@@ -24,7 +27,7 @@ interface SightingItemProps {
 export function SightingItem({ reportId, sighting, isSelected }: SightingItemProps): JSX.Element {
   const { t } = useTranslation()
   const colors = useColors()
-  const { placeLabel, seenAt, note, photo, witnessName } = sighting
+  const { placeLabel, seenAt, note, photo, witnessName, lat, lng } = sighting
   const removal = useApiMutation(sightingsApi.deleteSighting, {
     invalidates: [sightingsApi.listSightings],
   })
@@ -74,6 +77,14 @@ export function SightingItem({ reportId, sighting, isSelected }: SightingItemPro
         <Text variant="small" tone="secondary">
           {joinFacts([witnessName ?? t('reports.sightings.anonymous'), formatDateTime(seenAt)])}
         </Text>
+        {lat !== null && lng !== null && (
+          <Button
+            variant="tonal"
+            icon={Navigation}
+            label={t('reports.sightings.directions')}
+            onPress={() => openDirections({ name: placeLabel, lat, lng })}
+          />
+        )}
       </Card>
     </Row>
   )

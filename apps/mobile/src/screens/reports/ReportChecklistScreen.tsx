@@ -11,7 +11,7 @@ import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
-import { usePendingWrites } from '@/hooks/use-pending-writes'
+import { useReport } from '@/hooks/api/use-reports'
 import type { ScreenProps } from '@/lib/navigation'
 import { toggleChecklistStep, useChecklistStore } from '@/store/checklist-store'
 
@@ -28,7 +28,7 @@ export function ReportChecklistScreen({
   const { id, kind } = route.params
   const completedSteps = useChecklistStore((state) => state.completedSteps[id])
   // The advice cannot wait for a signal, so it is shown while the report is still in the queue.
-  const isPublished = !usePendingWrites('report').some((write) => write.recordId === id)
+  const isPublished = useReport(id).data?.status === 'open'
   const footer = isPublished && (
     <Button
       label={t('reports.checklist.viewReport')}
