@@ -35,7 +35,7 @@ test('a shelter imports 300 animals, adds photos, publishes them and re-imports 
   await openApp('/my-pets', { user })
 
   await test.step('import', async () => {
-    await getButton(page, 'Import from a spreadsheet').click()
+    await getButton(page, 'Import or export a spreadsheet').click()
     await chooseCsv(page, buildPetsCsv(animals))
     await getButton(page, 'Import 300 pets').click()
     await expect(getVisibleText(page, '300 new drafts')).toBeVisible()

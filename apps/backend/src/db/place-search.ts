@@ -66,12 +66,15 @@ export function listPlaces(
     buildCondition(criteria),
     cursor && sql`(${sortKey}, id) > (${cursor[0]}, ${cursor[1]})`,
   ])
-  return database.queryRows(sql`
+  return database.queryRows(
+    sql`
     SELECT * FROM (
       SELECT ${PLACE_COLUMNS}, ${sortKey} AS sort_key FROM places WHERE ${conditions}
       ORDER BY sort_key FETCH FIRST (${rowCount}) ROWS WITH TIES
     ) AS matches
-    ORDER BY sort_key, id LIMIT ${rowCount}`)
+    ORDER BY sort_key, id LIMIT ${rowCount}`,
+    { prepared: criteria.terms.length === 0 },
+  )
 }
 
 export function listPlacePins(

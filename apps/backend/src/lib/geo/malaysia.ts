@@ -15,6 +15,8 @@ interface TownRow extends Point {
 
 type BoundaryFeature = Parameters<typeof whichPolygon>[0]['features'][number]
 
+const MIN_KM_PER_DEGREE_OF_LATITUDE = 111
+
 function readGeoFile(fileName: string): string {
   return readFileSync(resolveContentPath('geo', fileName), 'utf8')
 }
@@ -43,9 +45,18 @@ export function assertInMalaysia(point: Point): void {
 }
 
 export function findNearestTown(point: Point): Town {
-  return TOWNS.reduce((nearest, town) =>
-    computeDistanceKm(point, town) < computeDistanceKm(point, nearest) ? town : nearest,
-  )
+  let nearestTown = TOWNS[0] as Town
+  let nearestKm = Infinity
+  for (const town of TOWNS) {
+    // The latitude alone rules out most towns, without any trigonometry.
+    if (Math.abs(town.lat - point.lat) * MIN_KM_PER_DEGREE_OF_LATITUDE > nearestKm) continue
+    const distanceKm = computeDistanceKm(point, town)
+    if (distanceKm < nearestKm) {
+      nearestTown = town
+      nearestKm = distanceKm
+    }
+  }
+  return nearestTown
 }
 
 const townsByName = new Map(TOWNS.map((town) => [`${town.state}/${town.city.toLowerCase()}`, town]))

@@ -27,6 +27,10 @@ export interface CompiledHours {
   isDateDependent: boolean
 }
 
+interface Evaluation extends WeeklySchedule {
+  isWeekStable: boolean
+}
+
 export const UNKNOWN_HOURS: CompiledHours = { schedule: null, isDateDependent: false }
 
 const WEEKDAY_SELECTORS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa']
@@ -34,7 +38,8 @@ const PUBLIC_HOLIDAY_PATTERN = /\b(?:PH|public holidays?|cuti (?:umum|am))\b/gi
 const SCHOOL_HOLIDAY_PATTERN = /\bSH\b/g
 const HALF_WEEK_DAY_COUNT = 4
 
-const compiledHoursCache = new LRUCache<string, CompiledHours>({ max: 2000 })
+// Many places share the same hours, and parsing them is most of an import's work.
+const evaluationCache = new LRUCache<string, Evaluation>({ max: 2000 })
 
 /** Returns the date in Malaysia as YYYY-MM-DD. */
 export function getMalaysianDate(now: Date): string {
@@ -82,24 +87,38 @@ function mergePeriods(periods: Period[]): Period[] {
   return rest
 }
 
-function evaluateHours(hours: string, state: StateName, today: Date): CompiledHours {
-  const midweek = addDays(today, HALF_WEEK_DAY_COUNT)
-  const halves = [
-    { start: today, end: midweek },
-    { start: midweek, end: addDays(today, DAYS_PER_WEEK) },
-  ].map(({ start, end }) => {
-    const rules = new OpeningHours(replaceHolidaySelectors(hours, state, start, end))
-    return { rules, intervals: rules.getOpenIntervals(start, end) }
-  })
-  const intervals = halves.flatMap((half) => half.intervals)
+function evaluateRules(text: string, start: Date, end: Date): Evaluation {
+  const cacheKey = `${start.getTime()}/${end.getTime()}/${text}`
+  const cachedEvaluation = evaluationCache.get(cacheKey)
+  if (cachedEvaluation) return cachedEvaluation
+
+  const rules = new OpeningHours(text)
+  const intervals = rules.getOpenIntervals(start, end)
+  const evaluation = {
+    open: intervals.filter(([, , isUnknown]) => !isUnknown).map(toPeriod),
+    uncertain: intervals.filter(([, , isUnknown]) => isUnknown).map(toPeriod),
+    isWeekStable: rules.isWeekStable(),
+  }
+  evaluationCache.set(cacheKey, evaluation)
+  return evaluation
+}
+
+function evaluateWeek(hours: string, state: StateName, today: Date): CompiledHours {
+  const [midweek, nextWeek] = [addDays(today, HALF_WEEK_DAY_COUNT), addDays(today, DAYS_PER_WEEK)]
+  const evaluateHalfWeek = (start: Date, end: Date): Evaluation =>
+    evaluateRules(replaceHolidaySelectors(hours, state, start, end), start, end)
+  const namesHolidays = [PUBLIC_HOLIDAY_PATTERN, SCHOOL_HOLIDAY_PATTERN].some(
+    (pattern) => hours.search(pattern) >= 0,
+  )
+  const evaluations = namesHolidays
+    ? [evaluateHalfWeek(today, midweek), evaluateHalfWeek(midweek, nextWeek)]
+    : [evaluateRules(hours, today, nextWeek)]
   return {
     schedule: {
-      open: mergePeriods(intervals.filter(([, , isUnknown]) => !isUnknown).map(toPeriod)),
-      uncertain: mergePeriods(intervals.filter(([, , isUnknown]) => isUnknown).map(toPeriod)),
+      open: mergePeriods(evaluations.flatMap(({ open }) => open)),
+      uncertain: mergePeriods(evaluations.flatMap(({ uncertain }) => uncertain)),
     },
-    isDateDependent:
-      hours.search(PUBLIC_HOLIDAY_PATTERN) >= 0 ||
-      halves.some(({ rules }) => !rules.isWeekStable()),
+    isDateDependent: namesHolidays || evaluations.some(({ isWeekStable }) => !isWeekStable),
   }
 }
 
@@ -108,17 +127,16 @@ function hasAmbiguousClosingTime(hours: string): boolean {
   const ranges = hours.matchAll(
     /(\d+)(?:[:.]\d\d)? *(?:am)? *[-–] *([1-9])(?:[:.]\d\d)?(?![\d:.\]]| *[ap]\.?m)/gi,
   )
-  return Array.from(ranges).some(([, opening, closing]) => Number(closing) <= Number(opening))
+  return Array.from(ranges).some(
+    ([, opening, closing]) => Number(closing) <= Number(opening) && Number(opening) <= 12,
+  )
 }
 
 /** Compiles opening_hours text for the seven days from `date` (YYYY-MM-DD). */
 export function compileHours(hours: string, state: StateName, date: string): CompiledHours {
   if (hasAmbiguousClosingTime(hours)) return UNKNOWN_HOURS
-  const cacheKey = `${date}/${state}/${hours}`
   try {
-    const compiled = compiledHoursCache.get(cacheKey) ?? evaluateHours(hours, state, parseISO(date))
-    compiledHoursCache.set(cacheKey, compiled)
-    return compiled
+    return evaluateWeek(hours, state, parseISO(date))
   } catch {
     return UNKNOWN_HOURS
   }
