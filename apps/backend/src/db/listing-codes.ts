@@ -12,29 +12,39 @@ export interface ListingCode extends Pick<
   listingId: string
 }
 
+type ListingKey = Pick<MatchedListing, 'id' | 'importKey' | 'valueHashes'>
+
 const LISTING_COLUMNS = sql`
   listings.id, visible_status, name, species, breed, birth_day, gender, colours, vaccinated, spayed,
   group_size, fee_sen, state, city, lat, lng, description, summary_points, photo_ids`
 
 const IS_OPEN_LISTING = sql`NOT is_deleted AND visible_status IN ('draft', 'available', 'reserved')`
 
-/** Locks the owner's listings that have one of `importKeys`, or one of `listingIds` as their key. */
-export function lockListingsByImportKey(
+/**
+ * Locks the owner's listings that have one of `importKeys`, or one of `listingIds` as their key.
+ * This is not a join: statistics lag behind a running import, and the planner would choose a
+ * quadratic nested loop for an owner whom it believes to have no rows.
+ */
+export async function lockListingsByImportKey(
   transaction: Transaction,
   ownerId: string,
   { importKeys, listingIds }: { importKeys: string[]; listingIds: string[] },
 ): Promise<MatchedListing[]> {
-  return transaction.queryRows(sql`
-    SELECT ${LISTING_COLUMNS}, import_key, value_hashes
-    FROM (
-      SELECT listing_id, import_key, value_hashes FROM listing_codes
-      WHERE owner_id = ${ownerId} AND import_key = ANY(${importKeys})
-      UNION ALL
-      SELECT id, id::text, '{}' FROM unnest(${listingIds}::uuid[]) AS id
-    ) AS keys
-    JOIN listings ON listings.id = listing_id
-    WHERE owner_id = ${ownerId} AND NOT is_deleted
-    ORDER BY listings.id FOR NO KEY UPDATE OF listings`)
+  const codes = await transaction.queryRows<ListingKey>(sql`
+    SELECT listing_id AS id, import_key, value_hashes FROM listing_codes
+    WHERE owner_id = ${ownerId} AND import_key = ANY(${importKeys})`)
+  const keys = [...codes, ...listingIds.map((id) => ({ id, importKey: id, valueHashes: {} }))]
+  const listings = await transaction.queryRows<
+    Omit<MatchedListing, 'importKey' | 'valueHashes'>
+  >(sql`
+    SELECT ${LISTING_COLUMNS} FROM listings
+    WHERE id = ANY(${keys.map(({ id }) => id)}) AND owner_id = ${ownerId} AND NOT is_deleted
+    ORDER BY id FOR NO KEY UPDATE`)
+  const listingsById = new Map(listings.map((listing) => [listing.id, listing]))
+  return keys.flatMap((key) => {
+    const listing = listingsById.get(key.id)
+    return listing ? { ...listing, ...key } : []
+  })
 }
 
 /** A blank cell has no hash, so it keeps the stored one. */
