@@ -129,6 +129,25 @@ button,
   background: none;
   color: var(--link);
 }
+.danger {
+  background: var(--danger);
+  color: var(--card);
+}
+blockquote {
+  margin: 0;
+  padding: 16px;
+  border-radius: 12px;
+  background: var(--tint);
+}
+.points {
+  display: grid;
+  gap: 8px;
+  padding-left: 20px;
+}
+.consent {
+  font-size: 0.875rem;
+  text-align: center;
+}
 .cover {
   width: calc(100% + 48px);
   height: auto;

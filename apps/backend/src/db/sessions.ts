@@ -38,6 +38,12 @@ export async function deleteSession(database: Queryable, sessionId: string): Pro
   await database.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`)
 }
 
+/** Also deletes authorization codes, each of which could still become a session. */
+export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
+  await database.execute(sql`DELETE FROM authorization_codes WHERE user_id = ${userId}`)
+  await database.execute(sql`DELETE FROM sessions WHERE user_id = ${userId}`)
+}
+
 export async function deleteExpiredSessions(database: Queryable, now: Date): Promise<void> {
   await database.execute(sql`DELETE FROM sessions WHERE expires_at <= ${now}`)
 }

@@ -4,6 +4,9 @@ export const translatePage = createTranslator({
   en: {
     tagline: 'Pet adoption, lost-and-found and pet care for Malaysia',
     language: 'Language',
+    privacy: 'Privacy Notice',
+    terms: 'Terms of Use',
+    version: 'Last updated {{date}}',
     openInApp: 'Open in Pulang',
     openInBrowser: 'Continue in the browser',
     notFoundTitle: 'This page is not available',
@@ -17,6 +20,9 @@ export const translatePage = createTranslator({
   ms: {
     tagline: 'Adopsi, haiwan hilang dan dijumpai, serta penjagaan haiwan untuk Malaysia',
     language: 'Bahasa',
+    privacy: 'Notis Privasi',
+    terms: 'Terma Penggunaan',
+    version: 'Dikemas kini pada {{date}}',
     openInApp: 'Buka dalam Pulang',
     openInBrowser: 'Teruskan dalam pelayar',
     notFoundTitle: 'Halaman ini tidak tersedia',
@@ -30,6 +36,9 @@ export const translatePage = createTranslator({
   zh: {
     tagline: '马来西亚的宠物领养、寻宠与照护平台',
     language: '语言',
+    privacy: '隐私声明',
+    terms: '使用条款',
+    version: '更新于 {{date}}',
     openInApp: '在 Pulang 中打开',
     openInBrowser: '在浏览器中继续',
     notFoundTitle: '无法显示此页面',

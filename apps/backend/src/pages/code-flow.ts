@@ -21,6 +21,12 @@ const formSchema = z.object({
   code: z.string().max(50).default(''),
 })
 
+interface CodeFlowContent {
+  buildAddressPage: (addressForm: Markup) => PageContent
+  /** Submits the code, so it names the action that follows. */
+  submitButton: Markup
+}
+
 /**
  * Runs one step of "enter an address, then its code". Returns the contact once it is verified;
  * until then it sends the next form and returns undefined.
@@ -29,14 +35,17 @@ export async function advanceCodeFlow(
   signIn: SignInService,
   request: Request,
   response: Response,
-  buildAddressPage: (addressForm: Markup) => PageContent,
+  { buildAddressPage, submitButton }: CodeFlowContent,
 ): Promise<ContactAddress | undefined> {
   const locale = getPageLocale(request)
 
   function sendForm(address: string, challengeToken?: string, problem?: SignInProblem): undefined {
     const state = { locale, address, errorText: problem && translateSignIn(locale, problem) }
     const page = challengeToken
-      ? { title: translateSignIn(locale, 'codeTitle'), body: renderCodeForm(state, challengeToken) }
+      ? {
+          title: translateSignIn(locale, 'codeTitle'),
+          body: renderCodeForm(state, challengeToken, submitButton),
+        }
       : buildAddressPage(renderAddressForm(state))
     if (problem) response.status(PROBLEM_STATUSES[problem] ?? 400)
     sendPage(response, page)

@@ -37,7 +37,11 @@ export function renderAddressForm({ locale, address, errorText }: FormState): Ma
   </form>`
 }
 
-export function renderCodeForm(state: FormState, challengeToken: string): Markup {
+export function renderCodeForm(
+  state: FormState,
+  challengeToken: string,
+  submitButton: Markup,
+): Markup {
   const { locale, address, errorText } = state
   const field = renderField('code', translateSignIn(locale, 'codeLabel'), errorText, {
     class: 'code',
@@ -51,8 +55,7 @@ export function renderCodeForm(state: FormState, challengeToken: string): Markup
     <form method="post">
       <input type="hidden" name="challenge" value=${challengeToken} />
       <input type="hidden" name="address" value=${address} />
-      ${field}
-      <button>${translateSignIn(locale, 'verify')}</button>
+      ${field} ${submitButton}
     </form>
     <form method="post">
       <input type="hidden" name="address" value=${address} />

@@ -1,5 +1,6 @@
 import { localeSchema } from '@pulang/shared/contracts/fields'
 import { LOCALE_NAMES, LOCALES, type Locale } from '@pulang/shared/rules/locale'
+import { PUBLIC_PAGE_PATHS } from '@pulang/shared/rules/privacy'
 import type { Request, Response } from 'express'
 import { Fragment, h } from 'preact'
 import { renderToString } from 'preact-render-to-string'
@@ -24,6 +25,11 @@ function renderLanguageLink(request: Request, locale: Locale): Markup {
   return html`<a href="?${query.toString()}" lang=${locale}>${LOCALE_NAMES[locale]}</a>`
 }
 
+export function renderLegalLink(locale: Locale, name: 'privacy' | 'terms'): Markup {
+  const href = `${PUBLIC_PAGE_PATHS[name]}?locale=${locale}`
+  return html`<a href=${href}>${translatePage(locale, name)}</a>`
+}
+
 export function sendPage(response: Response, { title, head, body }: PageContent): void {
   const locale = getPageLocale(response.req)
   const page = html`
@@ -46,6 +52,7 @@ export function sendPage(response: Response, { title, head, body }: PageContent)
           <nav aria-label=${translatePage(locale, 'language')}>
             ${LOCALES.map((option) => renderLanguageLink(response.req, option))}
           </nav>
+          <p>${renderLegalLink(locale, 'privacy')}${renderLegalLink(locale, 'terms')}</p>
         </footer>
       </body>
     </html>

@@ -1,7 +1,9 @@
 import { SIGN_IN_PAGE_PATH } from '@pulang/shared/contracts/account'
+import type { Locale } from '@pulang/shared/rules/locale'
 import { Router } from 'express'
 import { z } from 'zod'
 import type { Settings } from '../config/settings'
+import { translateModeration } from '../i18n/moderation'
 import { translateSignIn } from '../i18n/sign-in'
 import { parseInput } from '../lib/api-error'
 import { listRedirectUris } from '../lib/links'
@@ -9,8 +11,15 @@ import { parseForm } from '../middleware/parse-body'
 import { createRateLimiter } from '../middleware/rate-limit'
 import type { SignInService } from '../services/sign-in-service'
 import { advanceCodeFlow, CODE_FLOW_RATE_LIMIT } from './code-flow'
-import { html } from './html'
-import { getPageLocale, sendPage } from './layout'
+import { html, type Markup } from './html'
+import { getPageLocale, renderLegalLink, sendPage } from './layout'
+
+function renderConsent(locale: Locale): Markup {
+  const parts = translateSignIn(locale, 'consent')
+    .split(/<(terms|privacy)>/)
+    .map((part) => (part === 'terms' || part === 'privacy' ? renderLegalLink(locale, part) : part))
+  return html`<p class="consent">${parts}</p>`
+}
 
 /** The authorization endpoint of an OAuth 2.0 code flow with PKCE. */
 export function createSignInPage(settings: Settings, signIn: SignInService): Router {
@@ -27,14 +36,17 @@ export function createSignInPage(settings: Settings, signIn: SignInService): Rou
     const locale = getPageLocale(request)
     const title = translateSignIn(locale, 'title')
 
-    const contact = await advanceCodeFlow(signIn, request, response, (addressForm) => ({
-      title,
-      body: html`
-        <h1>${title}</h1>
-        <p class="secondary">${translateSignIn(locale, 'intro')}</p>
-        ${addressForm}
-      `,
-    }))
+    const contact = await advanceCodeFlow(signIn, request, response, {
+      buildAddressPage: (addressForm) => ({
+        title,
+        body: html`
+          <h1>${title}</h1>
+          <p class="secondary">${translateSignIn(locale, 'intro')}</p>
+          ${addressForm} ${renderConsent(locale)}
+        `,
+      }),
+      submitButton: html`<button>${translateSignIn(locale, 'verify')}</button>`,
+    })
     if (!contact) return
 
     const authorization = await signIn.authorizeContact(contact, {
@@ -42,11 +54,12 @@ export function createSignInPage(settings: Settings, signIn: SignInService): Rou
       redirectUri: query.redirect_uri,
       locale,
     })
-    if (authorization.problem) {
+    if ('suspensionReason' in authorization) {
       const contactEmail = settings.CONTACT_EMAIL
       const body = html`
         <h1>${title}</h1>
-        <p role="alert">${translateSignIn(locale, authorization.problem, { contactEmail })}</p>
+        <p role="alert">${translateSignIn(locale, 'suspended', { contactEmail })}</p>
+        <p>${translateModeration(locale, `reason.${authorization.suspensionReason}`)}</p>
       `
       return sendPage(response.status(403), { title, body })
     }

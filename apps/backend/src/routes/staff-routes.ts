@@ -5,6 +5,6 @@ import { defineRoute, type Route } from './route'
 export function createStaffRoutes(staff: StaffService): Route[] {
   return [
     defineRoute(staffApi.listStaff, () => staff.listStaff()),
-    defineRoute(staffApi.changeRole, ({ body }) => staff.changeRole(body)),
+    defineRoute(staffApi.changeRole, ({ actor, body }) => staff.changeRole(actor, body)),
   ]
 }

@@ -1,6 +1,7 @@
 import type { AccountChanges, User } from '@pulang/shared/contracts/account'
 import type { ContactAddress } from '@pulang/shared/rules/contact'
 import type { Role } from '@pulang/shared/rules/roles'
+import { insertAuditEntry } from '../db/audit-log'
 import { findOrInsertUser, findUser, updateUser, updateUserRole } from '../db/users'
 import { translateSignIn } from '../i18n/sign-in'
 import { requireFound } from '../lib/api-error'
@@ -26,7 +27,11 @@ export class AccountService {
       locale: 'en',
       createdAt: clock.now(),
     })
-    await updateUserRole(database, user.id, role)
+    await database.runTransaction(async (transaction) => {
+      const entry = { action: 'change_role', actorId: null, userId: user.id, role } as const
+      const hasChanged = await updateUserRole(transaction, user.id, role)
+      if (hasChanged) await insertAuditEntry(transaction, entry, clock.now())
+    })
     eventBus.publish('sessionsChanged', user.id)
   }
 }

@@ -2,6 +2,7 @@ import type { Page } from '@pulang/shared/contracts/endpoint'
 import type { PageQuery } from '@pulang/shared/contracts/fields'
 import type { Notification } from '@pulang/shared/contracts/notifications'
 import { LOCALES, type Locale } from '@pulang/shared/rules/locale'
+import { RETENTION } from '@pulang/shared/rules/privacy'
 import { truncateText } from '@pulang/shared/rules/text'
 import { subDays } from 'date-fns/subDays'
 import type { Transaction } from '../db/database'
@@ -20,7 +21,6 @@ import { PushQueue } from './push-queue'
 // At four bytes a code point, these keep a payload well under the 4,096 bytes of APNs and FCM.
 const MAX_TITLE_LENGTH = 100
 const MAX_BODY_LENGTH = 240
-const RETENTION_DAYS = 90
 
 interface NotificationRequest extends NotificationTarget {
   renderText: (locale: Locale) => { title: string; body: string }
@@ -79,6 +79,6 @@ export class NotificationService {
 
   purgeOldNotifications(): Promise<void> {
     const { database, clock } = this.context
-    return deleteNotificationsBefore(database, subDays(clock.now(), RETENTION_DAYS))
+    return deleteNotificationsBefore(database, subDays(clock.now(), RETENTION.notificationDays))
   }
 }

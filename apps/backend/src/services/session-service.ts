@@ -1,8 +1,16 @@
 import type { Session, TokenRequest } from '@pulang/shared/contracts/account'
+import { RETENTION } from '@pulang/shared/rules/privacy'
 import { addDays } from 'date-fns/addDays'
 import { subMinutes } from 'date-fns/subMinutes'
 import { LRUCache } from 'lru-cache'
-import { deleteExpiredSessions, deleteSession, findActor, insertSession } from '../db/sessions'
+import type { Transaction } from '../db/database'
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  deleteUserSessions,
+  findActor,
+  insertSession,
+} from '../db/sessions'
 import { consumeAuthorizationCode } from '../db/sign-in'
 import { findUser } from '../db/users'
 import { ApiError, requireFound } from '../lib/api-error'
@@ -10,7 +18,6 @@ import { generateSecret, hashSecret } from '../lib/secrets'
 import type { Actor, Context } from './context'
 
 const AUTHORIZATION_CODE_MINUTES = 5
-const SESSION_DAYS = 180
 const ACTOR_CACHE = { max: 20_000, ttl: 5000 }
 
 export class SessionService {
@@ -37,7 +44,7 @@ export class SessionService {
       tokenHash: hashSecret(token),
       userId: grant.userId,
       createdAt: now,
-      expiresAt: addDays(now, SESSION_DAYS),
+      expiresAt: addDays(now, RETENTION.sessionDays),
     })
     const user = requireFound(await findUser(database, grant.userId))
     return { token, user, isNewUser: grant.isNewUser }
@@ -60,6 +67,12 @@ export class SessionService {
   async endSession(actor: Actor): Promise<void> {
     await deleteSession(this.context.database, actor.sessionId)
     this.context.eventBus.publish('sessionsChanged', actor.id)
+  }
+
+  /** Ends every token of the user, with its sockets and push registrations. */
+  async endAllSessions(transaction: Transaction, userId: string): Promise<void> {
+    await deleteUserSessions(transaction, userId)
+    transaction.runAfterCommit(() => this.context.eventBus.publish('sessionsChanged', userId))
   }
 
   purgeExpiredSessions(): Promise<void> {

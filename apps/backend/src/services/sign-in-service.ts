@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto'
 import { parseContactAddress, type ContactAddress } from '@pulang/shared/rules/contact'
 import type { Locale } from '@pulang/shared/rules/locale'
+import type { FlagReason } from '@pulang/shared/rules/moderation'
+import { RETENTION, TERMS_VERSION } from '@pulang/shared/rules/privacy'
 import { subHours } from 'date-fns/subHours'
 import { subMinutes } from 'date-fns/subMinutes'
 import { acquireLock } from '../db/locks'
@@ -11,7 +13,7 @@ import {
   insertChallenge,
   recordGuess,
 } from '../db/sign-in'
-import { findOrInsertUser } from '../db/users'
+import { findOrInsertUser, recordTermsAcceptance } from '../db/users'
 import { translateSignIn } from '../i18n/sign-in'
 import { applyGatewayTimeout } from '../lib/gateway-timeout'
 import { generateSecret, hashSecret } from '../lib/secrets'
@@ -19,10 +21,9 @@ import type { Context } from './context'
 
 const CODE_MINUTES = 10
 const MAX_GUESS_COUNT = 5
-const RETENTION_HOURS = 24
 const SEND_LIMITS = [
   { windowHours: 1, maxCount: 5 },
-  { windowHours: RETENTION_HOURS, maxCount: 15 },
+  { windowHours: RETENTION.signInRecordHours, maxCount: 15 },
 ]
 
 export type SignInProblem =
@@ -33,9 +34,10 @@ export type SignInProblem =
   | 'deliveryFailed'
   | 'wrongCode'
   | 'expiredCode'
-  | 'suspended'
 
 type Outcome<Success> = (Success & { problem?: undefined }) | { problem: SignInProblem }
+
+type Authorization = { authorizationCode: string } | { suspensionReason: FlagReason }
 
 // Salted with the challenge token, which is not stored, so a database dump cannot be brute-forced.
 function hashCode(challengeToken: string, code: string): Buffer {
@@ -90,13 +92,14 @@ export class SignInService {
   async authorizeContact(
     contact: ContactAddress,
     request: { codeChallenge: string; redirectUri: string; locale: Locale },
-  ): Promise<Outcome<{ authorizationCode: string }>> {
+  ): Promise<Authorization> {
     const { database, clock } = this.context
     const { codeChallenge, redirectUri, locale } = request
     const createdAt = clock.now()
     const displayName = translateSignIn(locale, 'defaultDisplayName')
     const user = await findOrInsertUser(database, { ...contact, displayName, locale, createdAt })
-    if (user.isSuspended) return { problem: 'suspended' }
+    if (user.isSuspended) return { suspensionReason: user.suspensionReason ?? 'other' }
+    await recordTermsAcceptance(database, user.id, TERMS_VERSION, createdAt)
 
     const authorizationCode = generateSecret()
     await insertAuthorizationCode(database, {
@@ -112,7 +115,7 @@ export class SignInService {
 
   purgeExpiredCodes(): Promise<void> {
     const { database, clock } = this.context
-    return deleteSignInRecordsBefore(database, subHours(clock.now(), RETENTION_HOURS))
+    return deleteSignInRecordsBefore(database, subHours(clock.now(), RETENTION.signInRecordHours))
   }
 
   /** Returns false if the address has reached a send limit. */

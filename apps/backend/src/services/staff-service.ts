@@ -1,11 +1,12 @@
 import type { RoleChange, StaffMember } from '@pulang/shared/contracts/staff'
 import { parseContactAddress } from '@pulang/shared/rules/contact'
+import { insertAuditEntry } from '../db/audit-log'
 import type { Transaction } from '../db/database'
 import { acquireLock } from '../db/locks'
 import { findAccountByAddress, listActiveAdminIds, listStaff } from '../db/staff'
 import { updateUserRole } from '../db/users'
 import { ApiError } from '../lib/api-error'
-import type { Context } from './context'
+import type { Actor, Context } from './context'
 
 /** The lock lasts until the commit, so two admins cannot remove each other at the same time. */
 async function assertNotLastAdmin(transaction: Transaction, userId: string): Promise<void> {
@@ -22,15 +23,17 @@ export class StaffService {
   }
 
   /** The account must exist, so that a mistyped address cannot reserve a role for a stranger. */
-  changeRole({ address, role }: RoleChange): Promise<StaffMember> {
-    const { database, eventBus } = this.context
+  changeRole(admin: Actor, { address, role }: RoleChange): Promise<StaffMember> {
+    const { database, eventBus, clock } = this.context
     const contact = parseContactAddress(address)
     return database.runTransaction(async (transaction) => {
       const account = contact && (await findAccountByAddress(transaction, contact.address))
       if (!account) throw new ApiError('ACCOUNT_NOT_FOUND')
       if (role !== 'admin') await assertNotLastAdmin(transaction, account.id)
 
-      await updateUserRole(transaction, account.id, role)
+      const entry = { action: 'change_role', actorId: admin.id, userId: account.id, role } as const
+      const hasChanged = await updateUserRole(transaction, account.id, role)
+      if (hasChanged) await insertAuditEntry(transaction, entry, clock.now())
       transaction.runAfterCommit(() => eventBus.publish('sessionsChanged', account.id))
       return { ...account, role }
     })

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises'
 import path from 'node:path'
+
+const SHARD_PATTERN = /^[0-9a-f]{2}$/
+export const PHOTO_KEY_PATTERN = /^[0-9a-f]{32}$/
 
 /** The files of each photo, in one directory per photo key. */
 export class MediaStore {
@@ -35,6 +38,20 @@ export class MediaStore {
 
   deleteFiles(key: string): Promise<void> {
     return rm(this.resolveDirectory(key), { recursive: true, force: true })
+  }
+
+  async getModifiedTime(key: string): Promise<Date> {
+    return (await stat(this.resolveDirectory(key))).mtime
+  }
+
+  /** Yields the stored keys, one shard at a time. Entries with any other name are ignored. */
+  async *listKeysByShard(): AsyncGenerator<string[]> {
+    await mkdir(this.rootDirectory, { recursive: true })
+    const shards = (await readdir(this.rootDirectory)).filter((name) => SHARD_PATTERN.test(name))
+    for (const shard of shards) {
+      const names = await readdir(path.join(this.rootDirectory, shard))
+      yield names.filter((name) => PHOTO_KEY_PATTERN.test(name))
+    }
   }
 
   async assertWritable(): Promise<void> {

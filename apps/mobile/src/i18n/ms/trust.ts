@@ -1,3 +1,185 @@
-export const trust = {}
+export const trust = {
+  reasons: {
+    scam: 'Penipuan',
+    wrong_info: 'Maklumat salah',
+    abuse: 'Penderaan atau kekejaman',
+    outside_malaysia: 'Bukan di Malaysia',
+    other: 'Sebab lain',
+  },
+  reason: 'Sebab',
+  targets: {
+    listing: 'Iklan',
+    report: 'Laporan hilang dan jumpa',
+    conversation: 'Perbualan',
+  },
+  flag: {
+    listing: 'Adukan iklan',
+    report: 'Adukan siaran ini',
+    conversation: 'Adukan perbualan',
+    intro: 'Moderator akan menyemaknya. Identiti anda tidak didedahkan kepada penyiarnya.',
+    conversationIntro:
+      'Moderator akan dapat membaca perbualan ini. Pihak satu lagi tidak dimaklumkan.',
+    note: 'Apa yang berlaku? (pilihan)',
+    send: 'Hantar aduan',
+    sent: 'Terima kasih. Moderator akan menyemaknya.',
+  },
+  statuses: {
+    open: 'Baharu',
+    actioned: 'Diterima',
+    dismissed: 'Ditolak',
+  },
+  queue: {
+    filter: 'Status',
+    emptyTitle: 'Semua selesai',
+    emptyBody: 'Tiada yang menunggu. Kami akan memaklumkan anda apabila ada aduan.',
+    noDecisionsTitle: 'Belum ada keputusan',
+    noDecisionsBody: 'Item dipindahkan ke sini selepas disemak oleh moderator.',
+  },
+  case: {
+    title: 'Semakan',
+    hidden: 'Disembunyikan',
+    autoHidden: 'Disembunyikan secara automatik sehingga anda membuat keputusan.',
+    hiddenByModerator: 'Disembunyikan oleh moderator. Hanya pemilik dan pasukan boleh melihatnya.',
+    deleted: 'Pemiliknya telah memadam iklan ini.',
+    flaggedDescription: 'Keterangan semasa diadukan',
+    fee: 'Bayaran: {{amount}}',
+    flags: 'Sebab aduan',
+    postedBy: 'Disiarkan oleh',
+    reportedUser: 'Orang yang diadukan',
+    messages: 'Mesej',
+    earlierMessages: 'Tunjukkan mesej terdahulu',
+    hideTitle: 'Mengapa disembunyikan?',
+    hideIntro:
+      'Pemilik dimaklumkan sebabnya, tetapi bukan siapa yang mengadu atau menyembunyikannya.',
+    hideDirectly: 'Sembunyikan sebagai moderator',
+  },
+  actions: {
+    hide: 'Sembunyikan',
+    uphold: 'Terima aduan',
+    restore: 'Pulihkan',
+    dismiss: 'Tolak aduan',
+  },
+  outcomes: {
+    hide: 'Disembunyikan. Pemilik telah dimaklumkan sebabnya.',
+    uphold: 'Aduan diterima dan direkodkan dalam sejarah orang ini.',
+    restore: 'Dipulihkan kepada status asalnya.',
+    dismiss: 'Aduan ditolak.',
+  },
+  accounts: {
+    title: 'Akaun',
+    search: 'Cari mengikut nama',
+    hint: 'Penyelamat, pusat perlindungan dan akaun yang digantung. Cari untuk akaun lain.',
+    emptyTitle: 'Tiada akaun ditemui',
+    emptyBody: 'Cuba sebahagian nama seperti yang tertera pada iklan mereka.',
+  },
+  standing: {
+    title: 'Sejarah akaun',
+    joined: 'Menyertai pada {{date}}',
+    listed: 'Diiklankan',
+    adopted: 'Diadopsi',
+    reports: 'Hilang & Jumpa',
+    cases: 'Item yang diadukan',
+    suspended: 'Digantung',
+    pendingDeletion: 'Pemadaman diminta',
+    verify: 'Tandakan sebagai disahkan',
+    verifyTitle: 'Sahkan {{name}}?',
+    verifyBody:
+      'Pengadopsi mempercayai lencana ini. Berikannya hanya selepas menyemak pendaftaran atau kerja menyelamat mereka.',
+    verifyConfirm: 'Sahkan',
+    unverify: 'Tarik balik pengesahan',
+    suspend: 'Gantung',
+    suspendTitle: 'Gantung akaun ini?',
+    suspendIntro:
+      '{{name}} akan dilog keluar pada semua peranti, dan semua siarannya disembunyikan. Sebabnya dipaparkan apabila dia cuba log masuk.',
+    suspendConfirm: 'Gantung akaun',
+    lift: 'Tarik balik penggantungan',
+    emptyTitle: 'Rekod bersih',
+    emptyBody: 'Belum ada tindakan moderator terhadap akaun ini.',
+  },
+  audit: {
+    title: 'Log audit',
+    emptyTitle: 'Belum ada rekod',
+    emptyBody: 'Setiap tindakan moderasi dan perubahan peranan dipaparkan di sini.',
+    actor: 'oleh {{name}}',
+    actions: {
+      auto_hide: 'Disembunyikan secara automatik',
+      hide: 'Disembunyikan',
+      uphold: 'Aduan diterima',
+      restore: 'Dipulihkan',
+      dismiss: 'Aduan ditolak',
+      suspend: 'Akaun digantung',
+      lift_suspension: 'Penggantungan ditarik balik',
+      verify: 'Akaun disahkan',
+      unverify: 'Pengesahan ditarik balik',
+      change_role: 'Peranan ditukar',
+    },
+  },
+  safety: {
+    title: 'Kekal selamat',
+    meet: {
+      title: 'Jumpa sebelum bayar',
+      body: 'Jangan hantar deposit atau bayaran penghantaran untuk haiwan yang belum anda lihat.',
+    },
+    location: {
+      title: 'Alamat anda kekal peribadi',
+      body: 'Kami hanya memaparkan kawasan anggaran, dan membuang lokasi daripada foto.',
+    },
+    report: {
+      title: 'Adukan atau sekat',
+      body: 'Anda boleh mengadukan mana-mana iklan atau perbualan. Mereka tidak akan diberitahu siapa pengadunya.',
+    },
+  },
+  privacy: {
+    data: 'Data anda',
+    about: 'Tentang Pulang',
+    notice: 'Notis Privasi',
+    terms: 'Terma Penggunaan',
+    contact: 'Hubungi kami',
+  },
+  export: {
+    title: 'Muat turun data saya',
+    intro:
+      'Fail ini mengandungi perbualan, alamat dan titik peta tepat anda. Simpan di tempat yang selamat.',
+    records: 'Akaun dan aktiviti',
+    recordsHint: 'Iklan, laporan, perbualan, pesanan dan tetapan, dalam fail JSON',
+    photos: 'Foto',
+    photoRange: 'Foto {{first}} hingga {{last}}',
+    photosHint: 'Saiz penuh, dalam fail ZIP',
+  },
+  deletion: {
+    hiding: {
+      title: 'Disembunyikan serta-merta',
+      body: 'Iklan, laporan dan profil haiwan anda tidak lagi dipaparkan, dan anda dilog keluar pada semua peranti.',
+    },
+    wait: {
+      title: '{{days}} hari untuk berubah fikiran',
+      body: 'Log masuk sebelum {{date}} untuk mengekalkan akaun anda.',
+    },
+    erasure: {
+      title: 'Kemudian dipadam secara kekal',
+      body: 'Akaun, foto, perbualan dan pemberitahuan anda tidak dapat dipulihkan.',
+    },
+    orders: {
+      title: 'Pesanan berbayar masih dihantar',
+      body: 'Selepas pemadaman, kami menyimpan item dan jumlahnya untuk rekod kewangan, tanpa nama atau alamat anda.',
+    },
+    action: 'Padam akaun saya',
+    confirmTitle: 'Padam akaun anda?',
+    confirmBody:
+      'Akaun akan dipadam pada {{date}}. Draf yang belum dihantar pada peranti ini dipadam sekarang.',
+    requested: 'Akaun anda akan dipadam pada {{date}}.',
+    pendingTitle: 'Kekalkan akaun anda?',
+    pendingBody:
+      'Anda meminta kami memadamnya, dan ia akan dipadam pada {{date}}. Jika dikekalkan, semuanya kembali seperti asal.',
+    keep: 'Kekalkan akaun saya',
+    proceed: 'Teruskan pemadaman',
+    cancelled: 'Selamat kembali. Akaun anda tidak akan dipadam.',
+  },
+}
 
-export const trustErrors = {}
+export const trustErrors = {
+  SELF_FLAG: 'Anda tidak boleh mengadukan siaran sendiri.',
+  ALREADY_FLAGGED: 'Anda sudah membuat aduan tentang ini. Terima kasih.',
+  NOT_VERIFIABLE: 'Hanya penyelamat atau pusat perlindungan boleh disahkan.',
+  FLAG_LIMIT_REACHED: 'Had aduan harian telah dicapai, cuba lagi esok.',
+}
