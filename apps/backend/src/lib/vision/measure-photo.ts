@@ -9,7 +9,7 @@ import {
   scaleRegion,
 } from './region'
 
-// The animal is measured at a fixed size, so the camera's resolution does not affect the score.
+// The animal is reduced to this size, so a camera with more pixels gains no advantage.
 const SUBJECT_EDGE = 320
 const FRAME_EDGE = 128
 // The corners of a bounding box are mostly background.

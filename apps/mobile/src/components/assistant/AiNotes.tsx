@@ -21,9 +21,10 @@ export function AiQuotaNote(): JSX.Element | null {
   )
 }
 
-/** Omits the limit error, which `AiQuotaNote` shows. */
+/** Omits the limit error while `AiQuotaNote` shows the same message. */
 export function AiErrorNotice({ error }: { readonly error: Error | null }): JSX.Element | null {
-  if (!error || getErrorCode(error) === 'AI_LIMIT_REACHED') return null
+  const isLimitShown = useAiQuota()?.remaining === 0
+  if (!error || (isLimitShown && getErrorCode(error) === 'AI_LIMIT_REACHED')) return null
   return <Notice tone="danger" message={translateError(error)} />
 }
 
