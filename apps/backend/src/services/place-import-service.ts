@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util'
 import type { PlaceType } from '@pulang/shared/rules/places'
 import { acquireLock } from '../db/locks'
 import { insertPlaces, lockPlacesBySourceRef, updatePlaces } from '../db/places'
-import { getMalaysianDate } from '../lib/places/opening-hours'
+import { formatMalaysiaDate } from '../lib/malaysia-date'
 import { buildPlaceRecord, toPlaceFields, type PlaceRecord } from '../lib/places/place-record'
 import { readPlaceFile } from '../lib/places/read-place-file'
 import type { SkippedEntry } from '../lib/places/source-entry'
@@ -39,7 +39,7 @@ export class PlaceImportService {
     options: PlaceImportOptions = {},
   ): Promise<PlaceImportOutcome[]> {
     const { database, clock } = this.context
-    const today = getMalaysianDate(clock.now())
+    const today = formatMalaysiaDate(clock.now())
     const entries = await readPlaceFile(content, options.type)
     const sourceRefs = entries.flatMap((entry) => ('sourceRef' in entry ? entry.sourceRef : []))
 

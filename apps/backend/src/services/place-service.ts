@@ -13,7 +13,8 @@ import {
 } from '../db/places'
 import { ApiError, requireFound } from '../lib/api-error'
 import { assertInMalaysia } from '../lib/geo/malaysia'
-import { compileHours, getMalaysianDate } from '../lib/places/opening-hours'
+import { formatMalaysiaDate } from '../lib/malaysia-date'
+import { compileHours } from '../lib/places/opening-hours'
 import { buildPlaceRecord, toPlaceFields, type PlaceRecord } from '../lib/places/place-record'
 import { hasEffectiveChanges } from '../lib/versioning'
 import type { Context } from './context'
@@ -86,6 +87,6 @@ export class PlaceService {
   }
 
   private getToday(): string {
-    return getMalaysianDate(this.context.clock.now())
+    return formatMalaysiaDate(this.context.clock.now())
   }
 }

@@ -1,6 +1,4 @@
-import { TZDate } from '@date-fns/tz'
 import type { StateName } from '@pulang/shared/geo/states'
-import { MALAYSIA_TIME_ZONE } from '@pulang/shared/rules/locale'
 import {
   DAYS_PER_WEEK,
   MINUTES_PER_DAY,
@@ -11,7 +9,6 @@ import {
 import { addDays } from 'date-fns/addDays'
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval'
 import { getISODay } from 'date-fns/getISODay'
-import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
 import { LRUCache } from 'lru-cache'
 import OpeningHours from 'opening_hours'
@@ -40,11 +37,6 @@ const HALF_WEEK_DAY_COUNT = 4
 
 // Many places share the same hours, and parsing them is most of an import's work.
 const evaluationCache = new LRUCache<string, Evaluation>({ max: 2000 })
-
-/** Returns the date in Malaysia as YYYY-MM-DD. */
-export function getMalaysianDate(now: Date): string {
-  return lightFormat(new TZDate(now, MALAYSIA_TIME_ZONE), 'yyyy-MM-dd')
-}
 
 /**
  * The library has no Malaysian holidays. Within half a week a weekday identifies a date, so PH is

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import ImageIcon from 'lucide-react-native/icons/image'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import type { JSX } from 'react'
+import { memo, type JSX } from 'react'
 import type { ImportedPhoto } from '@/hooks/api/use-photo-import'
 import { joinFacts } from '@/lib/format'
 import { translateErrorCode } from '@/lib/request-error'
@@ -32,7 +32,12 @@ function describeStatus({ listing, isAmbiguous, outcome }: ImportedPhoto): Photo
     : { icon: CircleAlert, tone: 'danger', text: translateErrorCode(outcome) }
 }
 
-export function ImportedPhotoRow({ photo }: { readonly photo: ImportedPhoto }): JSX.Element {
+// Memoised because the list renders again after each of hundreds of uploads.
+export const ImportedPhotoRow = memo(function ImportedPhotoRow({
+  photo,
+}: {
+  readonly photo: ImportedPhoto
+}): JSX.Element {
   const { icon, tone, text } = describeStatus(photo)
   return (
     <Row accessible gap="md">
@@ -45,4 +50,4 @@ export function ImportedPhotoRow({ photo }: { readonly photo: ImportedPhoto }): 
       </Column>
     </Row>
   )
-}
+})

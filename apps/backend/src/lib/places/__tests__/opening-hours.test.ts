@@ -2,12 +2,13 @@ import type { StateName } from '@pulang/shared/geo/states'
 import { getMinuteOfWeek, getOpenStatus } from '@pulang/shared/rules/weekly-schedule'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { compileHours, getMalaysianDate } from '../opening-hours'
+import { formatMalaysiaDate } from '../../malaysia-date'
+import { compileHours } from '../opening-hours'
 
 /** `localTime` is Malaysian. */
 function getStatusAt(hours: string, localTime: string, state: StateName = 'Selangor') {
   const now = new Date(`${localTime}+08:00`)
-  const { schedule } = compileHours(hours, state, getMalaysianDate(now))
+  const { schedule } = compileHours(hours, state, formatMalaysiaDate(now))
   return getOpenStatus(schedule, getMinuteOfWeek(now))
 }
 
