@@ -5,7 +5,7 @@ import type { Queryable, Transaction } from './database'
 
 export type PlaceRow = Omit<Place, 'openStatus'>
 
-export interface SourcedPlaceRow extends PlaceRow {
+interface SourcedPlaceRow extends PlaceRow {
   isEdited: boolean
 }
 

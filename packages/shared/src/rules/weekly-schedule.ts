@@ -6,7 +6,7 @@ export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY
 const REFERENCE_MONDAY_MS = Date.parse('2001-01-01T00:00:00+08:00')
 
 export const OPEN_STATUSES = ['open', 'closed', 'unknown'] as const
-export type OpenStatus = (typeof OPEN_STATUSES)[number]
+type OpenStatus = (typeof OPEN_STATUSES)[number]
 
 /** Minutes since Monday 00:00 in Malaysia. `end` is exclusive, and may run into the next week. */
 export type Period = [start: number, end: number]

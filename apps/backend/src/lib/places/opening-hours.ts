@@ -17,7 +17,7 @@ import { isPublicHoliday } from './public-holidays'
 // The opening_hours library works in the process's time zone. Every Date given to it is therefore
 // a local one whose calendar fields are Malaysia's, and only calendar fields are read back.
 
-export interface CompiledHours {
+interface CompiledHours {
   /** Null if the hours cannot be parsed. */
   schedule: WeeklySchedule | null
   /** The schedule differs from week to week, so it must be compiled again each day. */

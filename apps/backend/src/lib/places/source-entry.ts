@@ -16,7 +16,7 @@ export interface SkippedEntry {
   skipReason: string
 }
 
-export interface AcceptedEntry {
+interface AcceptedEntry {
   label: string
   sourceRef: string
   fields: PlaceFields
