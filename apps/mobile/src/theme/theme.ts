@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native'
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper'
+// Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme; either would bundle all of Paper.
+import { DefaultTheme as paperTheme, useTheme, type MD3Theme } from 'react-native-paper'
 import { darkColors, lightColors, type Colors } from './colors'
 
 interface AppTheme extends MD3Theme {
@@ -7,12 +8,13 @@ interface AppTheme extends MD3Theme {
   navigation: NavigationTheme
 }
 
-function buildTheme(palette: Colors, paper: MD3Theme, navigation: NavigationTheme): AppTheme {
+function buildTheme(palette: Colors, navigation: NavigationTheme): AppTheme {
   return {
-    ...paper,
+    ...paperTheme,
+    dark: navigation.dark,
     palette,
     colors: {
-      ...paper.colors,
+      ...paperTheme.colors,
       primary: palette.action,
       onPrimary: palette.card,
       background: palette.page,
@@ -42,8 +44,8 @@ function buildTheme(palette: Colors, paper: MD3Theme, navigation: NavigationThem
   }
 }
 
-export const lightTheme = buildTheme(lightColors, MD3LightTheme, DefaultTheme)
-export const darkTheme = buildTheme(darkColors, MD3DarkTheme, DarkTheme)
+export const lightTheme = buildTheme(lightColors, DefaultTheme)
+export const darkTheme = buildTheme(darkColors, DarkTheme)
 
 export function useColors(): Colors {
   return useTheme<AppTheme>().palette
