@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState'
 import { ScrollScreen } from '../ui/Screen'
 import { RowsSkeleton } from '../ui/Skeleton'
 
-function FallbackScreen({ children }: PropsWithChildren): JSX.Element {
+export function FallbackScreen({ children }: PropsWithChildren): JSX.Element {
   const navigation = useNavigation()
   return (
     <ScrollScreen title="Pulang" isRoot={!navigation.canGoBack()}>

@@ -1,5 +1,6 @@
 import type { SubjectReference } from '@pulang/shared/contracts/conversations'
-import { createLazyScreen, type RouteDefinitions } from '../route-definition'
+import { createLazyScreen } from '../lazy-screen'
+import type { RouteDefinitions } from '../route-definition'
 
 declare module '@/lib/navigation' {
   interface ScreenParams {

@@ -1,7 +1,8 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
 import { FavouritesScreen } from '@/screens/listings/FavouritesScreen'
 import { PetDetailScreen } from '@/screens/listings/PetDetailScreen'
-import { createLazyScreen, type RouteDefinitions } from '../route-definition'
+import { createLazyScreen } from '../lazy-screen'
+import type { RouteDefinitions } from '../route-definition'
 
 declare module '@/lib/navigation' {
   interface ScreenParams {
