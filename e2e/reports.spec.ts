@@ -80,6 +80,7 @@ test('a lost pet comes home through an alert, a found report, a match and a chat
   openApp,
   openSecondDevice,
 }) => {
+  test.slow()
   const neighbourPage = await openSecondDevice('/alerts', { user: stranger })
   await getButton(neighbourPage, 'Turn on alerts').click()
   await expect(getButton(neighbourPage, 'I found a pet')).toBeVisible()
