@@ -26,6 +26,8 @@ import { SavedReplyPicker } from './SavedReplyPicker'
 import { SendPhotoButton } from './SendPhotoButton'
 
 const SEND_BUTTON_SIZE = 44
+// Safari reports the confirming key with `isComposing` unset, but every browser gives this code.
+const INPUT_METHOD_KEY_CODE = 229
 // A native input grows with its text; a browser's needs this property.
 const AUTO_HEIGHT_STYLE = Platform.select({ web: { fieldSizing: 'content' } as TextStyle })
 
@@ -45,8 +47,8 @@ function getInitialText({ chat, suggestedText = '' }: ComposerProps): string {
 
 /** In a browser Enter sends, unless it confirms an input method's candidate, as for Chinese. */
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
-  const { key, shiftKey, isComposing } = nativeEvent as Partial<KeyboardEvent>
-  return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing
+  const { key, shiftKey, keyCode } = nativeEvent as Partial<KeyboardEvent>
+  return Platform.OS === 'web' && key === 'Enter' && !shiftKey && keyCode !== INPUT_METHOD_KEY_CODE
 }
 
 export function Composer(props: ComposerProps): JSX.Element {
