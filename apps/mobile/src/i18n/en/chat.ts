@@ -49,6 +49,7 @@ export const chat = {
     discardTitle: 'Delete this message?',
     discardBody: 'It has not been sent, and cannot be brought back.',
     openPhoto: 'Open photo',
+    showLatest: 'Go to the latest message',
     loadEarlier: 'Load earlier messages',
   },
   safety: {

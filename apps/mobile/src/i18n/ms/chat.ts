@@ -51,6 +51,7 @@ export const chat = {
     discardTitle: 'Padam mesej ini?',
     discardBody: 'Mesej ini belum dihantar dan tidak boleh dikembalikan.',
     openPhoto: 'Buka foto',
+    showLatest: 'Pergi ke mesej terkini',
     loadEarlier: 'Muatkan mesej terdahulu',
   },
   safety: {

@@ -49,6 +49,7 @@ export const chat = {
     discardTitle: '删除这条消息？',
     discardBody: '这条消息尚未发送，删除后无法恢复。',
     openPhoto: '打开照片',
+    showLatest: '跳到最新消息',
     loadEarlier: '加载更早的消息',
   },
   safety: {
