@@ -31,6 +31,13 @@ export const SAMPLE_ACCOUNTS = {
     listerType: 'individual',
     state: 'Johor',
   },
+  scammer: {
+    email: 'scammer@pulang.example',
+    role: 'member',
+    displayName: 'Royal Pets Express',
+    listerType: 'shelter',
+    state: 'Selangor',
+  },
   moderator: {
     email: 'moderator@pulang.example',
     role: 'moderator',

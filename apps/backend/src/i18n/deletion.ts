@@ -22,7 +22,7 @@ export const translateDeletion = createTranslator({
   ms: {
     title: 'Padam akaun Pulang anda',
     hiding:
-      'Iklan, laporan dan profil haiwan anda disembunyikan serta-merta, dan anda dilog keluar pada semua peranti.',
+      'Senarai, laporan dan profil pameran anda disembunyikan serta-merta, dan anda dilog keluar pada semua peranti.',
     erasure:
       'Selepas {{deletionWaitDays}} hari, kami memadam akaun, foto, perbualan dan pemberitahuan anda secara kekal.',
     orders:
@@ -39,7 +39,7 @@ export const translateDeletion = createTranslator({
   },
   zh: {
     title: '删除你的 Pulang 账户',
-    hiding: '你的领养信息、寻宠启事和宠物主页会立即隐藏，所有设备也会退出登录。',
+    hiding: '你的领养信息、寻宠启事和宠物档案会立即隐藏，所有设备也会退出登录。',
     erasure: '{{deletionWaitDays}} 天后，我们会永久删除你的账户、照片、聊天和通知。',
     orders: '在此之前，已付款的订单仍会发货。订单的商品和金额会留作账目记录，不含你的姓名和地址。',
     cancellation: '如要保留账户或下载数据，请在账户删除前登录 Pulang。',

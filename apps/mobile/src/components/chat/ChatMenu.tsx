@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native'
 import Ban from 'lucide-react-native/icons/ban'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import Flag from 'lucide-react-native/icons/flag'
 import IdCard from 'lucide-react-native/icons/id-card'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useBlockUser } from '@/hooks/api/use-blocks'
 import { useDismissNeedsReply } from '@/hooks/api/use-conversations'
 import { requestConfirmation, showToast } from '@/store/overlay-store'
+import { FlagSheet } from '../trust/FlagSheet'
 import { ActionSheet } from '../ui/ActionSheet'
 import { IconButton } from '../ui/IconButton'
 import { Sheet } from '../ui/Sheet'
@@ -19,7 +21,7 @@ export function ChatMenu({ chat }: { readonly chat: Enquiry }): JSX.Element {
   const navigation = useNavigation()
   const blockUser = useBlockUser()
   const dismissNeedsReply = useDismissNeedsReply()
-  const [openSheet, setOpenSheet] = useState<'menu' | 'card' | null>(null)
+  const [openSheet, setOpenSheet] = useState<'menu' | 'card' | 'flag' | null>(null)
   const { id, subjectType, peer, isOwner, needsReply, adopterCard, restriction } = chat
   const name = peer.displayName
   const closeSheet = (): void => setOpenSheet(null)
@@ -57,6 +59,12 @@ export function ChatMenu({ chat }: { readonly chat: Enquiry }): JSX.Element {
             { onSuccess: () => showToast(t('chat.menu.replyDismissed')) },
           ),
       },
+    id !== null && {
+      label: t('trust.flag.conversation'),
+      icon: Flag,
+      isDestructive: true,
+      onPress: () => setOpenSheet('flag'),
+    },
     restriction === 'blocked'
       ? {
           label: t('chat.blocks.title'),
@@ -91,6 +99,14 @@ export function ChatMenu({ chat }: { readonly chat: Enquiry }): JSX.Element {
       >
         {adopterCard && <AdopterCardView card={adopterCard} />}
       </Sheet>
+      {id !== null && (
+        <FlagSheet
+          targetType="conversation"
+          targetId={id}
+          visible={openSheet === 'flag'}
+          onClose={closeSheet}
+        />
+      )}
     </>
   )
 }

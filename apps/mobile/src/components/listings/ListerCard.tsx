@@ -4,26 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Divider } from 'react-native-paper'
 import { UserSummary } from '../account/UserSummary'
 import { Card } from '../ui/Card'
-import { Column, Row } from '../ui/Layout'
-import { Text } from '../ui/Text'
-
-interface StatisticProps {
-  readonly value: number
-  readonly label: string
-}
-
-function Statistic({ value, label }: StatisticProps): JSX.Element {
-  return (
-    <Column accessible gap="none" fill>
-      <Text variant="title" centered>
-        {value}
-      </Text>
-      <Text variant="caption" tone="secondary" centered>
-        {label}
-      </Text>
-    </Column>
-  )
-}
+import { Row } from '../ui/Layout'
+import { Statistic } from '../ui/Statistic'
 
 export function ListerCard({ lister }: { readonly lister: Lister }): JSX.Element {
   const { t } = useTranslation()

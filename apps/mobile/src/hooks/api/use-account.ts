@@ -6,7 +6,7 @@ import { useAccountStore } from '@/store/session-store'
 import { useIsOnline } from '../use-is-online'
 import { useApiMutation, useApiQuery, type ApiMutation } from './use-api'
 
-function storeAccount(user: User): void {
+export function storeAccount(user: User): void {
   // A response that arrives after sign-out must not sign the user back in.
   if (useAccountStore.getState().user?.id !== user.id) return
   useAccountStore.setState({ user })
@@ -23,7 +23,8 @@ export function useAccountSync(): void {
   const { mutate: updateAccount } = useUpdateAccount()
   const locale = useLocale()
   const isOnline = useIsOnline()
-  const serverLocale = account?.locale
+  // An account that awaits deletion is read-only.
+  const serverLocale = account?.deletionRequestedAt ? undefined : account?.locale
 
   useEffect(() => {
     if (account && isFetchedAfterMount) storeAccount(account)

@@ -36,6 +36,7 @@ interface QueryOptions {
   enabled?: boolean
   staleTime?: number
   refetchInterval?: number | false
+  meta?: { isPersisted: boolean }
   /** Shows the previous input's result while a new input loads, as when typing a search. */
   keepsPreviousData?: boolean
 }
@@ -112,6 +113,9 @@ interface MutationOptions<E extends Endpoint> {
   /** Defaults to a toast. */
   onError?: (error: Error) => void
 }
+
+/** An `onError` for errors that are shown inside a sheet, which would cover the toast. */
+export function skipErrorToast(): void {}
 
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,

@@ -46,6 +46,7 @@ export const trust = {
     flags: 'Why it was reported',
     postedBy: 'Posted by',
     reportedUser: 'Reported person',
+    manageAccount: 'Manage',
     messages: 'Messages',
     earlierMessages: 'Show earlier messages',
     hideTitle: 'Why hide it?',
@@ -77,7 +78,6 @@ export const trust = {
     listed: 'Listed',
     adopted: 'Adopted',
     reports: 'Lost & Found',
-    cases: 'Reported items',
     suspended: 'Suspended',
     pendingDeletion: 'Deletion requested',
     verify: 'Mark as verified',
@@ -114,7 +114,6 @@ export const trust = {
     },
   },
   safety: {
-    title: 'Stay safe',
     meet: {
       title: 'Meet before you pay',
       body: 'Never send a deposit or a delivery fee for an animal you have not seen.',
@@ -171,7 +170,8 @@ export const trust = {
       'You asked us to delete it, and it will be erased on {{date}}. Keep it, and everything comes back as it was.',
     keep: 'Keep my account',
     proceed: 'Continue with deletion',
-    cancelled: 'Welcome back. Your account will not be deleted.',
+    cancelledTitle: 'Welcome back',
+    cancelledBody: 'Your account will not be deleted.',
   },
 }
 

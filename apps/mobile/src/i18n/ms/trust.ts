@@ -8,12 +8,12 @@ export const trust = {
   },
   reason: 'Sebab',
   targets: {
-    listing: 'Iklan',
+    listing: 'Senarai',
     report: 'Laporan hilang dan jumpa',
     conversation: 'Perbualan',
   },
   flag: {
-    listing: 'Adukan iklan',
+    listing: 'Adukan senarai',
     report: 'Adukan siaran ini',
     conversation: 'Adukan perbualan',
     intro: 'Moderator akan menyemaknya. Identiti anda tidak didedahkan kepada penyiarnya.',
@@ -40,12 +40,13 @@ export const trust = {
     hidden: 'Disembunyikan',
     autoHidden: 'Disembunyikan secara automatik sehingga anda membuat keputusan.',
     hiddenByModerator: 'Disembunyikan oleh moderator. Hanya pemilik dan pasukan boleh melihatnya.',
-    deleted: 'Pemiliknya telah memadam iklan ini.',
+    deleted: 'Pemiliknya telah memadam senarai ini.',
     flaggedDescription: 'Keterangan semasa diadukan',
     fee: 'Bayaran: {{amount}}',
     flags: 'Sebab aduan',
     postedBy: 'Disiarkan oleh',
     reportedUser: 'Orang yang diadukan',
+    manageAccount: 'Urus',
     messages: 'Mesej',
     earlierMessages: 'Tunjukkan mesej terdahulu',
     hideTitle: 'Mengapa disembunyikan?',
@@ -70,15 +71,14 @@ export const trust = {
     search: 'Cari mengikut nama',
     hint: 'Penyelamat, pusat perlindungan dan akaun yang digantung. Cari untuk akaun lain.',
     emptyTitle: 'Tiada akaun ditemui',
-    emptyBody: 'Cuba sebahagian nama seperti yang tertera pada iklan mereka.',
+    emptyBody: 'Cuba sebahagian nama seperti yang tertera pada senarai mereka.',
   },
   standing: {
     title: 'Sejarah akaun',
     joined: 'Menyertai pada {{date}}',
-    listed: 'Diiklankan',
+    listed: 'Disenaraikan',
     adopted: 'Diadopsi',
     reports: 'Hilang & Jumpa',
-    cases: 'Item yang diadukan',
     suspended: 'Digantung',
     pendingDeletion: 'Pemadaman diminta',
     verify: 'Tandakan sebagai disahkan',
@@ -115,7 +115,6 @@ export const trust = {
     },
   },
   safety: {
-    title: 'Kekal selamat',
     meet: {
       title: 'Jumpa sebelum bayar',
       body: 'Jangan hantar deposit atau bayaran penghantaran untuk haiwan yang belum anda lihat.',
@@ -126,7 +125,7 @@ export const trust = {
     },
     report: {
       title: 'Adukan atau sekat',
-      body: 'Anda boleh mengadukan mana-mana iklan atau perbualan. Mereka tidak akan diberitahu siapa pengadunya.',
+      body: 'Anda boleh mengadukan mana-mana senarai atau perbualan. Mereka tidak akan diberitahu siapa pengadunya.',
     },
   },
   privacy: {
@@ -141,7 +140,7 @@ export const trust = {
     intro:
       'Fail ini mengandungi perbualan, alamat dan titik peta tepat anda. Simpan di tempat yang selamat.',
     records: 'Akaun dan aktiviti',
-    recordsHint: 'Iklan, laporan, perbualan, pesanan dan tetapan, dalam fail JSON',
+    recordsHint: 'Senarai, laporan, perbualan, pesanan dan tetapan, dalam fail JSON',
     photos: 'Foto',
     photoRange: 'Foto {{first}} hingga {{last}}',
     photosHint: 'Saiz penuh, dalam fail ZIP',
@@ -149,7 +148,7 @@ export const trust = {
   deletion: {
     hiding: {
       title: 'Disembunyikan serta-merta',
-      body: 'Iklan, laporan dan profil haiwan anda tidak lagi dipaparkan, dan anda dilog keluar pada semua peranti.',
+      body: 'Senarai, laporan dan profil pameran anda tidak lagi dipaparkan, dan anda dilog keluar pada semua peranti.',
     },
     wait: {
       title: '{{days}} hari untuk berubah fikiran',
@@ -173,7 +172,8 @@ export const trust = {
       'Anda meminta kami memadamnya, dan ia akan dipadam pada {{date}}. Jika dikekalkan, semuanya kembali seperti asal.',
     keep: 'Kekalkan akaun saya',
     proceed: 'Teruskan pemadaman',
-    cancelled: 'Selamat kembali. Akaun anda tidak akan dipadam.',
+    cancelledTitle: 'Selamat kembali',
+    cancelledBody: 'Akaun anda tidak akan dipadam.',
   },
 }
 

@@ -45,6 +45,7 @@ export const trust = {
     flags: '举报原因',
     postedBy: '发布者',
     reportedUser: '被举报人',
+    manageAccount: '管理',
     messages: '消息',
     earlierMessages: '显示更早的消息',
     hideTitle: '为什么隐藏？',
@@ -76,7 +77,6 @@ export const trust = {
     listed: '已发布',
     adopted: '已领养',
     reports: '寻宠启事',
-    cases: '被举报的内容',
     suspended: '已停用',
     pendingDeletion: '已申请删除',
     verify: '标记为已认证',
@@ -111,7 +111,6 @@ export const trust = {
     },
   },
   safety: {
-    title: '安全提示',
     meet: {
       title: '先见面，再付款',
       body: '没见到动物之前，切勿支付订金或运费。',
@@ -144,7 +143,7 @@ export const trust = {
   deletion: {
     hiding: {
       title: '立即隐藏',
-      body: '你的领养信息、启事和宠物主页不再显示，所有设备也会退出登录。',
+      body: '你的领养信息、启事和宠物档案不再显示，所有设备也会退出登录。',
     },
     wait: {
       title: '{{days}} 天内可以反悔',
@@ -166,7 +165,8 @@ export const trust = {
     pendingBody: '你已申请删除，账户将于 {{date}}永久删除。选择保留，一切都会恢复原样。',
     keep: '保留我的账户',
     proceed: '继续删除',
-    cancelled: '欢迎回来，你的账户不会被删除。',
+    cancelledTitle: '欢迎回来',
+    cancelledBody: '你的账户不会被删除。',
   },
 }
 

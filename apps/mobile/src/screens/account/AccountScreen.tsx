@@ -14,10 +14,10 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import Star from 'lucide-react-native/icons/star'
 import Sticker from 'lucide-react-native/icons/sticker'
-import UserX from 'lucide-react-native/icons/user-x'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LanguageRow } from '@/components/account/LanguageRow'
+import { DeletionRow } from '@/components/trust/DeletionRow'
 import { Avatar } from '@/components/ui/Avatar'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
@@ -166,14 +166,7 @@ export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account
             title={t('account.menu.privacy')}
             onPress={() => navigate('Privacy')}
           />
-          {user && (
-            <ListRow
-              icon={UserX}
-              iconTone="danger"
-              title={t('account.menu.deletion')}
-              onPress={() => navigate('DeleteAccount')}
-            />
-          )}
+          {user && <DeletionRow user={user} />}
         </ListGroup>
       </Section>
 

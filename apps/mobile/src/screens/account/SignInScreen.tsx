@@ -27,9 +27,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): JSX.Element
     pendingAction?.()
   }
 
-  const { startSignIn, isReady, isPending, error } = useSignIn(({ isNewUser }) =>
-    isNewUser ? setNeedsProfile(true) : finishSignIn(),
-  )
+  const { startSignIn, isReady, isPending, error } = useSignIn(({ user, isNewUser }) => {
+    if (user.deletionRequestedAt) navigation.replace('PendingDeletion')
+    else if (isNewUser) setNeedsProfile(true)
+    else finishSignIn()
+  })
 
   if (needsProfile) {
     const state = location.source === 'default' ? null : location.state

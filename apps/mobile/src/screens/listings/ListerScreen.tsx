@@ -3,6 +3,7 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListerCard } from '@/components/listings/ListerCard'
 import { PetGrid } from '@/components/listings/PetGrid'
+import { AccountStandingButton } from '@/components/trust/AccountStandingButton'
 import { IconButton } from '@/components/ui/IconButton'
 import { getVisibleData, QueryFallback } from '@/components/ui/QueryView'
 import { Screen, ScrollScreen } from '@/components/ui/Screen'
@@ -33,11 +34,14 @@ export function ListerScreen({ route }: ScreenProps<'Lister'>): JSX.Element {
       width="wide"
       title={t('listings.lister.title')}
       actions={
-        <IconButton
-          icon={Share2}
-          label={t('common.share')}
-          onPress={() => shareLink(shareMessage, lister.shareUrl)}
-        />
+        <>
+          <AccountStandingButton userId={lister.id} />
+          <IconButton
+            icon={Share2}
+            label={t('common.share')}
+            onPress={() => shareLink(shareMessage, lister.shareUrl)}
+          />
+        </>
       }
     >
       <PetGrid

@@ -1,0 +1,21 @@
+import type { JSX } from 'react'
+import { Column } from './Layout'
+import { Text } from './Text'
+
+interface StatisticProps {
+  readonly value: number
+  readonly label: string
+}
+
+export function Statistic({ value, label }: StatisticProps): JSX.Element {
+  return (
+    <Column accessible gap="none" fill>
+      <Text variant="title" centered>
+        {value}
+      </Text>
+      <Text variant="caption" tone="secondary" centered>
+        {label}
+      </Text>
+    </Column>
+  )
+}
