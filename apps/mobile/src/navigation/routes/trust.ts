@@ -1,4 +1,5 @@
-import { createLazyScreen, type RouteDefinitions } from '../route-definition'
+import { createLazyScreen } from '../lazy-screen'
+import type { RouteDefinitions } from '../route-definition'
 
 declare module '@/lib/navigation' {
   interface ScreenParams {
