@@ -89,7 +89,8 @@ function composeDetails({ locale, keywords, facts }: DescriptionInput): Sentence
     .split(/[,;\n，、；。]|\.(?:\s|$)/)
     .map((note) => note.trim())
     .filter(Boolean)
-  const noteList = new Intl.ListFormat(`${locale}-MY`).format(notes)
+  const noteList =
+    locale === 'zh' ? notes.join('、') : new Intl.ListFormat(`${locale}-MY`).format(notes)
   return [
     noteList && translatePhrase(locale, 'notes', { notes: noteList }),
     vaccinated !== undefined && translatePhrase(locale, vaccinated ? 'vaccinated' : 'unvaccinated'),
