@@ -23,11 +23,14 @@ export async function insertAuditEntry(
     VALUES (${action}, ${actorId}, ${userId}, ${caseId}, ${reason}, ${role}, ${now})`)
 }
 
+/** Like any owner, a moderator is not shown who decided the cases about their own items. */
 export function listAuditEntries(
   database: Queryable,
+  moderatorId: string,
   page: { userId?: string; cursor?: TimeCursor; rowCount: number },
 ): Promise<AuditEntry[]> {
   const conditions = joinConditions([
+    sql`(case_id IS NULL OR entries.user_id <> ${moderatorId})`,
     page.userId && sql`entries.user_id = ${page.userId}`,
     buildOlderThanCondition(sql`created_at, entries.id`, page.cursor),
   ])

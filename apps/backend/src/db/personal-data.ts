@@ -71,8 +71,8 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   moderationReceived: {
     reference: 'audit_entries.user_id',
     columns: 'action, reason, role, created_at',
-    // The date of an upheld conversation flag could identify the other participant as its reporter.
-    condition: "action <> 'uphold'",
+    // The date of a flag that hid nothing could identify its reporter, above all in a conversation.
+    condition: "action NOT IN ('uphold', 'dismiss')",
   },
   moderationPerformed: {
     reference: 'audit_entries.actor_id',

@@ -22,7 +22,7 @@ export function createModerationRoutes(services: ModerationServices): Route[] {
     defineRoute(moderationApi.listCaseMessages, ({ actor, params, query }) =>
       queue.listMessages(actor, params.id, query),
     ),
-    defineRoute(moderationApi.listAuditLog, ({ query }) => queue.listAuditLog(query)),
+    defineRoute(moderationApi.listAuditLog, ({ actor, query }) => queue.listAuditLog(actor, query)),
     defineRoute(moderationApi.hideItem, ({ actor, body }) => decisions.hideItem(actor, body)),
     defineRoute(moderationApi.decideCase, ({ actor, params, body }) =>
       decisions.decideCase(actor, params.id, body),

@@ -81,9 +81,12 @@ export class ModerationQueueService {
     })
   }
 
-  async listAuditLog({ userId, cursor, limit }: AuditQuery): Promise<Page<AuditEntry>> {
+  async listAuditLog(
+    moderator: Actor,
+    { userId, cursor, limit }: AuditQuery,
+  ): Promise<Page<AuditEntry>> {
     const page = { userId, cursor: decodeCursor(cursor, timeCursorSchema), rowCount: limit + 1 }
-    return buildPage(await listAuditEntries(this.context.database, page), limit, {
+    return buildPage(await listAuditEntries(this.context.database, moderator.id, page), limit, {
       getCursor: (entry) => [entry.createdAt, entry.id],
       toItem: (entry) => entry,
     })

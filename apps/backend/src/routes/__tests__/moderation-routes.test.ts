@@ -123,6 +123,15 @@ describe('decisions', () => {
     const hiddenCase = await hideItem(moderator, await publishListing(owner))
     await expect(decideCase(owner, hiddenCase, 'restore')).rejects.toMatchObject({ status: 404 })
   })
+
+  test('the audit log does not tell a moderator who hid their own listing', async ({
+    server,
+    moderator,
+  }) => {
+    const owner = await server.createUser({ role: 'moderator' })
+    await hideItem(moderator, await publishListing(owner))
+    expect(await listAuditLog(owner, owner)).toMatchObject([{ action: 'change_role' }])
+  })
 })
 
 describe('evidence', () => {

@@ -3,7 +3,7 @@ import {
   type Decision,
   type ModerationCase,
 } from '@pulang/shared/contracts/moderation'
-import { countReasons, listCaseActions } from '@pulang/shared/rules/moderation'
+import { countReasons, listCaseActions, STATUS_AFTER_ACTION } from '@pulang/shared/rules/moderation'
 import { useNavigation } from '@react-navigation/native'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,13 +12,6 @@ import { showToast } from '@/store/overlay-store'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { HideSheet } from './HideSheet'
-
-const ACTION_VARIANTS = {
-  hide: 'danger',
-  uphold: 'danger',
-  restore: 'tonal',
-  dismiss: 'outline',
-} as const
 
 export function CaseActions({ item }: { readonly item: ModerationCase }): JSX.Element {
   const { t } = useTranslation()
@@ -41,7 +34,7 @@ export function CaseActions({ item }: { readonly item: ModerationCase }): JSX.El
         {listCaseActions(item).map((action) => (
           <Button
             key={action}
-            variant={ACTION_VARIANTS[action]}
+            variant={STATUS_AFTER_ACTION[action] === 'actioned' ? 'danger' : 'outline'}
             label={t(`trust.actions.${action}`)}
             loading={decideCase.isPending && decideCase.variables.body.action === action}
             onPress={() =>

@@ -56,17 +56,17 @@ function ExportFiles(): JSX.Element {
   const query = useOwnPhotoCount()
 
   function renderPhotoArchives({ count }: { count: number }): JSX.Element[] {
-    return Array.from({ length: Math.ceil(count / PHOTOS_PER_ARCHIVE) }, (_unused, index) => {
+    const partCount = Math.ceil(count / PHOTOS_PER_ARCHIVE)
+    return Array.from({ length: partCount }, (_unused, index) => {
       const part = index + 1
-      const first = index * PHOTOS_PER_ARCHIVE + 1
-      const last = Math.min(count, part * PHOTOS_PER_ARCHIVE)
-      const isOnlyPart = count <= PHOTOS_PER_ARCHIVE
       return (
         <FileRow
           key={part}
           icon={Images}
           title={
-            isOnlyPart ? t('trust.export.photos') : t('trust.export.photoRange', { first, last })
+            partCount === 1
+              ? t('trust.export.photos')
+              : t('trust.export.photoPart', { part, partCount })
           }
           hint={t('trust.export.photosHint')}
           path={buildRequestPath(privacyApi.downloadPhotos, { query: { part } })}

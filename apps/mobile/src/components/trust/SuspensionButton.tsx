@@ -19,7 +19,7 @@ export function SuspensionButton({ account }: { readonly account: AccountStandin
   if (account.suspendedAt) {
     return (
       <Button
-        variant="tonal"
+        variant="outline"
         icon={RotateCcw}
         label={t('trust.standing.lift')}
         loading={liftSuspension.isPending}
@@ -30,7 +30,7 @@ export function SuspensionButton({ account }: { readonly account: AccountStandin
   return (
     <>
       <Button
-        variant="outline"
+        variant="danger"
         icon={Ban}
         label={t('trust.standing.suspend')}
         onPress={() => setIsOpen(true)}

@@ -29,7 +29,7 @@ export function VerificationButton({
 
   return (
     <Button
-      variant={isVerified ? 'outline' : 'filled'}
+      variant="outline"
       icon={isVerified ? BadgeX : BadgeCheck}
       label={t(isVerified ? 'trust.standing.unverify' : 'trust.standing.verify')}
       loading={setVerification.isPending}

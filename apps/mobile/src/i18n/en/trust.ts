@@ -16,7 +16,7 @@ export const trust = {
     listing: 'Report listing',
     report: 'Report this post',
     conversation: 'Report conversation',
-    intro: 'A moderator will take a look. We never tell them who reported it.',
+    intro: 'A moderator will take a look. The person who posted it is never told who reported it.',
     conversationIntro:
       'Moderators will be able to read this conversation. The other person is not told.',
     note: 'What happened? (optional)',
@@ -141,7 +141,7 @@ export const trust = {
     records: 'Account and activity',
     recordsHint: 'Listings, reports, chats, orders and settings, as a JSON file',
     photos: 'Photos',
-    photoRange: 'Photos {{first}} to {{last}}',
+    photoPart: 'Photos, part {{part}} of {{partCount}}',
     photosHint: 'Full size, as a ZIP file',
   },
   deletion: {

@@ -142,7 +142,7 @@ export const trust = {
     records: 'Akaun dan aktiviti',
     recordsHint: 'Senarai, laporan, perbualan, pesanan dan tetapan, dalam fail JSON',
     photos: 'Foto',
-    photoRange: 'Foto {{first}} hingga {{last}}',
+    photoPart: 'Foto, bahagian {{part}} daripada {{partCount}}',
     photosHint: 'Saiz penuh, dalam fail ZIP',
   },
   deletion: {

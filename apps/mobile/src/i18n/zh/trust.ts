@@ -137,7 +137,7 @@ export const trust = {
     records: '账户与使用记录',
     recordsHint: '领养信息、启事、聊天、订单和设置（JSON 文件）',
     photos: '照片',
-    photoRange: '照片 {{first}} 至 {{last}}',
+    photoPart: '照片（第 {{part}} 部分，共 {{partCount}} 部分）',
     photosHint: '完整尺寸（ZIP 文件）',
   },
   deletion: {
