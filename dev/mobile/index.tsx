@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo'
+import { isRunningInExpoGo, registerRootComponent } from 'expo'
 import { App } from '@/App'
 import { createMapboxGateway } from '@/components/map/mapbox-gateway'
 import { setServerUrl } from '@/lib/server-url'
@@ -6,7 +6,8 @@ import { findDevServerUrl } from './dev-server-url'
 import { localPushGateway } from './local-push'
 import { localMapGateway } from './map/local-map'
 
-const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN
+// Expo Go lacks Mapbox's native module, and importing the library there is a fatal error.
+const mapboxToken = isRunningInExpoGo() ? undefined : process.env.EXPO_PUBLIC_MAPBOX_TOKEN
 const map = mapboxToken ? createMapboxGateway(mapboxToken) : localMapGateway
 
 setServerUrl(findDevServerUrl())

@@ -4,7 +4,7 @@ import { openAuthSessionAsync } from 'expo-web-browser'
 import { t } from 'i18next'
 import { RequestError } from '@/lib/request-error'
 import { callApi } from '@/services/api-client'
-import { getBrowserReturnUri } from '@/services/browser-return'
+import { BROWSER_SESSION_OPTIONS, getBrowserReturnUri } from '@/services/browser-return'
 import { showToast } from '@/store/overlay-store'
 import { storeOrder } from './api/use-orders'
 
@@ -22,10 +22,7 @@ export function usePaymentPage(): PaymentPage {
     mutationKey: MUTATION_KEY,
     mutationFn: async ({ id, paymentUrl }: Order) => {
       if (paymentUrl) {
-        // Without an ephemeral session, iOS asks for permission to "sign in" first.
-        await openAuthSessionAsync(paymentUrl, getBrowserReturnUri(), {
-          preferEphemeralSession: true,
-        })
+        await openAuthSessionAsync(paymentUrl, getBrowserReturnUri(), BROWSER_SESSION_OPTIONS)
       }
       return callApi(ordersApi.lookUpPayment, { params: { id } })
     },

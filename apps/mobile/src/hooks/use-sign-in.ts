@@ -1,10 +1,9 @@
-import { accountApi, SIGN_IN_PAGE_PATH, type Session } from '@pulang/shared/contracts/account'
+import { SIGN_IN_PAGE_PATH, type Session } from '@pulang/shared/contracts/account'
 import { useMutation } from '@tanstack/react-query'
 import { useAuthRequest } from 'expo-auth-session'
 import { getServerUrl } from '@/lib/server-url'
-import { callApi } from '@/services/api-client'
-import { getBrowserReturnUri } from '@/services/browser-return'
-import { beginSession } from '@/services/session'
+import { BROWSER_SESSION_OPTIONS, getBrowserReturnUri } from '@/services/browser-return'
+import { exchangeSignInCode, storeCodeVerifier } from '@/services/sign-in'
 import { useLocale } from '@/store/preferences-store'
 
 interface SignIn {
@@ -24,15 +23,17 @@ export function useSignIn(onSignedIn: (session: Session) => void): SignIn {
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => {
-      const result = await promptAsync()
+      const codeVerifier = request?.codeVerifier ?? ''
+      // Concurrent, because a browser blocks a popup that does not directly follow the tap.
+      const [result] = await Promise.all([
+        promptAsync(BROWSER_SESSION_OPTIONS),
+        storeCodeVerifier(codeVerifier),
+      ])
+      await storeCodeVerifier(null)
       if (result.type === 'error') throw result.error
-      if (result.type !== 'success') return
-
-      const code = result.params.code ?? ''
-      const body = { code, codeVerifier: request?.codeVerifier ?? '', redirectUri }
-      const session = await callApi(accountApi.createSession, { body })
-      await beginSession(session)
-      onSignedIn(session)
+      if (result.type === 'success') {
+        onSignedIn(await exchangeSignInCode(result.params.code ?? '', codeVerifier))
+      }
     },
   })
   return { startSignIn: () => mutate(), isReady: request !== null, isPending, error }

@@ -42,6 +42,11 @@ export function formatAge(ageMonths: number): string {
   return t('pets.ageYears', { count: Math.floor(ageMonths / 12) })
 }
 
+export function formatAnswer(answer: boolean | null): string {
+  if (answer === null) return t('common.notSure')
+  return t(answer ? 'common.yes' : 'common.no')
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinFacts(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ')

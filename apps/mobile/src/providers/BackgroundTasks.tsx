@@ -6,6 +6,8 @@ import { useOfflineSupport } from '@/hooks/use-offline-support'
 import { useRealtime } from '@/hooks/use-realtime'
 import { monitorConnectivity } from '@/services/connectivity'
 import { refreshUserLocation } from '@/services/device-location'
+import { resumeSignIn } from '@/services/sign-in'
+import { showErrorToast } from '@/store/overlay-store'
 import { useSessionStore } from '@/store/session-store'
 
 /** The work that runs for as long as the app is open, whichever screen is shown. */
@@ -22,6 +24,12 @@ export function BackgroundTasks(): null {
     void refreshUserLocation()
     return focusManager.subscribe((isFocused) => isFocused && void refreshUserLocation())
   }, [])
+
+  useEffect(() => {
+    resumeSignIn().then((session) => {
+      if (session?.isNewUser) navigation.navigate('Profile')
+    }, showErrorToast)
+  }, [navigation])
 
   useEffect(() => {
     if (hasSessionExpired) navigation.navigate('SignIn')

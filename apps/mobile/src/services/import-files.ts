@@ -1,6 +1,7 @@
 import { importsApi } from '@pulang/shared/contracts/imports'
 import { IMPORT_LIMITS } from '@pulang/shared/rules/imports'
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker'
+import { Platform } from 'react-native'
 import { RequestError } from '@/lib/request-error'
 import { uploadFile } from './api-client'
 import type { LocalFile } from './form-file'
@@ -22,7 +23,8 @@ export async function pickSpreadsheet(): Promise<LocalFile | undefined> {
 
 /** Uses the document picker because Android's photo picker replaces file names with numbers. */
 export async function pickPhotoFiles(): Promise<PhotoFile[]> {
-  const options = { type: 'image/*', multiple: true, copyToCacheDirectory: false }
+  // iOS may delete its temporary copies before the upload starts; Android's URIs stay readable.
+  const options = { type: 'image/*', multiple: true, copyToCacheDirectory: Platform.OS === 'ios' }
   return (await getDocumentAsync(options)).assets ?? []
 }
 

@@ -1,6 +1,6 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
 
-export type TokenKey = 'token' | 'signed-out-tokens'
+export type TokenKey = 'token' | 'signed-out-tokens' | 'code-verifier'
 
 export function readToken(key: TokenKey = 'token'): Promise<string | null> {
   return getItemAsync(`pulang.${key}`)

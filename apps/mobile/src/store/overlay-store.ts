@@ -1,3 +1,4 @@
+import { t } from 'i18next'
 import { create } from 'zustand'
 import { translateError } from '@/lib/request-error'
 
@@ -20,12 +21,15 @@ interface OverlayState {
   banner: Banner | null
   toast: { id: number; message: string } | null
   confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null
+  /** The open sheets, topmost last. */
+  sheetIds: string[]
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
   banner: null,
   toast: null,
   confirmation: null,
+  sheetIds: [],
 }))
 
 export function showBanner(banner: Banner): void {
@@ -40,11 +44,27 @@ export function showToast(message: string): void {
   useOverlayStore.setState(({ toast }) => ({ toast: { id: (toast?.id ?? 0) + 1, message } }))
 }
 
+export function dismissToast(): void {
+  useOverlayStore.setState({ toast: null })
+}
+
+/** Records a sheet as open until the returned function is called. */
+export function registerSheet(sheetId: string): () => void {
+  useOverlayStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }))
+  return () =>
+    useOverlayStore.setState(({ sheetIds }) => ({
+      sheetIds: sheetIds.filter((id) => id !== sheetId),
+    }))
+}
+
 export function showErrorToast(error: unknown): void {
   showToast(translateError(error))
 }
 
-/** Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. */
+/**
+ * Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. On iOS
+ * it cannot appear while a `Sheet` is open; `ActionSheet` runs its actions after it has closed.
+ */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   useOverlayStore.getState().confirmation?.resolve(false)
   return new Promise((resolvePromise) => {
@@ -53,5 +73,14 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
       resolvePromise(isConfirmed)
     }
     useOverlayStore.setState({ confirmation: { ...confirmation, resolve } })
+  })
+}
+
+export function confirmDeletion(title: string, message: string): Promise<boolean> {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: t('common.delete'),
+    isDestructive: true,
   })
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { selectLanguage } from '@/services/language'
 import { useLocale } from '@/store/preferences-store'
 import { OptionSheet } from '../form/OptionSheet'
+import { LANGUAGE_OPTIONS } from '../form/common-options'
 import { ListRow } from '../ui/ListRow'
-import { LANGUAGE_OPTIONS } from './language-options'
 
 export function LanguageRow(): JSX.Element {
   const { t } = useTranslation()

@@ -1,5 +1,4 @@
 import { LISTER_TYPES, profileSchema, type Profile } from '@pulang/shared/contracts/account'
-import { STATE_NAMES } from '@pulang/shared/geo/states'
 import type { JSX } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,6 +8,7 @@ import { useZodForm } from '@/hooks/use-zod-form'
 import { ChoiceField } from '../form/ChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { SelectField } from '../form/SelectField'
+import { buildStateOptions } from '../form/common-options'
 import { Button } from '../ui/Button'
 import { buildOptions } from '../ui/option'
 
@@ -59,7 +59,7 @@ export function ProfileForm({
         render={({ field }) => (
           <SelectField
             label={t('pets.fields.state')}
-            options={buildOptions(STATE_NAMES, (state) => t(`common.states.${state}`))}
+            options={buildStateOptions()}
             value={field.value}
             onChange={field.onChange}
           />

@@ -8,11 +8,9 @@ import Check from 'lucide-react-native/icons/check'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
 import type { JSX, PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { useColors } from '@/theme/theme'
-import { radii } from '@/theme/tokens'
 import { Column, Row } from '../ui/Layout'
 import { Notice } from '../ui/Notice'
+import { ProgressBar } from '../ui/ProgressBar'
 import { Text } from '../ui/Text'
 import { EngineLabel } from './AiNotes'
 import { CutenessGauge } from './CutenessGauge'
@@ -29,18 +27,15 @@ interface FactorBarProps {
 
 function FactorBar({ factor, points }: FactorBarProps): JSX.Element {
   const { t } = useTranslation()
-  const colors = useColors()
   const maxPoints = MAX_FACTOR_POINTS[factor]
-  const width = `${(100 * points) / maxPoints}%` as const
+
   return (
     <Column accessible gap="xs">
       <Row justify="space-between">
         <Text variant="caption">{t(`assistant.cuteness.factors.${factor}`)}</Text>
         <Text variant="caption" tone="secondary">{`${points}/${maxPoints}`}</Text>
       </Row>
-      <View style={[styles.bar, { backgroundColor: colors.skeleton }]}>
-        <View style={[styles.bar, { width, backgroundColor: colors.actionFill }]} />
-      </View>
+      <ProgressBar progress={points / maxPoints} />
     </Column>
   )
 }
@@ -81,7 +76,3 @@ export function CutenessBreakdown({
     </Column>
   )
 }
-
-const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: radii.round },
-})

@@ -5,7 +5,6 @@ import {
   type PetFacts,
 } from '@pulang/shared/contracts/assistant'
 import { localeSchema } from '@pulang/shared/contracts/fields'
-import { LOCALE_NAMES, LOCALES } from '@pulang/shared/rules/locale'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState, type JSX } from 'react'
 import { Controller } from 'react-hook-form'
@@ -17,15 +16,13 @@ import { useZodForm } from '@/hooks/use-zod-form'
 import { ChoiceField } from '../form/ChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { TextField } from '../form/TextField'
+import { LANGUAGE_OPTIONS } from '../form/common-options'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { Column } from '../ui/Layout'
 import { Notice } from '../ui/Notice'
-import { buildOptions } from '../ui/option'
 import { Sheet } from '../ui/Sheet'
 import { AiErrorNotice, AiQuotaNote, EngineLabel } from './AiNotes'
-
-const LANGUAGE_OPTIONS = buildOptions(LOCALES, (locale) => LOCALE_NAMES[locale])
 
 interface WriteWithAiButtonProps {
   readonly getFacts: () => PetFacts

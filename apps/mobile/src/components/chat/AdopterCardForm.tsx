@@ -10,8 +10,9 @@ import { useTranslation } from 'react-i18next'
 import { useDeleteAdopterCard, useSaveAdopterCard } from '@/hooks/api/use-adopter-card'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { requestConfirmation } from '@/store/overlay-store'
+import { confirmDeletion } from '@/store/overlay-store'
 import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { buildAnswerOptions } from '../form/common-options'
 import { buildSpeciesOptions } from '../listings/pet-options'
 import { Button } from '../ui/Button'
 import { buildOptions, type Option } from '../ui/option'
@@ -34,13 +35,8 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
   const deleteCard = useDeleteAdopterCard()
   const onSuccess = (): void => leaveWithoutPrompt(onDone)
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('chat.card.removeTitle'),
-      message: t('chat.card.removeBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(t('chat.card.removeTitle'), t('chat.card.removeBody'))
     if (isConfirmed) deleteCard.mutate({}, { onSuccess })
   }
 
@@ -88,11 +84,7 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
         'experience',
         buildOptions(EXPERIENCE_LEVELS, (level) => t(`chat.card.experiences.${level}`)),
       )}
-      {renderChoice('willNeuter', [
-        { value: true, label: t('common.yes') },
-        { value: false, label: t('common.no') },
-        { value: null, label: t('common.notSure') },
-      ])}
+      {renderChoice('willNeuter', buildAnswerOptions())}
       <Button
         label={t('common.save')}
         loading={saveCard.isPending}
@@ -103,7 +95,7 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
           variant="text"
           label={t('chat.card.remove')}
           loading={deleteCard.isPending}
-          onPress={confirmRemoval}
+          onPress={handleDelete}
         />
       )}
     </>

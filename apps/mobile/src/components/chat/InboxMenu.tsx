@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import Ban from 'lucide-react-native/icons/ban'
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import IdCard from 'lucide-react-native/icons/id-card'
 import MessageSquareText from 'lucide-react-native/icons/message-square-text'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionSheet } from '../ui/ActionSheet'
-import { IconButton } from '../ui/IconButton'
+import { MenuButton } from '../ui/MenuButton'
 
 export function InboxMenu(): JSX.Element {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
-  const [isOpen, setIsOpen] = useState(false)
   const actions = [
     {
       label: t('chat.savedReplies.title'),
@@ -21,19 +18,5 @@ export function InboxMenu(): JSX.Element {
     { label: t('chat.card.ownTitle'), icon: IdCard, onPress: () => navigate('AdopterCard') },
     { label: t('chat.blocks.title'), icon: Ban, onPress: () => navigate('BlockedUsers') },
   ]
-  return (
-    <>
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('common.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        title={t('chat.inbox.title')}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  )
+  return <MenuButton title={t('chat.inbox.title')} actions={actions} />
 }

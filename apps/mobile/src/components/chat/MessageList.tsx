@@ -84,6 +84,8 @@ export function MessageList({ chat }: { readonly chat: Enquiry }): JSX.Element {
         keyExtractor={({ message }) => message.id}
         renderItem={({ item }) => <MessageRow peerName={chat.peer.displayName} {...item} />}
         initialNumToRender={20}
+        // Android clips by default, which stops the text of a message from being selected.
+        removeClippedSubviews={false}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}

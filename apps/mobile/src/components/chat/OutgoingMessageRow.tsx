@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 import { translateErrorCode } from '@/lib/request-error'
 import { attemptDelivery } from '@/services/realtime/message-outbox'
 import { removeFromOutbox, useChatActivityStore, type OutgoingMessage } from '@/store/chat-store'
-import { requestConfirmation } from '@/store/overlay-store'
+import { confirmDeletion } from '@/store/overlay-store'
 import { spacing } from '@/theme/tokens'
 import { DraftPhotoImage } from '../photos/DraftPhotoImage'
 import { Button } from '../ui/Button'
@@ -26,12 +26,10 @@ function DeliveryFailure({ message, conversationId }: OutgoingMessageRowProps): 
   const { errorCode = 'NETWORK' } = message
 
   async function discardMessage(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('chat.message.discardTitle'),
-      message: t('chat.message.discardBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+    const isConfirmed = await confirmDeletion(
+      t('chat.message.discardTitle'),
+      t('chat.message.discardBody'),
+    )
     if (isConfirmed) removeFromOutbox([message.id])
   }
 

@@ -9,7 +9,7 @@ import {
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { generateId } from '@/lib/id'
-import { requestConfirmation } from '@/store/overlay-store'
+import { confirmDeletion } from '@/store/overlay-store'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
 
@@ -39,13 +39,11 @@ export function SavedReplyForm({ reply, onDone }: SavedReplyFormProps): JSX.Elem
     )
   })
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('chat.savedReplies.deleteTitle'),
-      message: t('chat.savedReplies.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('chat.savedReplies.deleteTitle'),
+      t('chat.savedReplies.deleteBody'),
+    )
     if (isConfirmed) deleteReply.mutate({ params: { id } }, { onSuccess })
   }
 
@@ -69,7 +67,7 @@ export function SavedReplyForm({ reply, onDone }: SavedReplyFormProps): JSX.Elem
           variant="text"
           label={t('common.delete')}
           loading={deleteReply.isPending}
-          onPress={confirmDeletion}
+          onPress={handleDelete}
         />
       )}
     </>

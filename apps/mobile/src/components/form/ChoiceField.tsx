@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check'
 import type { JSX } from 'react'
 import { StyleSheet } from 'react-native'
 import { Chip } from '../ui/Chip'
+import { ChipGroup } from '../ui/ChipGroup'
 import { Row } from '../ui/Layout'
-import type { Option } from '../ui/option'
+import type { Option, SingleChoiceProps } from '../ui/option'
 import { Field, type FieldProps } from './Field'
-import type { SingleChoiceProps } from './OptionSheet'
 
 /** One choice from a few, as chips. */
 export function ChoiceField<Value>({
@@ -16,18 +16,13 @@ export function ChoiceField<Value>({
 }: FieldProps & SingleChoiceProps<Value>): JSX.Element {
   return (
     <Field {...fieldProps}>
-      <Row wrap role="radiogroup" aria-label={fieldProps.label} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        wrap
+        label={fieldProps.label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </Field>
   )
 }

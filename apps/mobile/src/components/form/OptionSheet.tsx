@@ -2,14 +2,8 @@ import Check from 'lucide-react-native/icons/check'
 import type { JSX } from 'react'
 import { Icon } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
-import type { Option } from '../ui/option'
+import type { SingleChoiceProps } from '../ui/option'
 import { Sheet } from '../ui/Sheet'
-
-export interface SingleChoiceProps<Value> {
-  readonly options: readonly Option<Value>[]
-  readonly value: Value | null | undefined
-  readonly onChange: (value: Value) => void
-}
 
 interface OptionSheetProps<Value> extends SingleChoiceProps<Value> {
   readonly visible: boolean

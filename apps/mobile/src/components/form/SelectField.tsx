@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react'
+import type { SingleChoiceProps } from '../ui/option'
 import type { FieldProps } from './Field'
-import { OptionSheet, type SingleChoiceProps } from './OptionSheet'
+import { OptionSheet } from './OptionSheet'
 import { PickerField } from './PickerField'
 
 /** One choice from a long list, made in a sheet. */

@@ -26,6 +26,8 @@ export function TextField({
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.secondary}
+        // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+        scrollEnabled={false}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

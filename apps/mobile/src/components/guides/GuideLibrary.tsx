@@ -9,7 +9,7 @@ import { searchGuides } from '@/lib/guide-text'
 import { NearestVetButton } from '../directory/NearestVetButton'
 import { Badge } from '../ui/Badge'
 import { Carousel } from '../ui/Carousel'
-import { Chip } from '../ui/Chip'
+import { ChipGroup } from '../ui/ChipGroup'
 import { EmptyState } from '../ui/EmptyState'
 import { Column, Row } from '../ui/Layout'
 import { Notice } from '../ui/Notice'
@@ -67,6 +67,12 @@ export function GuideLibrary(): JSX.Element {
     ({ category }) => !selectedCategory || category === selectedCategory,
   )
 
+  const categoryOptions = GUIDE_CATEGORIES.map((value) => ({
+    value,
+    label: t(`learn.guides.categories.${value}`),
+    icon: CATEGORY_STYLES[value].icon,
+  }))
+
   function clearFilters(): void {
     setSearchText('')
     setSelectedCategory(undefined)
@@ -76,20 +82,14 @@ export function GuideLibrary(): JSX.Element {
     <>
       <Column gap="xs">
         <SearchField label={t('learn.guides.search')} value={searchText} onChange={setSearchText} />
-        <Column role="radiogroup" aria-label={t('learn.guides.category')}>
-          <Carousel gap="sm">
-            {[undefined, ...GUIDE_CATEGORIES].map((category) => (
-              <Chip
-                key={category ?? 'all'}
-                role="radio"
-                label={category ? t(`learn.guides.categories.${category}`) : t('learn.guides.all')}
-                icon={category && CATEGORY_STYLES[category].icon}
-                selected={category === selectedCategory}
-                onPress={() => setSelectedCategory(category)}
-              />
-            ))}
-          </Carousel>
-        </Column>
+        <Carousel>
+          <ChipGroup
+            label={t('learn.guides.category')}
+            options={[{ value: undefined, label: t('learn.guides.all') }, ...categoryOptions]}
+            value={selectedCategory}
+            onChange={setSelectedCategory}
+          />
+        </Carousel>
       </Column>
       {searchText.trim() ? (
         <GuideGrid guides={matches} />

@@ -1,10 +1,10 @@
-import { STATE_NAMES } from '@pulang/shared/geo/states'
 import { AGE_UNITS, DATE_ORDERS, SAME_NAME_ACTIONS } from '@pulang/shared/rules/imports'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ImportPreview, ImportSettings } from '@/hooks/api/use-listing-import'
 import { ChoiceField } from '../form/ChoiceField'
 import { SelectField } from '../form/SelectField'
+import { buildStateOptions } from '../form/common-options'
 import { buildSpeciesOptions } from '../listings/pet-options'
 import { Card } from '../ui/Card'
 import { buildOptions } from '../ui/option'
@@ -70,7 +70,7 @@ export function ImportQuestions({ preview, onChange }: ImportQuestionsProps): JS
       {questions.includes('defaultState') && (
         <SelectField
           label={t('imports.questions.defaultState')}
-          options={buildOptions(STATE_NAMES, (state) => t(`common.states.${state}`))}
+          options={buildStateOptions()}
           value={settings.defaultState}
           onChange={(defaultState) => onChange({ defaultState })}
         />

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next'
 import type { ImportPreview, ListingImport } from '@/hooks/api/use-listing-import'
 import { Button } from '../ui/Button'
 import { Carousel } from '../ui/Carousel'
-import { Chip } from '../ui/Chip'
-import { Row } from '../ui/Layout'
+import { ChipGroup } from '../ui/ChipGroup'
 import { ListGroup } from '../ui/ListGroup'
 import { ListRow } from '../ui/ListRow'
 import { QueryList } from '../ui/QueryList'
 import { Screen } from '../ui/Screen'
+import { buildOptions } from '../ui/option'
 import { ColumnSheet } from './ColumnSheet'
 import { ImportErrorNotice } from './ImportErrorNotice'
 import { ImportQuestions } from './ImportQuestions'
@@ -84,24 +84,22 @@ export function ImportReview({ importer, preview }: ImportReviewProps): JSX.Elem
   const importedCount = rows.length - countRows('skipped')
   const mayDuplicate = questions.includes('sameName') && !preview.settings.sameName
 
+  const groupOptions = buildOptions(
+    ROW_GROUPS.filter((group) => group === selectedGroup || countRows(group) > 0),
+    (group) => `${t(`imports.groups.${group}`)} ${countRows(group)}`,
+  )
+
   const header = (
     <>
       <FileSummary importer={importer} preview={preview} />
       <ImportQuestions preview={preview} onChange={importer.changeSettings} />
       <Carousel>
-        <Row role="radiogroup" aria-label={t('imports.preview.filter')}>
-          {ROW_GROUPS.filter((group) => group === selectedGroup || countRows(group) > 0).map(
-            (group) => (
-              <Chip
-                key={group}
-                role="radio"
-                label={`${t(`imports.groups.${group}`)} ${countRows(group)}`}
-                selected={group === selectedGroup}
-                onPress={() => setSelectedGroup(group)}
-              />
-            ),
-          )}
-        </Row>
+        <ChipGroup
+          label={t('imports.preview.filter')}
+          options={groupOptions}
+          value={selectedGroup}
+          onChange={setSelectedGroup}
+        />
       </Carousel>
     </>
   )

@@ -1,14 +1,15 @@
 import { LISTING_LIMITS } from '@pulang/shared/rules/listing-lifecycle'
-import { MAX_COLOUR_COUNT } from '@pulang/shared/rules/pets'
 import type { JSX } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ListingForm } from '@/lib/listing-form'
-import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { ChoiceField } from '../form/ChoiceField'
 import { Field } from '../form/Field'
 import { FormTextField } from '../form/FormTextField'
 import { Stepper } from '../form/Stepper'
-import { buildColourOptions, buildGenderOptions } from '../listings/pet-options'
+import { buildAnswerOptions } from '../form/common-options'
+import { buildGenderOptions } from '../listings/pet-options'
+import { ColoursField } from '../pet-fields/ColoursField'
 import { AgeField } from './AgeField'
 
 const HEALTH_FIELDS = ['vaccinated', 'spayed'] as const
@@ -17,11 +18,7 @@ const HEALTH_FIELDS = ['vaccinated', 'spayed'] as const
 export function DetailFields({ form }: { readonly form: ListingForm }): JSX.Element {
   const { t } = useTranslation()
   const { control } = form
-  const healthOptions = [
-    { value: true, label: t('common.yes') },
-    { value: false, label: t('common.no') },
-    { value: null, label: t('common.notSure') },
-  ]
+
   return (
     <>
       <AgeField form={form} />
@@ -45,7 +42,7 @@ export function DetailFields({ form }: { readonly form: ListingForm }): JSX.Elem
           render={({ field }) => (
             <ChoiceField
               label={t(`pets.fields.${name}`)}
-              options={healthOptions}
+              options={buildAnswerOptions()}
               value={field.value}
               onChange={field.onChange}
             />
@@ -62,16 +59,7 @@ export function DetailFields({ form }: { readonly form: ListingForm }): JSX.Elem
       <Controller
         control={control}
         name="colours"
-        render={({ field }) => (
-          <MultiChoiceField
-            label={t('pets.fields.colours')}
-            hint={t('listingEditor.coloursHint', { limit: MAX_COLOUR_COUNT })}
-            options={buildColourOptions()}
-            maxCount={MAX_COLOUR_COUNT}
-            values={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        render={({ field }) => <ColoursField values={field.value} onChange={field.onChange} />}
       />
       <Controller
         control={control}

@@ -1,4 +1,4 @@
-import { STATE_NAMES, type StateName } from '@pulang/shared/geo/states'
+import type { StateName } from '@pulang/shared/geo/states'
 import { onlineManager, useMutation } from '@tanstack/react-query'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapPin from 'lucide-react-native/icons/map-pin'
@@ -20,12 +20,12 @@ import {
 import { locateDevice, readDevicePoint } from '@/services/device-location'
 import { SelectField } from '../form/SelectField'
 import { TextField } from '../form/TextField'
+import { buildStateOptions } from '../form/common-options'
 import { LocationProblemNotice } from '../location/LocationProblemNotice'
 import { Button } from '../ui/Button'
 import { ListGroup } from '../ui/ListGroup'
 import { ListRow } from '../ui/ListRow'
 import { Notice } from '../ui/Notice'
-import { buildOptions } from '../ui/option'
 
 const LOCATION_FIELDS = ['state', 'city', 'lat', 'lng'] as const
 
@@ -108,7 +108,7 @@ export function LocationFields({
       <SelectField<StateName | null>
         label={t('pets.fields.state')}
         error={error}
-        options={buildOptions(STATE_NAMES, (name) => t(`common.states.${name}`))}
+        options={buildStateOptions()}
         value={state}
         onChange={(nextState) => setLocation(applyState(location, nextState, towns))}
       />

@@ -1,11 +1,11 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
-import { STATE_NAMES } from '@pulang/shared/geo/states'
 import { AGE_BANDS } from '@pulang/shared/rules/age'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ChoiceField } from '../form/ChoiceField'
 import { SelectField } from '../form/SelectField'
 import { SwitchField } from '../form/SwitchField'
+import { buildStateOptions } from '../form/common-options'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { Column } from '../ui/Layout'
@@ -31,7 +31,6 @@ export function FilterSheet({
   const { t } = useTranslation()
   const anyOption = { value: undefined, label: t('common.any') }
   const ageOptions = buildOptions(AGE_BANDS, (band) => t(`pets.ageBands.${band}`))
-  const stateOptions = buildOptions(STATE_NAMES, (state) => t(`common.states.${state}`))
   const footer = (
     <ButtonRow>
       <Button variant="outline" label={t('listings.browse.clearFilters')} onPress={onClear} />
@@ -61,7 +60,7 @@ export function FilterSheet({
       />
       <SelectField
         label={t('pets.fields.state')}
-        options={[anyOption, ...stateOptions]}
+        options={[anyOption, ...buildStateOptions()]}
         value={filters.state}
         onChange={(state) => onChange({ state })}
       />

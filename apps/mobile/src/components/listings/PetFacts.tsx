@@ -8,7 +8,7 @@ import Syringe from 'lucide-react-native/icons/syringe'
 import VenusAndMars from 'lucide-react-native/icons/venus-and-mars'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { formatAge } from '@/lib/format'
+import { formatAge, formatAnswer } from '@/lib/format'
 import { Card } from '../ui/Card'
 import { Fact } from '../ui/Fact'
 import { Row } from '../ui/Layout'
@@ -16,10 +16,7 @@ import { Row } from '../ui/Layout'
 export function PetFacts({ listing }: { readonly listing: PublicListing }): JSX.Element {
   const { t } = useTranslation()
   const { ageMonths, vaccinated, spayed, feeSen } = listing
-  const notSure = t('common.notSure')
   const colours = listing.colours.map((colour) => t(`pets.colours.${colour}`)).join(', ')
-  const formatAnswer = (answer: boolean | null): string =>
-    answer === null ? notSure : t(answer ? 'common.yes' : 'common.no')
 
   return (
     <Card>
@@ -27,7 +24,7 @@ export function PetFacts({ listing }: { readonly listing: PublicListing }): JSX.
         <Fact
           icon={Cake}
           label={t('pets.fields.age')}
-          value={ageMonths === null ? notSure : formatAge(ageMonths)}
+          value={ageMonths === null ? t('common.notSure') : formatAge(ageMonths)}
         />
         <Fact
           icon={VenusAndMars}

@@ -1,11 +1,4 @@
-import {
-  COLOURS,
-  GENDERS,
-  SPECIES,
-  type Colour,
-  type Gender,
-  type Species,
-} from '@pulang/shared/rules/pets'
+import { GENDERS, SPECIES, type Gender, type Species } from '@pulang/shared/rules/pets'
 import { t } from 'i18next'
 import type { LucideIcon } from 'lucide-react-native'
 import Bird from 'lucide-react-native/icons/bird'
@@ -33,8 +26,4 @@ export function buildSpeciesOptions(): Option<Species>[] {
 
 export function buildGenderOptions(): Option<Gender>[] {
   return buildOptions(GENDERS, (gender) => t(`pets.gender.${gender}`))
-}
-
-export function buildColourOptions(): Option<Colour>[] {
-  return buildOptions(COLOURS, (colour) => t(`pets.colours.${colour}`))
 }

@@ -9,7 +9,7 @@ import { useCreatePlace, useDeletePlace, useUpdatePlace } from '@/hooks/api/use-
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { usePlaceForm } from '@/hooks/use-place-form'
 import { generateId } from '@/lib/id'
-import { requestConfirmation, showToast } from '@/store/overlay-store'
+import { confirmDeletion, showToast } from '@/store/overlay-store'
 import { formatService } from '../directory/place-appearance'
 import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
 import { FormTextField } from '../form/FormTextField'
@@ -44,13 +44,11 @@ export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
     else createPlace.mutate({ body: { ...fields, id } }, { onSuccess })
   })
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('manage.places.deleteTitle'),
-      message: t('manage.places.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('manage.places.deleteTitle'),
+      t('manage.places.deleteBody'),
+    )
     const returnToList = (): void => navigation.dispatch(StackActions.popTo('ManagePlaces'))
     if (isConfirmed) {
       deletePlace.mutate({ params: { id } }, { onSuccess: () => leaveWithoutPrompt(returnToList) })
@@ -109,7 +107,7 @@ export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
           icon={Trash2}
           label={t('manage.places.delete')}
           loading={deletePlace.isPending}
-          onPress={confirmDeletion}
+          onPress={handleDelete}
         />
       )}
     </ScrollScreen>

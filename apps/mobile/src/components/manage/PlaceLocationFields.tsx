@@ -1,5 +1,4 @@
 import { geoApi } from '@pulang/shared/contracts/geo'
-import { STATE_NAMES } from '@pulang/shared/geo/states'
 import { useEffect, type JSX } from 'react'
 import { Controller, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,8 +7,8 @@ import { formatCoordinates, parseCoordinates, type PlaceFormState } from '@/hook
 import { useUserLocation } from '@/store/preferences-store'
 import { FormTextField } from '../form/FormTextField'
 import { SelectField } from '../form/SelectField'
+import { buildStateOptions } from '../form/common-options'
 import { PinField } from '../map/PinField'
-import { buildOptions } from '../ui/option'
 
 export function PlaceLocationFields({ form }: { readonly form: PlaceFormState }): JSX.Element {
   const { t } = useTranslation()
@@ -68,7 +67,7 @@ export function PlaceLocationFields({ form }: { readonly form: PlaceFormState })
           <SelectField
             label={t('pets.fields.state')}
             error={fieldState.error?.message}
-            options={buildOptions(STATE_NAMES, (state) => t(`common.states.${state}`))}
+            options={buildStateOptions()}
             value={field.value}
             onChange={field.onChange}
           />

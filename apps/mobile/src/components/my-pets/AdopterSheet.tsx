@@ -10,10 +10,10 @@ import { Avatar } from '../ui/Avatar'
 import { Button } from '../ui/Button'
 import { ListRow } from '../ui/ListRow'
 import { Notice } from '../ui/Notice'
+import { SelectionMark } from '../ui/SelectionMark'
 import { Sheet } from '../ui/Sheet'
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton'
 import { Text } from '../ui/Text'
-import { SelectionMark } from './SelectionMark'
 
 /** The choice for an adopter who is not among the enquirers. */
 const OTHER_ADOPTER = 'other'

@@ -3,8 +3,8 @@ import { LISTING_STATUSES, type OwnListingGroup } from '@pulang/shared/rules/lis
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Carousel } from '../ui/Carousel'
-import { Chip } from '../ui/Chip'
-import { Row } from '../ui/Layout'
+import { ChipGroup } from '../ui/ChipGroup'
+import { buildOptions } from '../ui/option'
 
 const GROUP_ORDER = [
   undefined,
@@ -34,17 +34,15 @@ export function GroupChips({ counts, value, onChange }: GroupChipsProps): JSX.El
   const groups = GROUP_ORDER.filter((group) => !group || group === value || counts[group])
   return (
     <Carousel gap="sm">
-      <Row role="radiogroup" aria-label={t('myPets.statusFilter')}>
-        {groups.map((group) => (
-          <Chip
-            key={group ?? 'all'}
-            role="radio"
-            label={`${t(`myPets.groups.${group ?? 'all'}`)} ${countGroup(counts, group)}`}
-            selected={group === value}
-            onPress={() => onChange(group)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={t('myPets.statusFilter')}
+        options={buildOptions(
+          groups,
+          (group) => `${t(`myPets.groups.${group ?? 'all'}`)} ${countGroup(counts, group)}`,
+        )}
+        value={value}
+        onChange={onChange}
+      />
     </Carousel>
   )
 }

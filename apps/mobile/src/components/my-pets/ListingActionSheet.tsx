@@ -19,7 +19,7 @@ import {
   usePendingStatus,
   type OwnerStatusChange,
 } from '@/hooks/api/use-own-listings'
-import { requestConfirmation, showErrorToast } from '@/store/overlay-store'
+import { confirmDeletion, requestConfirmation, showErrorToast } from '@/store/overlay-store'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { AdopterSheet } from './AdopterSheet'
 import { formatMissingRequirements } from './requirement-labels'
@@ -82,12 +82,10 @@ export function ListingActionSheet({
   }
 
   async function deleteListing(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('myPets.deleteTitle', { name }),
-      message: t('myPets.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+    const isConfirmed = await confirmDeletion(
+      t('myPets.deleteTitle', { name }),
+      t('myPets.deleteBody'),
+    )
     if (isConfirmed) deletion.mutate({ params: { id } })
   }
 

@@ -21,10 +21,10 @@ import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
 import { Column, Row } from '../ui/Layout'
+import { SelectionMark } from '../ui/SelectionMark'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { formatMissingRequirements } from './requirement-labels'
-import { SelectionMark } from './SelectionMark'
 
 interface NoteProps {
   readonly icon: LucideIcon

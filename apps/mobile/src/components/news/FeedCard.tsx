@@ -2,26 +2,25 @@ import { feedsApi, type Feed } from '@pulang/shared/contracts/news'
 import { useNavigation } from '@react-navigation/native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pause from 'lucide-react-native/icons/pause'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Play from 'lucide-react-native/icons/play'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Rss from 'lucide-react-native/icons/rss'
 import Trash from 'lucide-react-native/icons/trash'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFeedMutation } from '@/hooks/api/use-news'
 import { formatTimeAgo, joinFacts } from '@/lib/format'
 import { translateErrorCode } from '@/lib/request-error'
-import { requestConfirmation } from '@/store/overlay-store'
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
+import { confirmDeletion } from '@/store/overlay-store'
+import type { SheetAction } from '../ui/ActionSheet'
 import { Badge } from '../ui/Badge'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
-import { IconButton } from '../ui/IconButton'
 import { IconTile } from '../ui/IconTile'
 import { Column, Row } from '../ui/Layout'
+import { MenuButton } from '../ui/MenuButton'
 import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 
@@ -43,13 +42,11 @@ function useFeedActions({ id, isEnabled }: Feed): SheetAction[] {
   const updateFeed = useFeedMutation(feedsApi.updateFeed)
   const deleteFeed = useFeedMutation(feedsApi.deleteFeed)
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('learn.manage.feeds.deleteTitle'),
-      message: t('learn.manage.feeds.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('learn.manage.feeds.deleteTitle'),
+      t('learn.manage.feeds.deleteBody'),
+    )
     if (isConfirmed) deleteFeed.mutate({ params: { id } })
   }
 
@@ -64,13 +61,12 @@ function useFeedActions({ id, isEnabled }: Feed): SheetAction[] {
       icon: isEnabled ? Pause : Play,
       onPress: () => updateFeed.mutate({ params: { id }, body: { isEnabled: !isEnabled } }),
     },
-    { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+    { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: handleDelete },
   ]
 }
 
 export function FeedCard({ feed }: FeedProps): JSX.Element {
   const { t } = useTranslation()
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
   const refreshFeed = useFeedMutation(feedsApi.refreshFeed)
   const actions = useFeedActions(feed)
   return (
@@ -83,7 +79,7 @@ export function FeedCard({ feed }: FeedProps): JSX.Element {
             {feed.url}
           </Text>
         </Column>
-        <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
+        <MenuButton title={feed.sourceOrg} actions={actions} />
       </Row>
       <Row wrap>
         <StatusBadge feed={feed} />
@@ -101,12 +97,6 @@ export function FeedCard({ feed }: FeedProps): JSX.Element {
         label={t('learn.manage.feeds.refresh')}
         loading={refreshFeed.isPending}
         onPress={() => refreshFeed.mutate({ params: { id: feed.id } })}
-      />
-      <ActionSheet
-        visible={isMenuOpen}
-        title={feed.sourceOrg}
-        actions={actions}
-        onClose={() => setIsMenuOpen(false)}
       />
     </Card>
   )

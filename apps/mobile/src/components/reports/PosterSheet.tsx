@@ -1,6 +1,5 @@
 import { buildRequestPath } from '@pulang/shared/contracts/endpoint'
 import { reportsApi } from '@pulang/shared/contracts/reports'
-import { LOCALE_NAMES, LOCALES } from '@pulang/shared/rules/locale'
 import { Image } from 'expo-image'
 import ImageIcon from 'lucide-react-native/icons/image'
 import Printer from 'lucide-react-native/icons/printer'
@@ -9,16 +8,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDownload } from '@/hooks/api/use-download'
 import { useIsOnline } from '@/hooks/use-is-online'
-import { translateError } from '@/lib/request-error'
 import { getServerUrl } from '@/lib/server-url'
 import { useLocale } from '@/store/preferences-store'
 import { useColors } from '@/theme/theme'
 import { CARD_SHADOW, radii } from '@/theme/tokens'
 import { ChoiceField } from '../form/ChoiceField'
+import { LANGUAGE_OPTIONS } from '../form/common-options'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { Notice } from '../ui/Notice'
-import { buildOptions } from '../ui/option'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
@@ -64,10 +62,9 @@ export function PosterSheet({ reportId, ...sheetProps }: PosterSheetProps): JSX.
       footer={<ButtonRow>{buttons}</ButtonRow>}
       {...sheetProps}
     >
-      {download.error && <Notice tone="danger" message={translateError(download.error)} />}
       <ChoiceField
         label={t('reports.poster.language')}
-        options={buildOptions(LOCALES, (option) => LOCALE_NAMES[option])}
+        options={LANGUAGE_OPTIONS}
         value={locale}
         onChange={setLocale}
       />

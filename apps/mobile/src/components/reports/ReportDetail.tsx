@@ -3,7 +3,6 @@ import { isPublicReportStatus } from '@pulang/shared/rules/reports'
 import { useNavigation } from '@react-navigation/native'
 import Eye from 'lucide-react-native/icons/eye'
 import HouseHeart from 'lucide-react-native/icons/house-heart'
-import Share2 from 'lucide-react-native/icons/share-2'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { JSX, PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,18 +10,17 @@ import { endReport } from '@/hooks/api/report-writes'
 import { useReportStatus } from '@/hooks/use-report-status'
 import { joinFacts } from '@/lib/format'
 import { formatReportHeadline, formatReportName, formatSeenAgo } from '@/lib/report-text'
-import { shareLink } from '@/services/share-link'
-import { ReportChatButton } from '../chat/ReportChatButton'
+import { OpenChatButton } from '../chat/OpenChatButton'
 import { PhotoCarousel } from '../photos/PhotoCarousel'
 import { PendingWrites } from '../sync/PendingWrites'
 import { FlagButton } from '../trust/FlagButton'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
-import { IconButton } from '../ui/IconButton'
 import { Column } from '../ui/Layout'
 import { ListGroup } from '../ui/ListGroup'
 import { Notice } from '../ui/Notice'
 import { ScrollScreen } from '../ui/Screen'
+import { ShareButton } from '../ui/ShareButton'
 import { Text } from '../ui/Text'
 import { AuthorTools } from './AuthorTools'
 import { PosterRow } from './PosterRow'
@@ -58,24 +56,13 @@ function MainActions({ report }: ReportProps): JSX.Element {
           onPress={() => navigation.navigate('SightingEditor', { id })}
         />
       )}
-      <ReportChatButton
-        reportId={id}
+      <OpenChatButton
+        subjectType="report"
+        id={id}
         label={t(`reports.chat.${kind}`)}
         suggestedText={t(`reports.chat.${kind}Text`)}
       />
     </ButtonRow>
-  )
-}
-
-function ShareButton({ report }: ReportProps): JSX.Element {
-  const { t } = useTranslation()
-  const message = joinFacts([formatReportHeadline(report), report.petName, report.placeLabel])
-  return (
-    <IconButton
-      icon={Share2}
-      label={t('common.share')}
-      onPress={() => shareLink(message, report.shareUrl)}
-    />
   )
 }
 
@@ -86,9 +73,10 @@ export function ReportDetail({ report, children }: PropsWithChildren<ReportProps
   const isOpen = status === 'open'
   // Only the author's response has a version.
   const isAuthor = 'version' in report
+  const shareMessage = joinFacts([formatReportHeadline(report), report.petName, report.placeLabel])
   const actions = (
     <>
-      {isPublicReportStatus(status) && <ShareButton report={report} />}
+      {isPublicReportStatus(status) && <ShareButton message={shareMessage} url={report.shareUrl} />}
       {isOpen && isAuthor && <ReportMenu report={report} />}
     </>
   )

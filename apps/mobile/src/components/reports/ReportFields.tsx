@@ -1,19 +1,16 @@
 import type { Point } from '@pulang/shared/geo/distance'
-import { MAX_COLOUR_COUNT } from '@pulang/shared/rules/pets'
 import { CUSTODIES, REPORT_LIMITS, type ReportKind } from '@pulang/shared/rules/reports'
 import type { JSX } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ReportFormValues, ValidReportForm } from '@/lib/report-form'
-import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { ChoiceField } from '../form/ChoiceField'
 import { DateTimeField } from '../form/DateTimeField'
 import { FormTextField } from '../form/FormTextField'
-import {
-  buildColourOptions,
-  buildGenderOptions,
-  buildSpeciesOptions,
-} from '../listings/pet-options'
+import { buildGenderOptions } from '../listings/pet-options'
 import { PinField } from '../map/PinField'
+import { ColoursField } from '../pet-fields/ColoursField'
+import { SpeciesField } from '../pet-fields/SpeciesField'
 import { PhotoField } from '../photos/PhotoField'
 import { buildOptions } from '../ui/option'
 
@@ -38,20 +35,13 @@ export function AnimalFields({ control, kind }: FieldsProps): JSX.Element {
         value={photos.field.value}
         onChange={photos.field.onChange}
       />
-      <ChoiceField
-        label={t('pets.fields.species')}
+      <SpeciesField
         error={species.fieldState.error && t('reports.editor.speciesError')}
-        options={buildSpeciesOptions()}
+
         value={species.field.value}
         onChange={species.field.onChange}
       />
-      <MultiChoiceField
-        label={t('reports.editor.colours', { limit: MAX_COLOUR_COUNT })}
-        options={buildColourOptions()}
-        maxCount={MAX_COLOUR_COUNT}
-        values={colours.field.value}
-        onChange={colours.field.onChange}
-      />
+      <ColoursField values={colours.field.value} onChange={colours.field.onChange} />
       <ChoiceField
         label={t('pets.fields.gender')}
         options={buildGenderOptions()}

@@ -1,13 +1,11 @@
 import type { Species } from '@pulang/shared/rules/pets'
 import { REPORT_KINDS, type RadiusKm, type ReportKind } from '@pulang/shared/rules/reports'
-import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { OptionSheet, type SingleChoiceProps } from '../form/OptionSheet'
+import { SelectChip } from '../form/SelectChip'
 import { buildSpeciesOptions } from '../listings/pet-options'
 import { LocationChip } from '../location/LocationChip'
 import { Carousel } from '../ui/Carousel'
-import { Chip } from '../ui/Chip'
 import { buildOptions } from '../ui/option'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { buildRadiusOptions } from './report-options'
@@ -16,31 +14,6 @@ export interface ReportFilters {
   radiusKm: RadiusKm
   kind?: ReportKind
   species?: Species
-}
-
-function SelectChip<Value>({
-  title,
-  ...choiceProps
-}: SingleChoiceProps<Value> & { readonly title: string }): JSX.Element {
-  const [isOpen, setIsOpen] = useState(false)
-  const label = choiceProps.options.find(({ value }) => value === choiceProps.value)?.label ?? title
-  return (
-    <>
-      <Chip
-        label={choiceProps.value === undefined ? title : label}
-        aria-label={`${title}: ${label}`}
-        selected={choiceProps.value !== undefined}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        visible={isOpen}
-        title={title}
-        onClose={() => setIsOpen(false)}
-        {...choiceProps}
-      />
-    </>
-  )
 }
 
 interface ReportFilterBarProps {
@@ -69,6 +42,7 @@ export function ReportFilterBar({ filters, onChange }: ReportFilterBarProps): JS
         />
         <SelectChip
           title={t('pets.fields.species')}
+          placeholder={t('pets.fields.species')}
           options={[{ value: undefined, label: t('common.any') }, ...buildSpeciesOptions()]}
           value={filters.species}
           onChange={(species) => onChange({ ...filters, species })}

@@ -2,19 +2,17 @@ import type { OwnReport } from '@pulang/shared/contracts/reports'
 import { useNavigation } from '@react-navigation/native'
 import Archive from 'lucide-react-native/icons/archive'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { endReport, extendReport } from '@/hooks/api/report-writes'
 import { formatReportName } from '@/lib/report-text'
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
-import { IconButton } from '../ui/IconButton'
+import type { SheetAction } from '../ui/ActionSheet'
+import { MenuButton } from '../ui/MenuButton'
 
 export function ReportMenu({ report }: { readonly report: OwnReport }): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [isOpen, setIsOpen] = useState(false)
   const actions: SheetAction[] = [
     {
       icon: Pencil,
@@ -33,15 +31,5 @@ export function ReportMenu({ report }: { readonly report: OwnReport }): JSX.Elem
       onPress: () => endReport(report, 'closed'),
     },
   ]
-  return (
-    <>
-      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        visible={isOpen}
-        title={formatReportName(report)}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  )
+  return <MenuButton title={formatReportName(report)} actions={actions} />
 }

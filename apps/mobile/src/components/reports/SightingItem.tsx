@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { useApiMutation } from '@/hooks/api/use-api'
 import { formatDateTime, formatTimeAgo, joinFacts } from '@/lib/format'
 import { openDirections } from '@/services/place-links'
-import { requestConfirmation } from '@/store/overlay-store'
+import { confirmDeletion } from '@/store/overlay-store'
 import { useColors } from '@/theme/theme'
 import { radii, spacing } from '@/theme/tokens'
 import { PhotoImage } from '../photos/PhotoImage'
@@ -32,13 +32,11 @@ export function SightingItem({ reportId, sighting, isSelected }: SightingItemPro
     invalidates: [sightingsApi.listSightings],
   })
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('reports.sightings.removeTitle'),
-      message: t('reports.sightings.removeBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('reports.sightings.removeTitle'),
+      t('reports.sightings.removeBody'),
+    )
     if (isConfirmed) removal.mutate({ params: { id: reportId, sightingId: sighting.id } })
   }
 
@@ -60,7 +58,7 @@ export function SightingItem({ reportId, sighting, isSelected }: SightingItemPro
             icon={Trash}
             tone="secondary"
             label={t('common.removeItem', { name: placeLabel })}
-            onPress={confirmRemoval}
+            onPress={handleDelete}
             style={styles.remove}
           />
         </Row>

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query'
 import { useState, type JSX, type PropsWithChildren, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -8,11 +7,9 @@ import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Column, Row } from '../ui/Layout'
 import { buildOptions } from '../ui/option'
-import { QueryFallback } from '../ui/QueryView'
 import { ScrollScreen } from '../ui/Screen'
 import { useScreenLayout } from '../ui/screen-layout'
 import { SegmentedControl } from '../ui/SegmentedControl'
-import { RowsSkeleton } from '../ui/Skeleton'
 import { Text } from '../ui/Text'
 
 const MIN_SPLIT_WIDTH = 800
@@ -88,26 +85,6 @@ export function EditorScreen({
   return (
     <ScrollScreen width="wide" title={title} footer={saveButton}>
       <Panes pane={pane} onPaneChange={setPane} {...paneProps} />
-    </ScrollScreen>
-  )
-}
-
-interface EditorLoaderProps<Data> {
-  readonly title: string
-  readonly query: UseQueryResult<Data>
-  readonly children: (data: Data) => JSX.Element
-}
-
-/** Waits for the server's current record, so that an edit never starts from a cached one. */
-export function EditorLoader<Data>({
-  title,
-  query,
-  children,
-}: EditorLoaderProps<Data>): JSX.Element {
-  if (query.data && query.isFetchedAfterMount) return children(query.data)
-  return (
-    <ScrollScreen width="wide" title={title}>
-      <QueryFallback query={query} skeleton={<RowsSkeleton />} />
     </ScrollScreen>
   )
 }

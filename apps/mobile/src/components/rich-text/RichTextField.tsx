@@ -20,6 +20,7 @@ export function RichTextField<Values extends FieldValues>(
   return (
     <FormTextField
       multiline
+      scrollEnabled
       label={t('learn.manage.body')}
       hint={t('learn.manage.bodyHint')}
       style={{ height }}

@@ -1,21 +1,32 @@
-import type { JSX } from 'react'
+import { useEffect, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useOverlayStore } from '@/store/overlay-store'
+import { AccessibilityInfo } from 'react-native'
+import { dismissToast, useOverlayStore } from '@/store/overlay-store'
 import { NotificationBanner } from '../notifications/NotificationBanner'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
-import { Toast } from './Toast'
+import { ToastLayer } from '../ui/ToastLayer'
+
+const TOAST_DURATION_MS = 4000
 
 /** Draws what `showBanner`, `showToast` and `requestConfirmation` ask for. */
 export function OverlayHost(): JSX.Element {
   const { t } = useTranslation()
   const { banner, toast, confirmation } = useOverlayStore()
+
+  useEffect(() => {
+    if (!toast) return
+    AccessibilityInfo.announceForAccessibility(toast.message)
+    const timer = setTimeout(dismissToast, TOAST_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [toast])
+
   return (
     <>
       {banner && <NotificationBanner banner={banner} />}
-      {toast && <Toast key={toast.id} message={toast.message} />}
+      <ToastLayer />
       {confirmation && (
         <Sheet visible title={confirmation.title} onClose={() => confirmation.resolve(false)}>
           <Text tone="secondary">{confirmation.message}</Text>

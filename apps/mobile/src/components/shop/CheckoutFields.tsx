@@ -1,5 +1,4 @@
 import { receiptEmailSchema, shippingSchema } from '@pulang/shared/contracts/orders'
-import { STATE_NAMES } from '@pulang/shared/geo/states'
 import type { JSX } from 'react'
 import { Controller, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,8 +8,8 @@ import { useCapabilities } from '@/hooks/api/use-platform'
 import { useCurrentUser } from '@/store/session-store'
 import { FormTextField } from '../form/FormTextField'
 import { SelectField } from '../form/SelectField'
+import { buildStateOptions } from '../form/common-options'
 import { Column, Row } from '../ui/Layout'
-import { buildOptions } from '../ui/option'
 
 export const checkoutSchema = shippingSchema.extend({
   receiptEmail: receiptEmailSchema.or(z.literal('')),
@@ -24,7 +23,6 @@ export function CheckoutFields({ control }: CheckoutFieldsProps): JSX.Element {
   const { t } = useTranslation()
   const isMobileAccount = useCurrentUser()?.phoneVerified
   const canSendMail = useCapabilities().data?.mail
-  const stateOptions = buildOptions(STATE_NAMES, (state) => t(`common.states.${state}`))
   return (
     <>
       <FormTextField
@@ -85,7 +83,7 @@ export function CheckoutFields({ control }: CheckoutFieldsProps): JSX.Element {
           <SelectField
             label={t('pets.fields.state')}
             error={fieldState.error?.message}
-            options={stateOptions}
+            options={buildStateOptions()}
             value={field.value}
             onChange={field.onChange}
           />

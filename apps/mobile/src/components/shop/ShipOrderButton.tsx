@@ -4,17 +4,15 @@ import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useOrderAction } from '@/hooks/api/use-orders'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { translateError } from '@/lib/request-error'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
-import { Notice } from '../ui/Notice'
 import { Sheet } from '../ui/Sheet'
 
 /** The form's state lives outside the sheet, so closing the sheet keeps what was typed. */
 export function ShipOrderButton({ order }: { readonly order: Order }): JSX.Element {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
-  const { mutate, isPending, error } = useOrderAction('shipOrder')
+  const { mutate, isPending } = useOrderAction('shipOrder')
   const { control, handleSubmit } = useZodForm(shipmentSchema, {
     courier: order.courier ?? '',
     trackingNumber: order.trackingNumber ?? '',
@@ -59,7 +57,6 @@ export function ShipOrderButton({ order }: { readonly order: Order }): JSX.Eleme
           label={t('shop.manageOrders.courier')}
           autoCapitalize="words"
         />
-        {error && <Notice tone="danger" message={translateError(error)} />}
       </Sheet>
     </>
   )

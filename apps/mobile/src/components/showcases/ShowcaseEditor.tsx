@@ -5,7 +5,6 @@ import {
   type Showcase,
 } from '@pulang/shared/contracts/showcases'
 import { LISTING_LIMITS } from '@pulang/shared/rules/listing-lifecycle'
-import { MAX_COLOUR_COUNT } from '@pulang/shared/rules/pets'
 import { isFuture } from 'date-fns/isFuture'
 import { parseISO } from 'date-fns/parseISO'
 import type { JSX } from 'react'
@@ -17,11 +16,12 @@ import { useDraftForm } from '@/hooks/use-draft-form'
 import type { DraftPhoto } from '@/lib/draft-photo'
 import { buildRequest } from '@/lib/queued-write'
 import { PhotoAssistant } from '../assistant/PhotoAssistant'
-import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { ChoiceField } from '../form/ChoiceField'
 import { DateTimeField } from '../form/DateTimeField'
 import { FormTextField } from '../form/FormTextField'
-import { buildColourOptions, buildGenderOptions } from '../listings/pet-options'
-import { SpeciesField } from '../listing-editor/SpeciesField'
+import { buildGenderOptions } from '../listings/pet-options'
+import { ColoursField } from '../pet-fields/ColoursField'
+import { SpeciesField } from '../pet-fields/SpeciesField'
 import { PhotoField } from '../photos/PhotoField'
 import { RestoredDraftNotice } from '../sync/RestoredDraftNotice'
 import { Button } from '../ui/Button'
@@ -147,13 +147,7 @@ export function ShowcaseEditor({ title, showcase, onSaved }: ShowcaseEditorProps
         label={t('pets.fields.breed')}
         autoCapitalize="words"
       />
-      <MultiChoiceField
-        label={t('pets.fields.colours')}
-        options={buildColourOptions()}
-        maxCount={MAX_COLOUR_COUNT}
-        values={colours.value}
-        onChange={colours.onChange}
-      />
+      <ColoursField values={colours.value} onChange={colours.onChange} />
     </ScrollScreen>
   )
 }

@@ -8,7 +8,7 @@ import { SHOWCASE_READ_ENDPOINTS, useDeleteShowcase } from '@/hooks/api/use-show
 import { usePendingPreview } from '@/hooks/use-pending-writes'
 import { buildRequest } from '@/lib/queued-write'
 import { enqueueWrite } from '@/services/queue/draft-queue'
-import { requestConfirmation, showErrorToast } from '@/store/overlay-store'
+import { confirmDeletion, showErrorToast } from '@/store/overlay-store'
 import { SwitchField } from '../form/SwitchField'
 import { Card } from '../ui/Card'
 import { ListGroup } from '../ui/ListGroup'
@@ -43,13 +43,11 @@ export function ShowcaseOwnerActions({
     }).catch(showErrorToast)
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('showcase.deleteTitle', { name }),
-      message: t('showcase.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('showcase.deleteTitle', { name }),
+      t('showcase.deleteBody'),
+    )
     if (isConfirmed) deletion.mutate({ params: { id } })
   }
 
@@ -78,7 +76,7 @@ export function ShowcaseOwnerActions({
           title={t('showcase.delete')}
           trailing={null}
           disabled={deletion.isPending}
-          onPress={confirmDeletion}
+          onPress={handleDelete}
         />
       </ListGroup>
     </>

@@ -1,14 +1,25 @@
+import { useIsFocused } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, type JSX, type PropsWithChildren, type ReactNode } from 'react'
+import { useEffect, useId, type JSX, type PropsWithChildren, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { registerSheet } from '@/store/overlay-store'
 import { useColors } from '@/theme/theme'
 import { maxWidths, radii, spacing, springs } from '@/theme/tokens'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { Text } from './Text'
+import { ToastLayer } from './ToastLayer'
 
 const ENTRY_OFFSET = 320
 
@@ -63,18 +74,34 @@ function SheetPanel({ title, onClose, flush, tall, footer, children }: SheetProp
 export function Sheet(props: SheetProps): JSX.Element {
   const { visible, title, onClose, onDismiss } = props
   const backgroundColor = useColors().scrim
+  const insets = useSafeAreaInsets()
+  const sheetId = useId()
+  // A native modal would stay above a screen that a link, a push or an expired session opens.
+  const isShown = useIsFocused() && visible
+
+  useEffect(() => {
+    if (!isShown) return
+    // The sheet cannot measure a keyboard that is already open, and would be covered by it.
+    if (Keyboard.isVisible()) Keyboard.dismiss()
+    return registerSheet(sheetId)
+  }, [isShown, sheetId])
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      visible={visible}
+      visible={isShown}
       aria-label={title}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { backgroundColor }]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -83,6 +110,7 @@ export function Sheet(props: SheetProps): JSX.Element {
         />
         <SheetPanel {...props} />
       </KeyboardAvoidingView>
+      <ToastLayer sheetId={sheetId} />
     </Modal>
   )
 }

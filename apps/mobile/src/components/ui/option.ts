@@ -6,6 +6,12 @@ export interface Option<Value> {
   readonly icon?: LucideIcon
 }
 
+export interface SingleChoiceProps<Value> {
+  readonly options: readonly Option<Value>[]
+  readonly value: Value | null | undefined
+  readonly onChange: (value: Value) => void
+}
+
 export function buildOptions<Value>(
   values: readonly Value[],
   getLabel: (value: Value) => string,

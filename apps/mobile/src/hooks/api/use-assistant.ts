@@ -19,7 +19,7 @@ export function useAiQuota(): AiQuota | undefined {
   return selectCurrentQuota(useApiQuery(assistantApi.getQuota, {}).data)
 }
 
-/** Shows no toast, which an open sheet would cover; the caller displays `error`. */
+/** Shows no toast; the caller displays `error` beside its retry button. */
 export function useAiMutation<E extends Endpoint>(endpoint: E): ApiMutation<E> {
   return useMutation({ mutationFn: (input: EndpointInput<E>) => callAiEndpoint(endpoint, input) })
 }

@@ -6,9 +6,8 @@ import { ConversationGroupCard } from '@/components/chat/ConversationGroupCard'
 import { InboxMenu } from '@/components/chat/InboxMenu'
 import { PinnedSubject } from '@/components/chat/PinnedSubject'
 import { UnsentEnquiryNotice } from '@/components/chat/UnsentEnquiryNotice'
-import { Chip } from '@/components/ui/Chip'
+import { ChipGroup } from '@/components/ui/ChipGroup'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
-import { Row } from '@/components/ui/Layout'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
@@ -96,21 +95,16 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): JSX.Element {
           onChange={setLayout}
         />
       )}
-      <Row wrap role="radiogroup" aria-label={t('chat.inbox.filter')}>
-        <Chip
-          role="radio"
-          label={t('chat.inbox.all')}
-          selected={!needsReply}
-          onPress={() => setNeedsReply(false)}
-        />
-        <Chip
-          role="radio"
-          icon={Reply}
-          label={t('chat.inbox.needsReply')}
-          selected={needsReply}
-          onPress={() => setNeedsReply(true)}
-        />
-      </Row>
+      <ChipGroup
+        wrap
+        label={t('chat.inbox.filter')}
+        options={[
+          { value: false, label: t('chat.inbox.all') },
+          { value: true, label: t('chat.inbox.needsReply'), icon: Reply },
+        ]}
+        value={needsReply}
+        onChange={setNeedsReply}
+      />
       {!subjectId && <UnsentEnquiryNotice />}
     </>
   )

@@ -1,18 +1,16 @@
 import Images from 'lucide-react-native/icons/images'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { ImportedPhotoRow } from '@/components/imports/ImportedPhotoRow'
 import { toLocalQuery } from '@/components/imports/local-query'
 import { MyPetsButton } from '@/components/imports/MyPetsButton'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
+import { ProgressBar } from '@/components/ui/ProgressBar'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { usePhotoImport, type ImportedPhoto } from '@/hooks/api/use-photo-import'
-import { useColors } from '@/theme/theme'
-import { radii, spacing } from '@/theme/tokens'
 
 function hasProblem({ listing, outcome = 'added' }: ImportedPhoto): boolean {
   return !listing || outcome !== 'added'
@@ -25,7 +23,6 @@ interface UploadProgressProps {
 
 function UploadProgress({ photos, isUploading }: UploadProgressProps): JSX.Element {
   const { t } = useTranslation()
-  const colors = useColors()
   const matched = photos.filter(({ listing }) => listing).length
   const added = photos.filter(({ outcome }) => outcome === 'added').length
   const hasStarted = isUploading || photos.some(({ outcome }) => outcome)
@@ -36,11 +33,7 @@ function UploadProgress({ photos, isUploading }: UploadProgressProps): JSX.Eleme
           ? t('imports.photos.progress', { added, total: matched })
           : t('imports.photos.matched', { matched, total: photos.length })}
       </Text>
-      {hasStarted && (
-        <View style={[styles.track, { backgroundColor: colors.skeleton }]}>
-          <View style={{ width: `${(100 * added) / matched}%`, backgroundColor: colors.success }} />
-        </View>
-      )}
+      {hasStarted && <ProgressBar progress={added / matched} />}
       {isUploading && (
         <Text variant="small" tone="secondary">
           {t('imports.photos.keepOpen')}
@@ -100,12 +93,3 @@ export function ImportPhotosScreen(): JSX.Element {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-    height: spacing.sm,
-    borderRadius: radii.round,
-    overflow: 'hidden',
-  },
-})

@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EditorLoader } from '@/components/form/EditorLoader'
 import { ArticleEditor } from '@/components/news/ArticleEditor'
-import { EditorLoader } from '@/components/rich-text/EditorScreen'
 import { useManagedArticle } from '@/hooks/api/use-news'
 import type { ScreenProps } from '@/lib/navigation'
 

@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EditorLoader } from '@/components/form/EditorLoader'
 import { GuideEditor } from '@/components/guides/GuideEditor'
-import { EditorLoader } from '@/components/rich-text/EditorScreen'
 import { useManagedGuide } from '@/hooks/api/use-guides'
 import type { ScreenProps } from '@/lib/navigation'
 

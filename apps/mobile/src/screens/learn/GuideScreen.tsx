@@ -1,21 +1,19 @@
 import Languages from 'lucide-react-native/icons/languages'
-import Share2 from 'lucide-react-native/icons/share-2'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { NearestVetButton } from '@/components/directory/NearestVetButton'
 import { GuideContent } from '@/components/guides/GuideContent'
 import { GuideGrid } from '@/components/guides/GuideGrid'
-import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { QueryFallback } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { Section } from '@/components/ui/Section'
+import { ShareButton } from '@/components/ui/ShareButton'
 import { DetailSkeleton } from '@/components/ui/Skeleton'
 import { useGuides } from '@/hooks/api/use-guides'
 import type { ScreenProps } from '@/lib/navigation'
 import { RequestError } from '@/lib/request-error'
 import { getServerUrl } from '@/lib/server-url'
-import { shareLink } from '@/services/share-link'
 import { useLocale } from '@/store/preferences-store'
 
 const MAX_RELATED_COUNT = 4
@@ -41,11 +39,7 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): JSX.Element {
     (other) => other !== guide && other.category === guide.category,
   )
   const shareButton = (
-    <IconButton
-      icon={Share2}
-      label={t('common.share')}
-      onPress={() => shareLink(guide.title, `${getServerUrl()}/guides/${guide.slug}`)}
-    />
+    <ShareButton message={guide.title} url={`${getServerUrl()}/guides/${guide.slug}`} />
   )
   return (
     <ScrollScreen

@@ -13,10 +13,11 @@ import { SaveSearchNotice } from '@/components/listings/SaveSearchNotice'
 import { LocationChip } from '@/components/location/LocationChip'
 import { Carousel } from '@/components/ui/Carousel'
 import { Chip } from '@/components/ui/Chip'
+import { ChipGroup } from '@/components/ui/ChipGroup'
 import { IconButton } from '@/components/ui/IconButton'
-import { Row } from '@/components/ui/Layout'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
+import { buildOptions } from '@/components/ui/option'
 import { useBrowseListings } from '@/hooks/api/use-listings'
 import { useBrowseFilters } from '@/hooks/use-browse-filters'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
@@ -75,17 +76,12 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): JSX.Element {
             onPress={() => changeFilters({ [name]: undefined })}
           />
         ))}
-        <Row role="radiogroup" aria-label={t('listings.browse.sort')}>
-          {SORT_ORDERS.map((order) => (
-            <Chip
-              key={order}
-              role="radio"
-              label={t(`listings.browse.${order}`)}
-              selected={order === sort}
-              onPress={() => setSort(order)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t('listings.browse.sort')}
+          options={buildOptions(SORT_ORDERS, (order) => t(`listings.browse.${order}`))}
+          value={sort}
+          onChange={setSort}
+        />
         <LocationChip />
       </Carousel>
     </>

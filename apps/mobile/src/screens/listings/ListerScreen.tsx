@@ -1,17 +1,15 @@
-import Share2 from 'lucide-react-native/icons/share-2'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListerCard } from '@/components/listings/ListerCard'
 import { PetGrid } from '@/components/listings/PetGrid'
 import { AccountStandingButton } from '@/components/trust/AccountStandingButton'
-import { IconButton } from '@/components/ui/IconButton'
 import { getVisibleData, QueryFallback } from '@/components/ui/QueryView'
 import { Screen, ScrollScreen } from '@/components/ui/Screen'
+import { ShareButton } from '@/components/ui/ShareButton'
 import { RowsSkeleton } from '@/components/ui/Skeleton'
 import { useLister, useListerListings } from '@/hooks/api/use-listers'
 import { useOpenBrowse } from '@/hooks/use-open-browse'
 import type { ScreenProps } from '@/lib/navigation'
-import { shareLink } from '@/services/share-link'
 
 export function ListerScreen({ route }: ScreenProps<'Lister'>): JSX.Element {
   const { t } = useTranslation()
@@ -36,11 +34,7 @@ export function ListerScreen({ route }: ScreenProps<'Lister'>): JSX.Element {
       actions={
         <>
           <AccountStandingButton userId={lister.id} />
-          <IconButton
-            icon={Share2}
-            label={t('common.share')}
-            onPress={() => shareLink(shareMessage, lister.shareUrl)}
-          />
+          <ShareButton message={shareMessage} url={lister.shareUrl} />
         </>
       }
     >

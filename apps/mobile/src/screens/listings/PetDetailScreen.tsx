@@ -1,7 +1,6 @@
 import type { PublicListing } from '@pulang/shared/contracts/listings'
 import { acceptsEnquiries, isPublicStatus } from '@pulang/shared/rules/listing-lifecycle'
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import Share2 from 'lucide-react-native/icons/share-2'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,13 +10,12 @@ import { PetProfile } from '@/components/listings/PetProfile'
 import { OwnerActions } from '@/components/my-pets/OwnerActions'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { FlagButton } from '@/components/trust/FlagButton'
-import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { ShareButton } from '@/components/ui/ShareButton'
 import { useListing } from '@/hooks/api/use-listings'
 import type { ScreenProps } from '@/lib/navigation'
-import { shareLink } from '@/services/share-link'
 import { useCurrentUser } from '@/store/session-store'
 
 function HeaderActions({ listing }: { readonly listing: PublicListing }): JSX.Element {
@@ -25,11 +23,7 @@ function HeaderActions({ listing }: { readonly listing: PublicListing }): JSX.El
   const shareMessage = t('listings.detail.shareMessage', { name: listing.name })
   return (
     <>
-      <IconButton
-        icon={Share2}
-        label={t('common.share')}
-        onPress={() => shareLink(shareMessage, listing.shareUrl)}
-      />
+      <ShareButton message={shareMessage} url={listing.shareUrl} />
       <FavouriteButton listing={listing} />
     </>
   )

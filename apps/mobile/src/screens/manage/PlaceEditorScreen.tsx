@@ -1,21 +1,16 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EditorLoader } from '@/components/form/EditorLoader'
 import { PlaceForm } from '@/components/manage/PlaceForm'
-import { QueryFallback } from '@/components/ui/QueryView'
-import { ScrollScreen } from '@/components/ui/Screen'
-import { RowsSkeleton } from '@/components/ui/Skeleton'
 import { useLatestPlace } from '@/hooks/api/use-places'
 import type { ScreenProps } from '@/lib/navigation'
 
 function ExistingPlaceEditor({ id }: { readonly id: string }): JSX.Element {
   const { t } = useTranslation()
-  const query = useLatestPlace(id)
-  // A form started from a cached version could never be saved.
-  if (query.data && query.isFetchedAfterMount) return <PlaceForm place={query.data} />
   return (
-    <ScrollScreen title={t('manage.places.edit')}>
-      <QueryFallback query={query} skeleton={<RowsSkeleton />} />
-    </ScrollScreen>
+    <EditorLoader title={t('manage.places.edit')} query={useLatestPlace(id)}>
+      {(place) => <PlaceForm place={place} />}
+    </EditorLoader>
   )
 }
 

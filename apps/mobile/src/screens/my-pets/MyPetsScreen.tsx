@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
 import { useOwnListingCounts } from '@/hooks/api/use-own-listings'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
+import { useHardwareBack } from '@/hooks/use-hardware-back'
 import { useListingSelection } from '@/hooks/use-listing-selection'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -30,6 +31,7 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
   const q = useDebouncedValue(searchText.trim() || undefined)
   const { data: counts = {} } = useOwnListingCounts(q)
   const selector = useListingSelection({ status, q }, countGroup(counts, status))
+  useHardwareBack(selector.isActive, selector.endSelection)
   const isFiltered = status !== undefined || searchText !== '' || q !== undefined
   const hasListings = countGroup(counts, undefined) > 0
   const includesDrafts = status === undefined || status === 'draft'

@@ -1,4 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,11 +5,11 @@ import { MatchesRow } from '@/components/reports/MatchesRow'
 import { PosterRow } from '@/components/reports/PosterRow'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { Button } from '@/components/ui/Button'
-import { Icon } from '@/components/ui/Icon'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { SelectionMark } from '@/components/ui/SelectionMark'
 import { useReport } from '@/hooks/api/use-reports'
 import type { ScreenProps } from '@/lib/navigation'
 import { toggleChecklistStep, useChecklistStore } from '@/store/checklist-store'
@@ -58,13 +57,7 @@ export function ReportChecklistScreen({
               aria-checked={isDone}
               title={t(`reports.checklist.${step}.title`)}
               subtitle={t(`reports.checklist.${step}.body`)}
-              leading={
-                <Icon
-                  source={isDone ? CircleCheck : Circle}
-                  tone={isDone ? 'success' : 'secondary'}
-                  size={24}
-                />
-              }
+              leading={<SelectionMark isSelected={isDone} />}
               trailing={null}
               onPress={() => toggleChecklistStep(id, step)}
             />

@@ -5,12 +5,12 @@ import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { OrderCard } from '@/components/shop/OrderCard'
 import { Carousel } from '@/components/ui/Carousel'
-import { Chip } from '@/components/ui/Chip'
+import { ChipGroup } from '@/components/ui/ChipGroup'
 import { IconButton } from '@/components/ui/IconButton'
-import { Row } from '@/components/ui/Layout'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
+import { buildOptions } from '@/components/ui/option'
 import { useDownload } from '@/hooks/api/use-download'
 import { useManagedOrderCounts, useManagedOrders } from '@/hooks/api/use-orders'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
@@ -48,17 +48,12 @@ export function ManageOrdersScreen(): JSX.Element {
         onChange={changeSearchText}
       />
       <Carousel>
-        <Row role="radiogroup" aria-label={t('shop.manageOrders.filter')}>
-          {ORDER_VIEWS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={getViewLabel(option)}
-              selected={option === view}
-              onPress={() => setView(option)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t('shop.manageOrders.filter')}
+          options={buildOptions(ORDER_VIEWS, getViewLabel)}
+          value={view}
+          onChange={setView}
+        />
       </Carousel>
     </>
   )

@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil'
-import Share2 from 'lucide-react-native/icons/share-2'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ShowcaseCuteness } from '@/components/showcases/ShowcaseCuteness'
@@ -7,12 +6,11 @@ import { ShowcaseOwnerActions } from '@/components/showcases/ShowcaseOwnerAction
 import { ShowcaseProfile } from '@/components/showcases/ShowcaseProfile'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { Button } from '@/components/ui/Button'
-import { IconButton } from '@/components/ui/IconButton'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { ShareButton } from '@/components/ui/ShareButton'
 import { useShowcase } from '@/hooks/api/use-showcases'
 import type { ScreenProps } from '@/lib/navigation'
-import { shareLink } from '@/services/share-link'
 import { useCurrentUser } from '@/store/session-store'
 
 export function ShowcaseScreen({ route, navigation }: ScreenProps<'Showcase'>): JSX.Element {
@@ -24,12 +22,9 @@ export function ShowcaseScreen({ route, navigation }: ScreenProps<'Showcase'>): 
   const isOwner = showcase !== undefined && showcase.ownerId === userId
 
   const shareButton = showcase?.isPublic && !showcase.isHidden && (
-    <IconButton
-      icon={Share2}
-      label={t('common.share')}
-      onPress={() =>
-        shareLink(t('showcase.shareMessage', { name: showcase.name }), showcase.shareUrl)
-      }
+    <ShareButton
+      message={t('showcase.shareMessage', { name: showcase.name })}
+      url={showcase.shareUrl}
     />
   )
   const editButton = isOwner && !showcase.isHidden && (

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { JSX } from 'react'
-import { Icon } from '../ui/Icon'
+import { Icon } from './Icon'
 
 export function SelectionMark({ isSelected }: { readonly isSelected: boolean }): JSX.Element {
   return isSelected ? (
