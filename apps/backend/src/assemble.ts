@@ -1,5 +1,4 @@
 import { once } from 'node:events'
-import { createServer, type Server } from 'node:http'
 import { assembleAccounts } from './assembly/accounts'
 import { assembleAssistant } from './assembly/assistant'
 import { assembleChat } from './assembly/chat'
@@ -7,6 +6,7 @@ import { assembleCore, type CoreOptions } from './assembly/core'
 import { assembleDirectory } from './assembly/directory'
 import { createExpressApp } from './assembly/express-app'
 import type { Core, Feature } from './assembly/feature'
+import { createHttpServer, drainConnections } from './assembly/http-server'
 import { assembleImports } from './assembly/imports'
 import { assembleLearn } from './assembly/learn'
 import { assembleListings } from './assembly/listings'
@@ -18,11 +18,6 @@ import { startJobRunner } from './jobs/job-runner'
 import { attachSocketServer } from './realtime/socket-server'
 import { createHealthRouter } from './routes/health-router'
 import { HealthService } from './services/health-service'
-
-const DRAIN_TIMEOUT_MS = 15_000
-const IDLE_SWEEP_INTERVAL_MS = 50
-// Longer than the 60 s idle timeout of common proxies, so the proxy closes connections first.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000
 
 const FEATURE_ASSEMBLERS = [
   assembleListings,
@@ -50,15 +45,6 @@ export interface RunningServer {
   stop: () => Promise<void>
 }
 
-async function drainConnections(httpServer: Server): Promise<void> {
-  // close() ends only the connections that are idle at that moment.
-  const idleSweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS)
-  const deadline = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS)
-  await once(httpServer.close(), 'close')
-  clearInterval(idleSweep)
-  clearTimeout(deadline)
-}
-
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, gateways, extraFeatures = [] } = options
   if (!gateways.mail && !gateways.sms) {
@@ -74,8 +60,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   ]
   for (const feature of features) await feature.start?.()
 
-  const app = createExpressApp(core, features)
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app)
+  const httpServer = createHttpServer(createExpressApp(core, features))
   const socketRoutes = features.flatMap((feature) => feature.socketRoutes ?? [])
   const closeSockets = attachSocketServer(httpServer, core.context, core.sessions, socketRoutes)
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening')

@@ -1,6 +1,7 @@
 import { API_PREFIX } from '@pulang/shared/contracts/endpoint'
 import cors from 'cors'
 import express, { type Express } from 'express'
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet'
 import { ApiError } from '../lib/api-error'
 import { SHARE_PREFIX } from '../lib/links'
 import { createErrorHandler } from '../middleware/error-handler'
@@ -25,7 +26,7 @@ export function createExpressApp({ context, sessions }: Core, features: Feature[
   // Generated responses are not cacheable, so hashing them would be wasted work.
   app.set('etag', false)
   app.use(createRequestLog(logger))
-  app.use(createSecurityHeaders(settings))
+  app.use(xContentTypeOptions(), strictTransportSecurity())
   app.use(
     cors({
       origin: settings.APP_ORIGINS,
@@ -39,6 +40,8 @@ export function createExpressApp({ context, sessions }: Core, features: Feature[
     createOpenApiHandler(routes.map((route) => route.endpoint)),
   )
   app.use(API_PREFIX, createApiRouter(context, sessions, routes))
+  // The remaining security headers govern documents, so JSON responses omit them.
+  app.use(createSecurityHeaders(settings))
   app.use(SHARE_PREFIX, createRateLimiter(settings, SHARE_PAGE_RATE_LIMIT))
   app.use(features.flatMap((feature) => feature.routers ?? []))
   app.use(createWebAppRouter(settings.WEB_DIR))
