@@ -15,12 +15,12 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ]
 
-function defineProject(platform) {
+function defineProject(platform, extensions) {
   const preset = require(`jest-expo/${platform}/jest-preset`)
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
+    testMatch: extensions.map((extension) => `<rootDir>/src/**/__tests__/*.test.${extension}`),
     resolver: '<rootDir>/test/resolver.js',
     setupFilesAfterEnv: [
       '<rootDir>/test/setup.ts',
@@ -37,7 +37,8 @@ function defineProject(platform) {
 }
 
 module.exports = {
-  projects: [defineProject('ios'), defineProject('android')],
+  // Tests that render nothing (.ts) need only one preset.
+  projects: [defineProject('ios', ['tsx', 'ts']), defineProject('android', ['tsx'])],
   globalSetup: '<rootDir>/test/global-setup.js',
   globalTeardown: '<rootDir>/test/global-teardown.js',
   maxWorkers: 2,

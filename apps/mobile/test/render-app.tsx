@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { render } from '@testing-library/react-native'
+import { onlineManager } from '@tanstack/react-query'
+import { configure, fireEvent, render, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { App } from '@/App'
 import type { Gateways } from '@/gateways/gateways'
 import { setServerUrl } from '@/lib/server-url'
 import { beginSession, endSession } from '@/services/session'
+import { useOverlayStore } from '@/store/overlay-store'
 import { setUserLocation } from '@/store/preferences-store'
+import { erasePrivateData } from '@/store/private-store'
 
 const { url, users } = JSON.parse(process.env.SAMPLE_SERVER)
 setServerUrl(url)
+configure({ asyncUtilTimeout: 60_000 })
 
 /** Signs in as one of the sample accounts, so that `callApi` can look up the ids a test needs. */
 export function signInAs(accountName: string) {
@@ -29,8 +33,19 @@ export function renderApp(link: string, gateways: Gateways = {}) {
   render(<App {...gateways} />)
 }
 
+export async function pressText(text: string | RegExp) {
+  fireEvent.press(await screen.findByText(text))
+}
+
+export async function pressLabel(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label))
+}
+
 beforeEach(async () => {
+  onlineManager.setOnline(true)
+  useOverlayStore.setState(useOverlayStore.getInitialState())
   await endSession({ hasExpired: false })
+  await erasePrivateData()
   await AsyncStorage.clear()
 })
 

@@ -1,5 +1,3 @@
-import { configure } from '@testing-library/react-native'
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
@@ -15,6 +13,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
+}))
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
 }))
 
 jest.mock('expo-secure-store', () => {
@@ -61,7 +64,13 @@ globalThis.WebSocket = class extends jest.requireActual('ws') {
   }
 }
 
-configure({ asyncUtilTimeout: 30_000 })
+// React and the libraries report misuse on the console, so any such output fails the test.
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')]
+afterEach(() => {
+  const messages = consoleSpies.flatMap((spy) => spy.mock.calls.map(([message]) => message))
+  for (const spy of consoleSpies) spy.mockClear()
+  expect(messages).toEqual([])
+})
 
 // Transforming a module blocks the event loop for long enough that the server closes idle sockets.
 jest.requireActual('node:http').globalAgent.keepAlive = false
