@@ -7,6 +7,22 @@ const BUNDLE_ID = 'my.pulang.app'
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL
 const linkHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).host] : []
 
+// iOS shows these in its permission prompts. The English ones are the plugins' options below.
+const PERMISSION_TEXTS = {
+  ms: {
+    NSCameraUsageDescription: 'Pulang menggunakan kamera untuk mengambil foto haiwan.',
+    NSPhotoLibraryUsageDescription:
+      'Pulang menggunakan foto yang anda pilih untuk iklan, laporan dan sembang.',
+    NSLocationWhenInUseUsageDescription:
+      'Pulang menggunakan lokasi anda untuk menunjukkan haiwan dan klinik haiwan berdekatan.',
+  },
+  zh: {
+    NSCameraUsageDescription: 'Pulang 使用相机为宠物拍照。',
+    NSPhotoLibraryUsageDescription: 'Pulang 会将你选择的照片用于领养信息、启事和聊天。',
+    NSLocationWhenInUseUsageDescription: 'Pulang 使用你的位置来显示附近的宠物和兽医。',
+  },
+}
+
 module.exports = ({ projectRoot }) => {
   // Relative to the project being built, which may be a workspace that re-exports this file.
   const resolveAsset = (name) =>
@@ -20,6 +36,7 @@ module.exports = ({ projectRoot }) => {
     version,
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
+    locales: { ms: { ios: PERMISSION_TEXTS.ms }, 'zh-Hans': { ios: PERMISSION_TEXTS.zh } },
     icon: resolveAsset('icon.png'),
     ios: {
       bundleIdentifier: BUNDLE_ID,

@@ -6,7 +6,7 @@ import { z } from 'zod'
 import type { DraftPhoto } from '@/lib/draft-photo'
 import { callApi } from '@/services/api-client'
 import { ensurePhotoUploaded } from '@/services/photos/photo-upload'
-import { NEWS_READS } from './api/use-news'
+import { NEWS_READ_ENDPOINTS } from './api/use-news'
 import { useContentEditor } from './use-content-editor'
 import { useZodForm } from './use-zod-form'
 
@@ -42,7 +42,7 @@ export function useArticleEditor(article: ManagedArticle | undefined): ArticleEd
   const [initialValues] = useState(() => buildInitialValues(article))
   const form = useZodForm(articleFormSchema, initialValues)
   const { isDirty } = form.formState
-  const editor = useContentEditor({ record: article, isDirty, invalidates: NEWS_READS })
+  const editor = useContentEditor({ record: article, isDirty, invalidates: NEWS_READ_ENDPOINTS })
   const params = { id: editor.recordId }
 
   function saveArticle({ photos, ...values }: ArticleValues): void {

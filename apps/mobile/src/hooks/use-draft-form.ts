@@ -141,18 +141,14 @@ export function useDraftForm<Input extends FieldValues, Output>({
     const draft = { ...draftRef.current, wasQueued: true, values: cloneJson(form.getValues()) }
     draftRef.current = draft
     isEnqueuing.current = true
-    try {
-      const writeId = await enqueueWrite({ ...content, kind, recordId, requests, draft })
-      deleteAutosave(autosaveKey)
-      // Further input belongs to this record, and must not reappear in the next new one.
-      setAutosaveKey(buildAutosaveKey(kind, recordId))
-      return writeId
-    } catch {
-      showToast(t('sync.storageFailed'))
-      return null
-    } finally {
-      isEnqueuing.current = false
-    }
+    const writeId = await enqueueWrite({ ...content, kind, recordId, requests, draft })
+    isEnqueuing.current = false
+    if (!writeId) return null
+
+    deleteAutosave(autosaveKey)
+    // Further input belongs to this record, and must not reappear in the next new one.
+    setAutosaveKey(buildAutosaveKey(kind, recordId))
+    return writeId
   }
 
   function discardAutosave(): void {

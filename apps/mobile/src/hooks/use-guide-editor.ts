@@ -7,7 +7,7 @@ import {
 import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { callApi } from '@/services/api-client'
-import { GUIDE_READS } from './api/use-guides'
+import { GUIDE_READ_ENDPOINTS } from './api/use-guides'
 import { useContentEditor } from './use-content-editor'
 import { useZodForm } from './use-zod-form'
 
@@ -31,7 +31,7 @@ export function useGuideEditor(guide: ManagedGuide | undefined): GuideEditor {
   const { t } = useTranslation()
   const form = useZodForm(guideFieldsSchema, guide ?? EMPTY_GUIDE)
   const { isDirty } = form.formState
-  const editor = useContentEditor({ record: guide, isDirty, invalidates: GUIDE_READS })
+  const editor = useContentEditor({ record: guide, isDirty, invalidates: GUIDE_READ_ENDPOINTS })
   const params = { id: editor.recordId }
 
   function saveGuide(fields: GuideFields): void {

@@ -15,7 +15,7 @@ import {
 } from '@/lib/report-form'
 import { formatReportName } from '@/lib/report-text'
 import { waitForWrite } from '@/services/queue/draft-queue'
-import { REPORT_READS } from './api/use-reports'
+import { REPORT_READ_ENDPOINTS } from './api/use-reports'
 import { useDevicePoint } from './use-device-point'
 import { useDraftForm, type DraftForm } from './use-draft-form'
 import { useRequireSignIn } from './use-require-sign-in'
@@ -63,7 +63,7 @@ export function useReportEditor({
     const writeId = await draft.enqueueDraft({
       title: formatReportName(fields),
       photos,
-      invalidates: REPORT_READS,
+      invalidates: REPORT_READ_ENDPOINTS,
       create: buildRequest(reportsApi.createReport, { body: { id, ...fields } }),
       update: buildRequest(reportsApi.updateReport, { params: { id }, body: fields }),
     })

@@ -32,10 +32,10 @@ export function applyState(
   state: StateName | null,
   towns: readonly Town[],
 ): ListingLocation {
-  const isSamePlace =
+  const isSameLocation =
     state === location.state ||
     towns.some((town) => town.state === state && isNearTown(location, town))
-  return isSamePlace ? { ...location, state } : { state, city: '', lat: null, lng: null }
+  return isSameLocation ? { ...location, state } : { state, city: '', lat: null, lng: null }
 }
 
 /** Any name is allowed. The point moves only if the name is that of a distant town in the state. */

@@ -36,6 +36,8 @@ export const sightingFormSchema = newSightingSchema.pick({ placeLabel: true, not
   seenAt: seenTimeSchema,
 })
 
+export type ValidSightingForm = z.output<typeof sightingFormSchema>
+
 export function buildNewReportValues(kind: ReportKind, pet?: Showcase): ReportFormValues {
   const description = [pet?.breed, pet?.story].filter(Boolean).join('\n')
   return {

@@ -5,8 +5,9 @@ import { getServerUrl } from '@/lib/server-url'
 
 /** Feeds react-query's managers, which the rest of the app reads. Returns the cleanup. */
 export function monitorConnectivity(): () => void {
-  // The default probe is a Google address; reaching our own server is what matters.
+  // The default probe and Android's own use Google's address; our server is what matters.
   configure({
+    useNativeReachability: false,
     reachabilityUrl: `${getServerUrl()}/healthz`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
   })

@@ -20,9 +20,19 @@ const MIN_MOVE_KM = 0.25
 
 export type LocationProblem = 'denied' | 'unavailable' | 'abroad'
 
-function requestFix(): Promise<LocationObject> {
-  const fix = getCurrentPositionAsync({ accuracy: Accuracy.Balanced })
-  return pTimeout(fix, { milliseconds: FIX_TIMEOUT_MS })
+/** With `mayShowUserSettingsDialog`, Android offers to turn location on. Rejects without a fix. */
+async function readFix(options: { mayShowUserSettingsDialog: boolean }): Promise<Point> {
+  const requestFix = (): Promise<LocationObject> =>
+    pTimeout(getCurrentPositionAsync({ accuracy: Accuracy.Balanced, ...options }), {
+      milliseconds: FIX_TIMEOUT_MS,
+    })
+  const { coords } = (await getLastKnownPositionAsync(RECENT_FIX)) ?? (await requestFix())
+  return { lat: coords.latitude, lng: coords.longitude }
+}
+
+async function fetchLocation(point: Point): Promise<UserLocation> {
+  const locality = await callApi(geoApi.locatePoint, { query: point })
+  return { ...point, ...locality, source: 'gps' }
 }
 
 /** Asks for permission and returns a GPS fix. It needs no network. */
@@ -32,9 +42,7 @@ export async function readDevicePoint(): Promise<Point | Exclude<LocationProblem
     const isGranted =
       (await getForegroundPermissionsAsync()).granted ||
       (await requestForegroundPermissionsAsync()).granted
-    if (!isGranted) return 'denied'
-    const { coords } = (await getLastKnownPositionAsync(RECENT_FIX)) ?? (await requestFix())
-    return { lat: coords.latitude, lng: coords.longitude }
+    return isGranted ? await readFix({ mayShowUserSettingsDialog: true }) : 'denied'
   } catch {
     return 'unavailable'
   }
@@ -44,8 +52,7 @@ export async function locateDevice(): Promise<UserLocation | LocationProblem> {
   const point = await readDevicePoint()
   if (typeof point === 'string') return point
   try {
-    const locality = await callApi(geoApi.locatePoint, { query: point })
-    return { ...point, ...locality, source: 'gps' }
+    return await fetchLocation(point)
   } catch (error) {
     return getErrorCode(error) === 'OUTSIDE_MALAYSIA' ? 'abroad' : 'unavailable'
   }
@@ -54,9 +61,12 @@ export async function locateDevice(): Promise<UserLocation | LocationProblem> {
 /** Follows a user who chose GPS, without prompting. A failure keeps the stored location. */
 export async function refreshUserLocation(): Promise<void> {
   if (usePreferencesStore.getState().location.source !== 'gps') return
-  const { granted } = await getForegroundPermissionsAsync()
-  const location = granted ? await locateDevice() : 'denied'
+  if (!(await getForegroundPermissionsAsync()).granted) return
+  // This runs on each return to the foreground, so declining a dialog would open it again.
+  const location = await readFix({ mayShowUserSettingsDialog: false })
+    .then(fetchLocation)
+    .catch(() => null)
   const storedLocation = usePreferencesStore.getState().location
-  if (typeof location === 'string' || storedLocation.source !== 'gps') return
+  if (!location || storedLocation.source !== 'gps') return
   if (computeDistanceKm(location, storedLocation) >= MIN_MOVE_KM) setUserLocation(location)
 }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { setFavourite, useIsFavourite } from '@/hooks/api/use-favourites'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import { playHaptic } from '@/lib/haptics'
-import { showErrorToast } from '@/store/overlay-store'
 import { IconButton } from '../ui/IconButton'
 
 interface FavouriteButtonProps {
@@ -21,7 +20,7 @@ export function FavouriteButton({ listing, contained }: FavouriteButtonProps): J
 
   function toggleFavourite(): void {
     playHaptic('medium')
-    requireSignIn(() => setFavourite(listing, !isFavourite).catch(showErrorToast))
+    requireSignIn(() => void setFavourite(listing, !isFavourite))
   }
 
   return (

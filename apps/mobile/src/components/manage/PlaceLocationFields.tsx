@@ -1,8 +1,7 @@
-import { geoApi } from '@pulang/shared/contracts/geo'
 import { useEffect, type JSX } from 'react'
 import { Controller, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { useApiQuery } from '@/hooks/api/use-api'
+import { useLocality } from '@/hooks/api/use-platform'
 import { formatCoordinates, parseCoordinates, type PlaceFormState } from '@/hooks/use-place-form'
 import { useUserLocation } from '@/store/preferences-store'
 import { FormTextField } from '../form/FormTextField'
@@ -16,13 +15,8 @@ export function PlaceLocationFields({ form }: { readonly form: PlaceFormState })
   const userLocation = useUserLocation()
   const coordinates = useController({ control, name: 'coordinates' })
   const point = parseCoordinates(coordinates.field.value)
-  const { lat, lng } = point ?? userLocation
   const hasMoved = point !== null && coordinates.fieldState.isDirty
-  const { data: locality } = useApiQuery(
-    geoApi.locatePoint,
-    { query: { lat, lng } },
-    { enabled: hasMoved },
-  )
+  const { data: locality } = useLocality(point ?? userLocation, { enabled: hasMoved })
 
   // The town and state follow the pin until they are edited by hand.
   useEffect(() => {

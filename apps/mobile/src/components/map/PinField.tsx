@@ -1,4 +1,3 @@
-import { geoApi } from '@pulang/shared/contracts/geo'
 import { computeDistanceKm, type Point } from '@pulang/shared/geo/distance'
 import { useMutation } from '@tanstack/react-query'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
@@ -7,7 +6,7 @@ import Search from 'lucide-react-native/icons/search'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useApiQuery } from '@/hooks/api/use-api'
+import { useLocality } from '@/hooks/api/use-platform'
 import { formatLocality } from '@/lib/format'
 import { getErrorCode, translateError } from '@/lib/request-error'
 import { readDevicePoint } from '@/services/device-location'
@@ -52,7 +51,7 @@ export function PinField({
   const point = { lat, lng }
   // A tap moves the pin but not the map, so the user keeps the zoom that they chose.
   const center = lastTap && computeDistanceKm(lastTap.point, point) === 0 ? lastTap.center : point
-  const locality = useApiQuery(geoApi.locatePoint, { query: point }, { enabled: value !== null })
+  const locality = useLocality(point, { enabled: value !== null })
   const isAbroad = getErrorCode(locality.error) === 'OUTSIDE_MALAYSIA'
   const pinLabel = locality.data
     ? t('reports.map.near', { place: formatLocality(locality.data) })

@@ -19,7 +19,7 @@ import {
   usePendingStatus,
   type OwnerStatusChange,
 } from '@/hooks/api/use-own-listings'
-import { confirmDeletion, requestConfirmation, showErrorToast } from '@/store/overlay-store'
+import { confirmDeletion, requestConfirmation } from '@/store/overlay-store'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { AdopterSheet } from './AdopterSheet'
 import { formatMissingRequirements } from './requirement-labels'
@@ -55,7 +55,7 @@ export function ListingActionSheet({
   const hasEnded = status === 'adopted' || status === 'archived'
 
   function changeStatus(change: OwnerStatusChange): void {
-    enqueueStatusChange({ id, name, cover }, change).catch(showErrorToast)
+    void enqueueStatusChange({ id, name, cover }, change)
   }
 
   function openEditor(): void {

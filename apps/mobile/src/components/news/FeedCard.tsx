@@ -1,4 +1,4 @@
-import { feedsApi, type Feed } from '@pulang/shared/contracts/news'
+import type { Feed } from '@pulang/shared/contracts/news'
 import { useNavigation } from '@react-navigation/native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
@@ -10,7 +10,7 @@ import Rss from 'lucide-react-native/icons/rss'
 import Trash from 'lucide-react-native/icons/trash'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useFeedMutation } from '@/hooks/api/use-news'
+import { useDeleteFeed, useRefreshFeed, useUpdateFeed } from '@/hooks/api/use-news'
 import { formatTimeAgo, joinFacts } from '@/lib/format'
 import { translateErrorCode } from '@/lib/request-error'
 import { confirmDeletion } from '@/store/overlay-store'
@@ -39,8 +39,8 @@ function StatusBadge({ feed }: FeedProps): JSX.Element {
 function useFeedActions({ id, isEnabled }: Feed): SheetAction[] {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const updateFeed = useFeedMutation(feedsApi.updateFeed)
-  const deleteFeed = useFeedMutation(feedsApi.deleteFeed)
+  const updateFeed = useUpdateFeed()
+  const deleteFeed = useDeleteFeed()
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirmDeletion(
@@ -67,7 +67,7 @@ function useFeedActions({ id, isEnabled }: Feed): SheetAction[] {
 
 export function FeedCard({ feed }: FeedProps): JSX.Element {
   const { t } = useTranslation()
-  const refreshFeed = useFeedMutation(feedsApi.refreshFeed)
+  const refreshFeed = useRefreshFeed()
   const actions = useFeedActions(feed)
   return (
     <Card>

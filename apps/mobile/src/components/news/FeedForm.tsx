@@ -1,8 +1,8 @@
-import { feedFieldsSchema, feedsApi, type Feed } from '@pulang/shared/contracts/news'
+import { feedFieldsSchema, type Feed } from '@pulang/shared/contracts/news'
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useFeedMutation } from '@/hooks/api/use-news'
+import { useCreateFeed, useUpdateFeed } from '@/hooks/api/use-news'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { translateError } from '@/lib/request-error'
@@ -18,8 +18,8 @@ export function FeedForm({ feed }: { readonly feed?: Feed }): JSX.Element {
   const form = useZodForm(feedFieldsSchema, feed ?? { url: '', sourceOrg: '' })
   const { isDirty, errors } = form.formState
   const leaveWithoutPrompt = useDiscardGuard(isDirty)
-  const updateFeed = useFeedMutation(feedsApi.updateFeed)
-  const createFeed = useFeedMutation(feedsApi.createFeed, (error) =>
+  const updateFeed = useUpdateFeed()
+  const createFeed = useCreateFeed((error) =>
     form.setError('root', { message: translateError(error) }),
   )
 

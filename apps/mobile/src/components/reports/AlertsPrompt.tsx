@@ -1,9 +1,8 @@
-import { alertsApi } from '@pulang/shared/contracts/alerts'
 import { useNavigation } from '@react-navigation/native'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useApiQuery } from '@/hooks/api/use-api'
+import { useAlertSubscription } from '@/hooks/api/use-alerts'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import { formatDistance } from '@/lib/format'
 import { ListGroup } from '../ui/ListGroup'
@@ -14,7 +13,7 @@ export function AlertsPrompt(): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const requireSignIn = useRequireSignIn()
-  const { data: subscription } = useApiQuery(alertsApi.getAlertSubscription, {})
+  const { data: subscription } = useAlertSubscription()
   const area = subscription && {
     city: subscription.city,
     radius: formatDistance(subscription.radiusKm),

@@ -1,10 +1,10 @@
-import { sightingsApi, type Sighting } from '@pulang/shared/contracts/sightings'
+import type { Sighting } from '@pulang/shared/contracts/sightings'
 import Navigation from 'lucide-react-native/icons/navigation'
 import Trash from 'lucide-react-native/icons/trash'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useApiMutation } from '@/hooks/api/use-api'
+import { useDeleteSighting } from '@/hooks/api/use-sightings'
 import { formatDateTime, formatTimeAgo, joinFacts } from '@/lib/format'
 import { openDirections } from '@/services/place-links'
 import { confirmDeletion } from '@/store/overlay-store'
@@ -28,9 +28,7 @@ export function SightingItem({ reportId, sighting, isSelected }: SightingItemPro
   const { t } = useTranslation()
   const colors = useColors()
   const { placeLabel, seenAt, note, photo, witnessName, lat, lng } = sighting
-  const removal = useApiMutation(sightingsApi.deleteSighting, {
-    invalidates: [sightingsApi.listSightings],
-  })
+  const removal = useDeleteSighting()
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirmDeletion(

@@ -1,14 +1,12 @@
-import { showcasesApi, type Showcase } from '@pulang/shared/contracts/showcases'
+import type { Showcase } from '@pulang/shared/contracts/showcases'
 import { useNavigation } from '@react-navigation/native'
 import Siren from 'lucide-react-native/icons/siren'
 import Trash from 'lucide-react-native/icons/trash'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { SHOWCASE_READ_ENDPOINTS, useDeleteShowcase } from '@/hooks/api/use-showcases'
+import { enqueueVisibilityChange, useDeleteShowcase } from '@/hooks/api/use-showcases'
 import { usePendingPreview } from '@/hooks/use-pending-writes'
-import { buildRequest } from '@/lib/queued-write'
-import { enqueueWrite } from '@/services/queue/draft-queue'
-import { confirmDeletion, showErrorToast } from '@/store/overlay-store'
+import { confirmDeletion } from '@/store/overlay-store'
 import { SwitchField } from '../form/SwitchField'
 import { Card } from '../ui/Card'
 import { ListGroup } from '../ui/ListGroup'
@@ -24,24 +22,10 @@ export function ShowcaseOwnerActions({
   onDeleted,
 }: ShowcaseOwnerActionsProps): JSX.Element {
   const { t } = useTranslation()
-  const { id, name, photos } = showcase
+  const { id, name } = showcase
   const navigation = useNavigation()
   const deletion = useDeleteShowcase(onDeleted)
   const isPublic = usePendingPreview<boolean>('showcase', id) ?? showcase.isPublic
-
-  function changeVisibility(nextIsPublic: boolean): void {
-    const input = { params: { id }, body: { isPublic: nextIsPublic } }
-    enqueueWrite({
-      kind: 'showcase',
-      recordId: id,
-      title: name,
-      subtitle: t(nextIsPublic ? 'showcase.public' : 'showcase.private'),
-      cover: photos[0],
-      requests: [buildRequest(showcasesApi.updateShowcase, input)],
-      invalidates: SHOWCASE_READ_ENDPOINTS,
-      preview: nextIsPublic,
-    }).catch(showErrorToast)
-  }
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirmDeletion(
@@ -59,7 +43,7 @@ export function ShowcaseOwnerActions({
           hint={t('showcase.fields.isPublicHint')}
           value={isPublic}
           disabled={showcase.isHidden}
-          onChange={changeVisibility}
+          onChange={(nextIsPublic) => enqueueVisibilityChange(showcase, nextIsPublic)}
         />
       </Card>
       <ListGroup>

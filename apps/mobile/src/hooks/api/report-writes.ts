@@ -5,18 +5,18 @@ import { buildRequest, type WriteContent } from '@/lib/queued-write'
 import { formatReportName } from '@/lib/report-text'
 import { enqueueWrite, waitForWrite } from '@/services/queue/draft-queue'
 import { requestConfirmation, showToast } from '@/store/overlay-store'
-import { REPORT_READS } from './use-reports'
+import { REPORT_READ_ENDPOINTS } from './use-reports'
 
 function enqueueReportWrite(
   report: OwnReport,
   content: Pick<WriteContent, 'subtitle' | 'requests' | 'preview'>,
-): Promise<string> {
+): Promise<string | null> {
   return enqueueWrite({
     kind: 'report',
     recordId: report.id,
     title: formatReportName(report),
     photos: report.photos,
-    invalidates: REPORT_READS,
+    invalidates: REPORT_READ_ENDPOINTS,
     ...content,
   })
 }
@@ -41,7 +41,7 @@ export async function extendReport(report: OwnReport): Promise<void> {
     subtitle: t(`reports.extend.${report.kind}`),
     requests: [buildRequest(reportsApi.extendReport, { params: { id: report.id } })],
   })
-  if ((await waitForWrite(writeId)) === 'sent') {
+  if (writeId && (await waitForWrite(writeId)) === 'sent') {
     showToast(t('reports.extend.done', { days: REPORT_LIMITS.openDays }))
   }
 }

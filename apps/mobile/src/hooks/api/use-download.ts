@@ -12,6 +12,11 @@ interface Download {
   mimeType: string
 }
 
+// An error response arrives as bytes too, which would hide its code.
+function decodeErrorBody(body: ArrayBuffer, _headers: unknown, status = 0): unknown {
+  return status >= 400 ? JSON.parse(new TextDecoder().decode(body)) : body
+}
+
 /** Fetches a file from the server and hands it to the share sheet, or to the browser's downloads. */
 export function useDownload(): UseMutationResult<void, Error, Download> {
   return useMutation<void, Error, Download>({
@@ -19,6 +24,7 @@ export function useDownload(): UseMutationResult<void, Error, Download> {
       const content = await sendRequest<ArrayBuffer>({
         url: path,
         responseType: 'arraybuffer',
+        transformResponse: decodeErrorBody,
         timeout: DOWNLOAD_TIMEOUT_MS,
       })
       await shareFile(content, fileName, mimeType)

@@ -13,7 +13,7 @@ import { useLocale } from '@/store/preferences-store'
 import { useApiQuery, type ApiQuery } from './use-api'
 
 const GUIDES_STALE_TIME_MS = 60 * 60_000
-export const GUIDE_READS = [
+export const GUIDE_READ_ENDPOINTS = [
   guidesApi.listGuides,
   guidesApi.listManagedGuides,
   guidesApi.getManagedGuide,

@@ -1,4 +1,3 @@
-import type { Endpoint } from '@pulang/shared/contracts/endpoint'
 import {
   feedsApi,
   newsApi,
@@ -14,7 +13,7 @@ import {
   type PagedQuery,
 } from './use-api'
 
-export const NEWS_READS = [
+export const NEWS_READ_ENDPOINTS = [
   newsApi.listArticles,
   newsApi.getArticle,
   newsApi.listManagedArticles,
@@ -42,9 +41,20 @@ export function useFeeds(): ApiQuery<typeof feedsApi.listFeeds> {
   return useApiQuery(feedsApi.listFeeds, {})
 }
 
-export function useFeedMutation<E extends Endpoint>(
-  endpoint: E,
-  onError?: (error: Error) => void,
-): ApiMutation<E> {
-  return useApiMutation(endpoint, { invalidates: NEWS_READS, onError })
+export function useCreateFeed(
+  onError: (error: Error) => void,
+): ApiMutation<typeof feedsApi.createFeed> {
+  return useApiMutation(feedsApi.createFeed, { invalidates: NEWS_READ_ENDPOINTS, onError })
+}
+
+export function useUpdateFeed(): ApiMutation<typeof feedsApi.updateFeed> {
+  return useApiMutation(feedsApi.updateFeed, { invalidates: NEWS_READ_ENDPOINTS })
+}
+
+export function useRefreshFeed(): ApiMutation<typeof feedsApi.refreshFeed> {
+  return useApiMutation(feedsApi.refreshFeed, { invalidates: NEWS_READ_ENDPOINTS })
+}
+
+export function useDeleteFeed(): ApiMutation<typeof feedsApi.deleteFeed> {
+  return useApiMutation(feedsApi.deleteFeed, { invalidates: NEWS_READ_ENDPOINTS })
 }

@@ -11,14 +11,14 @@ import {
   type ApiQuery,
   type PagedQuery,
 } from './use-api'
-import { PRODUCT_ENDPOINTS } from './use-products'
+import { PRODUCT_READ_ENDPOINTS } from './use-products'
 
 const PAYMENT_POLL_INTERVAL_MS = 3000
 
 /** Refreshes the lists, totals and stock that a change to an order affects. */
 export function invalidateShop(): Promise<void> {
   return invalidateEndpoints([
-    ...PRODUCT_ENDPOINTS,
+    ...PRODUCT_READ_ENDPOINTS,
     ordersApi.getShopImpact,
     ordersApi.listOwnOrders,
     ordersApi.listManagedOrders,

@@ -73,7 +73,7 @@ export async function enqueueStatusChange(
     invalidates: LISTING_READ_ENDPOINTS,
     preview: change.status,
   })
-  const outcome = await waitForWrite(writeId)
+  const outcome = writeId && (await waitForWrite(writeId))
   if (outcome === 'waiting') showToast(t('myPets.queued'))
   if (outcome === 'sent') showToast(t(`myPets.changed.${change.status}`, { name }))
 }

@@ -12,7 +12,7 @@ import {
   type PagedQuery,
 } from './use-api'
 
-const PLACE_LISTS = [placesApi.listPlaces, placesApi.listPlacePins]
+const PLACE_LIST_ENDPOINTS = [placesApi.listPlaces, placesApi.listPlacePins]
 
 export function usePlaces(
   query: EndpointInput<typeof placesApi.listPlaces>['query'],
@@ -56,13 +56,16 @@ export function useHoursPreview(
 }
 
 export function useCreatePlace(): ApiMutation<typeof placesApi.createPlace> {
-  return useApiMutation(placesApi.createPlace, { invalidates: PLACE_LISTS })
+  return useApiMutation(placesApi.createPlace, { invalidates: PLACE_LIST_ENDPOINTS })
 }
 
 export function useUpdatePlace(): ApiMutation<typeof placesApi.updatePlace> {
-  return useApiMutation(placesApi.updatePlace, { invalidates: PLACE_LISTS, onSuccess: cachePlace })
+  return useApiMutation(placesApi.updatePlace, {
+    invalidates: PLACE_LIST_ENDPOINTS,
+    onSuccess: cachePlace,
+  })
 }
 
 export function useDeletePlace(): ApiMutation<typeof placesApi.deletePlace> {
-  return useApiMutation(placesApi.deletePlace, { invalidates: PLACE_LISTS })
+  return useApiMutation(placesApi.deletePlace, { invalidates: PLACE_LIST_ENDPOINTS })
 }

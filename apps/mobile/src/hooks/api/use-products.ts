@@ -8,7 +8,7 @@ import { invalidateEndpoints } from '@/services/query-client'
 import { showErrorToast } from '@/store/overlay-store'
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from './use-api'
 
-export const PRODUCT_ENDPOINTS = [
+export const PRODUCT_READ_ENDPOINTS = [
   productsApi.listProducts,
   productsApi.getProduct,
   productsApi.listManagedProducts,
@@ -49,6 +49,6 @@ export function useSaveProduct(
           })
         : callApi(productsApi.createProduct, { body: { ...fields, id: newProductId } }),
     onError: showErrorToast,
-    onSettled: () => invalidateEndpoints(PRODUCT_ENDPOINTS),
+    onSettled: () => invalidateEndpoints(PRODUCT_READ_ENDPOINTS),
   })
 }

@@ -6,7 +6,7 @@ import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from './use-
 type ReportsQuery = EndpointInput<typeof reportsApi.listReports>['query']
 
 /** The reads that a change to a report makes stale. */
-export const REPORT_READS = [
+export const REPORT_READ_ENDPOINTS = [
   reportsApi.listReports,
   reportsApi.listOwnReports,
   reportsApi.getReport,

@@ -1,5 +1,8 @@
 import { assistantApi } from '@pulang/shared/contracts/assistant'
-import { showcasesApi } from '@pulang/shared/contracts/showcases'
+import { showcasesApi, type Showcase } from '@pulang/shared/contracts/showcases'
+import { t } from 'i18next'
+import { buildRequest } from '@/lib/queued-write'
+import { enqueueWrite } from '@/services/queue/draft-queue'
 import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from './use-api'
 
 export const SHOWCASE_READ_ENDPOINTS = [
@@ -33,4 +36,20 @@ export function useDeleteShowcase(
 ): ApiMutation<typeof showcasesApi.deleteShowcase> {
   const options = { invalidates: SHOWCASE_READ_ENDPOINTS, onSuccess }
   return useApiMutation(showcasesApi.deleteShowcase, options)
+}
+
+export async function enqueueVisibilityChange(
+  { id, name, photos }: Showcase,
+  isPublic: boolean,
+): Promise<void> {
+  await enqueueWrite({
+    kind: 'showcase',
+    recordId: id,
+    title: name,
+    subtitle: t(isPublic ? 'showcase.public' : 'showcase.private'),
+    cover: photos[0],
+    requests: [buildRequest(showcasesApi.updateShowcase, { params: { id }, body: { isPublic } })],
+    invalidates: SHOWCASE_READ_ENDPOINTS,
+    preview: isPublic,
+  })
 }

@@ -44,7 +44,8 @@ export function BlockedUsersScreen(): JSX.Element {
           title: t('chat.blocks.emptyTitle'),
           message: t('chat.blocks.emptyBody'),
         }}
-        renderItem={(user) => <BlockedUserCard user={user} />}
+        // The key keeps a recycled cell from showing another user's pending request.
+        renderItem={(user) => <BlockedUserCard key={user.id} user={user} />}
       />
     </Screen>
   )

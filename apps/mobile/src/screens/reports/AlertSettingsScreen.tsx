@@ -1,8 +1,4 @@
-import {
-  alertsApi,
-  alertSettingsSchema,
-  type AlertSubscription,
-} from '@pulang/shared/contracts/alerts'
+import { alertSettingsSchema, type AlertSubscription } from '@pulang/shared/contracts/alerts'
 import { pointSchema } from '@pulang/shared/contracts/fields'
 import { DEFAULT_RADIUS_KM, REPORT_LIMITS } from '@pulang/shared/rules/reports'
 import BellRing from 'lucide-react-native/icons/bell-ring'
@@ -19,7 +15,11 @@ import { Notice } from '@/components/ui/Notice'
 import { QueryFallback } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { DetailSkeleton } from '@/components/ui/Skeleton'
-import { useApiMutation, useApiQuery } from '@/hooks/api/use-api'
+import {
+  useAlertSubscription,
+  useDeleteAlertSubscription,
+  useSaveAlertSubscription,
+} from '@/hooks/api/use-alerts'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useZodForm } from '@/hooks/use-zod-form'
 import type { ScreenProps } from '@/lib/navigation'
@@ -45,22 +45,15 @@ function AlertForm({ subscription, onDone }: AlertFormProps): JSX.Element {
   const point = useController({ control, name: 'point' })
   const radius = useController({ control, name: 'radiusKm' })
   const species = useController({ control, name: 'species' })
-  const leaveAfterSaving = useDiscardGuard(formState.isDirty)
+  const leaveWithoutPrompt = useDiscardGuard(formState.isDirty)
 
   function finishEditing(message: string): void {
     showToast(message)
-    leaveAfterSaving(onDone)
+    leaveWithoutPrompt(onDone)
   }
 
-  const invalidates = [alertsApi.getAlertSubscription]
-  const saving = useApiMutation(alertsApi.saveAlertSubscription, {
-    invalidates,
-    onSuccess: () => finishEditing(t('reports.alerts.turnedOn')),
-  })
-  const deletion = useApiMutation(alertsApi.deleteAlertSubscription, {
-    invalidates,
-    onSuccess: () => finishEditing(t('reports.alerts.turnedOff')),
-  })
+  const saving = useSaveAlertSubscription(() => finishEditing(t('reports.alerts.turnedOn')))
+  const deletion = useDeleteAlertSubscription(() => finishEditing(t('reports.alerts.turnedOff')))
   const footer = (
     <ButtonRow>
       {subscription && (
@@ -113,7 +106,7 @@ function AlertForm({ subscription, onDone }: AlertFormProps): JSX.Element {
 
 export function AlertSettingsScreen({ navigation }: ScreenProps<'AlertSettings'>): JSX.Element {
   const { t } = useTranslation()
-  const query = useApiQuery(alertsApi.getAlertSubscription, {})
+  const query = useAlertSubscription()
   const subscription = query.data
   return subscription === undefined ? (
     <ScrollScreen title={t('reports.alerts.title')}>

@@ -1,4 +1,3 @@
-import { showcasesApi } from '@pulang/shared/contracts/showcases'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ReportEditor } from '@/components/reports/ReportEditor'
@@ -6,8 +5,8 @@ import { Notice } from '@/components/ui/Notice'
 import { QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { DetailSkeleton } from '@/components/ui/Skeleton'
-import { useApiQuery } from '@/hooks/api/use-api'
 import { useReport } from '@/hooks/api/use-reports'
+import { useShowcase } from '@/hooks/api/use-showcases'
 import type { ScreenProps } from '@/lib/navigation'
 
 function StoredReportEditor({ id }: { readonly id: string }): JSX.Element {
@@ -28,7 +27,7 @@ function StoredReportEditor({ id }: { readonly id: string }): JSX.Element {
 /** If the profile cannot be loaded, the form opens empty, since the report must not wait for it. */
 function ShowcaseReportEditor({ id }: { readonly id: string }): JSX.Element {
   const { t } = useTranslation()
-  const { data: showcase, isLoading } = useApiQuery(showcasesApi.getShowcase, { params: { id } })
+  const { data: showcase, isLoading } = useShowcase(id)
   if (!isLoading) return <ReportEditor kind="lost" showcaseId={id} showcase={showcase} />
   return (
     <ScrollScreen title={t('reports.start.lost')}>

@@ -1,5 +1,5 @@
-import { reportsApi, type PublicReport } from '@pulang/shared/contracts/reports'
-import { sightingsApi, type Sighting } from '@pulang/shared/contracts/sightings'
+import type { PublicReport } from '@pulang/shared/contracts/reports'
+import type { Sighting } from '@pulang/shared/contracts/sightings'
 import { computeDistanceKm } from '@pulang/shared/geo/distance'
 import Eye from 'lucide-react-native/icons/eye'
 import Plus from 'lucide-react-native/icons/plus'
@@ -14,9 +14,8 @@ import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
-import { useApiMutation } from '@/hooks/api/use-api'
 import { useReport } from '@/hooks/api/use-reports'
-import { useSightings } from '@/hooks/api/use-sightings'
+import { useSightings, useUpdateSightingSettings } from '@/hooks/api/use-sightings'
 import { formatTimeAgo, joinFacts } from '@/lib/format'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -30,9 +29,7 @@ function toSightingPins({ id, lat, lng, placeLabel, seenAt }: Sighting): MapPin[
 
 function AnonymousSightingsSwitch({ report }: { readonly report: PublicReport }): JSX.Element {
   const { t } = useTranslation()
-  const { mutate, variables, isError } = useApiMutation(sightingsApi.updateSightingSettings, {
-    invalidates: [reportsApi.getReport],
-  })
+  const { mutate, variables, isError } = useUpdateSightingSettings()
   // The switch shows its new position at once, and returns if the request fails.
   const { allowsAnonymousSightings } = variables && !isError ? variables.body : report
   return (

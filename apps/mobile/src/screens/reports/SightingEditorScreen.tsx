@@ -1,11 +1,8 @@
-import { sightingsApi } from '@pulang/shared/contracts/sightings'
-import { useMutation } from '@tanstack/react-query'
 import Camera from 'lucide-react-native/icons/camera'
 import Lock from 'lucide-react-native/icons/lock'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import type { z } from 'zod'
 import { DateTimeField } from '@/components/form/DateTimeField'
 import { FormTextField } from '@/components/form/FormTextField'
 import { PinField } from '@/components/map/PinField'
@@ -14,30 +11,16 @@ import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { useReport } from '@/hooks/api/use-reports'
+import { useCreateSighting } from '@/hooks/api/use-sightings'
 import { useDevicePoint } from '@/hooks/use-device-point'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { generateId } from '@/lib/id'
 import type { ScreenProps } from '@/lib/navigation'
 import { sightingFormSchema } from '@/lib/report-form'
 import { translateError } from '@/lib/request-error'
-import { callApi } from '@/services/api-client'
-import { ensurePhotoUploaded } from '@/services/photos/photo-upload'
-import { invalidateEndpoints } from '@/services/query-client'
 import { showToast } from '@/store/overlay-store'
 import { useCurrentUser } from '@/store/session-store'
-
-type SightingForm = z.output<typeof sightingFormSchema>
-
-// Sent directly, because the draft queue belongs to an account and a witness may have none.
-async function sendSighting(reportId: string, id: string, form: SightingForm): Promise<void> {
-  const { photos, point, ...values } = form
-  const [photo] = await Promise.all(photos.map(ensurePhotoUploaded))
-  const body = { id, ...values, ...point, photoId: photo?.id }
-  await callApi(sightingsApi.createSighting, { params: { id: reportId }, body })
-  void invalidateEndpoints([sightingsApi.listSightings])
-}
 
 export function SightingEditorScreen({
   route,
@@ -47,7 +30,6 @@ export function SightingEditorScreen({
   const user = useCurrentUser()
   const requireSignIn = useRequireSignIn()
   const { data: report } = useReport(route.params.id)
-  const [sightingId] = useState(generateId)
   const form = useZodForm(sightingFormSchema, {
     point: null,
     placeLabel: '',
@@ -60,14 +42,12 @@ export function SightingEditorScreen({
   const seenAt = useController({ control, name: 'seenAt' })
   const photos = useController({ control, name: 'photos' })
   const devicePoint = useDevicePoint(point.field.value === null)
-  const leaveAfterSaving = useDiscardGuard(form.formState.isDirty)
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (values: SightingForm) => sendSighting(route.params.id, sightingId, values),
-  })
+  const leaveWithoutPrompt = useDiscardGuard(form.formState.isDirty)
+  const { mutate, isPending, error } = useCreateSighting(route.params.id)
 
   function handleSent(): void {
     showToast(t('reports.sightings.sent'))
-    leaveAfterSaving(navigation.goBack)
+    leaveWithoutPrompt(navigation.goBack)
   }
 
   function submitSighting(): void {

@@ -81,11 +81,19 @@ export function cancelQueueRetry(): void {
   clearTimeout(retryTimer)
 }
 
-/** Resolves to the write's id once it is in durable storage. Sending continues in the background. */
-export async function enqueueWrite(content: WriteContent): Promise<string> {
+/**
+ * Resolves to the write's id once it is in durable storage, or to null, with a toast, if it cannot
+ * be stored. Sending continues in the background.
+ */
+export async function enqueueWrite(content: WriteContent): Promise<string | null> {
   const writeId = generateId()
   const invalidates = content.invalidates.map(({ path }) => ({ path }))
-  await engine.addWrite(writeId, { ...content, invalidates })
+  try {
+    await engine.addWrite(writeId, { ...content, invalidates })
+  } catch {
+    showToast(t('sync.storageFailed'))
+    return null
+  }
   void flushQueue()
   return writeId
 }
