@@ -1,14 +1,12 @@
 import { LISTER_TYPES, profileSchema, type Profile } from '@pulang/shared/contracts/account'
 import type { JSX } from 'react'
-import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useUpdateAccount } from '@/hooks/api/use-account'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { ChoiceField } from '../form/ChoiceField'
+import { FormChoiceField } from '../form/FormChoiceField'
+import { FormStateField } from '../form/FormStateField'
 import { FormTextField } from '../form/FormTextField'
-import { SelectField } from '../form/SelectField'
-import { buildStateOptions } from '../form/common-options'
 import { Button } from '../ui/Button'
 import { buildOptions } from '../ui/option'
 
@@ -41,30 +39,13 @@ export function ProfileForm({
         autoComplete="name"
         autoCapitalize="words"
       />
-      <Controller
+      <FormChoiceField
         control={control}
         name="listerType"
-        render={({ field }) => (
-          <ChoiceField
-            label={t('account.listerType')}
-            options={buildOptions(LISTER_TYPES, (type) => t(`account.listerTypes.${type}`))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('account.listerType')}
+        options={buildOptions(LISTER_TYPES, (type) => t(`account.listerTypes.${type}`))}
       />
-      <Controller
-        control={control}
-        name="state"
-        render={({ field }) => (
-          <SelectField
-            label={t('pets.fields.state')}
-            options={buildStateOptions()}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormStateField control={control} name="state" />
       <Button label={submitLabel} loading={updateAccount.isPending} onPress={saveProfile} />
     </>
   )

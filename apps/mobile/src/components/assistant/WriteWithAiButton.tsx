@@ -7,13 +7,12 @@ import {
 import { localeSchema } from '@pulang/shared/contracts/fields'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState, type JSX } from 'react'
-import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useAiMutation, useAiQuota } from '@/hooks/api/use-assistant'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { ChoiceField } from '../form/ChoiceField'
+import { FormChoiceField } from '../form/FormChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { TextField } from '../form/TextField'
 import { LANGUAGE_OPTIONS } from '../form/common-options'
@@ -116,17 +115,11 @@ export function WriteWithAiButton({
               placeholder={t('assistant.writer.keywordsExample')}
               style={styles.keywords}
             />
-            <Controller
+            <FormChoiceField
               control={control}
               name="locale"
-              render={({ field }) => (
-                <ChoiceField
-                  label={t('assistant.writer.language')}
-                  options={LANGUAGE_OPTIONS}
-                  value={field.value}
-                  onChange={field.onChange}
-                />
-              )}
+              label={t('assistant.writer.language')}
+              options={LANGUAGE_OPTIONS}
             />
           </>
         )}

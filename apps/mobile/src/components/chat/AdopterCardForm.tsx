@@ -11,13 +11,12 @@ import { useDeleteAdopterCard, useSaveAdopterCard } from '@/hooks/api/use-adopte
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { confirmDeletion } from '@/store/overlay-store'
-import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { MultiChoiceField } from '../form/ChoiceField'
+import { FormChoiceField } from '../form/FormChoiceField'
 import { buildAnswerOptions } from '../form/common-options'
 import { buildSpeciesOptions } from '../listings/pet-options'
 import { Button } from '../ui/Button'
-import { buildOptions, type Option } from '../ui/option'
-
-type SingleChoiceName = Exclude<keyof AdopterCard, 'otherPets'>
+import { buildOptions } from '../ui/option'
 
 interface AdopterCardFormProps {
   readonly card: AdopterCard | null
@@ -40,33 +39,14 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
     if (isConfirmed) deleteCard.mutate({}, { onSuccess })
   }
 
-  function renderChoice(
-    name: SingleChoiceName,
-    options: Option<AdopterCard[SingleChoiceName]>[],
-  ): JSX.Element {
-    return (
-      <Controller
-        control={control}
-        name={name}
-        render={({ field, fieldState }) => (
-          <ChoiceField
-            label={t(`chat.card.${name}`)}
-            options={options}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
-    )
-  }
-
   return (
     <>
-      {renderChoice(
-        'home',
-        buildOptions(HOME_TYPES, (home) => t(`chat.card.homes.${home}`)),
-      )}
+      <FormChoiceField
+        control={control}
+        name="home"
+        label={t('chat.card.home')}
+        options={buildOptions(HOME_TYPES, (home) => t(`chat.card.homes.${home}`))}
+      />
       <Controller
         control={control}
         name="otherPets"
@@ -80,11 +60,18 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
           />
         )}
       />
-      {renderChoice(
-        'experience',
-        buildOptions(EXPERIENCE_LEVELS, (level) => t(`chat.card.experiences.${level}`)),
-      )}
-      {renderChoice('willNeuter', buildAnswerOptions())}
+      <FormChoiceField
+        control={control}
+        name="experience"
+        label={t('chat.card.experience')}
+        options={buildOptions(EXPERIENCE_LEVELS, (level) => t(`chat.card.experiences.${level}`))}
+      />
+      <FormChoiceField
+        control={control}
+        name="willNeuter"
+        label={t('chat.card.willNeuter')}
+        options={buildAnswerOptions()}
+      />
       <Button
         label={t('common.save')}
         loading={saveCard.isPending}

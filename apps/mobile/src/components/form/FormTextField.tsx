@@ -1,10 +1,10 @@
 import type { JSX } from 'react'
-import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
+import { Controller, type FieldValues } from 'react-hook-form'
 import { TextField, type TextFieldProps } from './TextField'
+import type { FieldBinding } from './field-binding'
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
-  readonly control: Control<Values, unknown, Output>
-  readonly name: FieldPath<Values>
+interface FormTextFieldProps<Values extends FieldValues, Output>
+  extends TextFieldProps, FieldBinding<Values, Output> {
   /** Replaces the generic validation message, for a field with a format of its own. */
   readonly invalidMessage?: string
 }

@@ -8,12 +8,12 @@ import { Controller, useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useGuideEditor } from '@/hooks/use-guide-editor'
-import { ChoiceField } from '../form/ChoiceField'
 import { Field } from '../form/Field'
+import { FormChoiceField } from '../form/FormChoiceField'
+import { FormSwitchField } from '../form/FormSwitchField'
 import { FormTextField } from '../form/FormTextField'
 import { LANGUAGE_OPTIONS } from '../form/common-options'
 import { EditorScreen } from '../rich-text/EditorScreen'
-import { PublishedField } from '../rich-text/PublishedField'
 import { RichTextField } from '../rich-text/RichTextField'
 import { Button } from '../ui/Button'
 import { buildOptions } from '../ui/option'
@@ -86,24 +86,23 @@ export function GuideEditor({ guide }: { readonly guide?: ManagedGuide }): JSX.E
         />
       </Field>
       <TranslationFields key={locale} control={control} locale={locale} />
-      <Controller
+      <FormChoiceField
         control={control}
         name="category"
-        render={({ field }) => (
-          <ChoiceField
-            label={t('learn.guides.category')}
-            options={buildOptions(GUIDE_CATEGORIES, (name) => t(`learn.guides.categories.${name}`))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('learn.guides.category')}
+        options={buildOptions(GUIDE_CATEGORIES, (name) => t(`learn.guides.categories.${name}`))}
       />
       <Controller
         control={control}
         name="picture"
         render={({ field }) => <GuidePictureField value={field.value} onChange={field.onChange} />}
       />
-      <PublishedField control={control} name="isPublished" />
+      <FormSwitchField
+        control={control}
+        name="isPublished"
+        label={t('learn.manage.published')}
+        hint={t('learn.manage.publishedHint')}
+      />
       {guide?.origin === 'edited' && (
         <Button
           variant="outline"

@@ -3,8 +3,8 @@ import type { JSX } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ListingForm } from '@/lib/listing-form'
-import { ChoiceField } from '../form/ChoiceField'
 import { Field } from '../form/Field'
+import { FormChoiceField } from '../form/FormChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { Stepper } from '../form/Stepper'
 import { buildAnswerOptions } from '../form/common-options'
@@ -22,31 +22,19 @@ export function DetailFields({ form }: { readonly form: ListingForm }): JSX.Elem
   return (
     <>
       <AgeField form={form} />
-      <Controller
+      <FormChoiceField
         control={control}
         name="gender"
-        render={({ field }) => (
-          <ChoiceField
-            label={t('pets.fields.gender')}
-            options={buildGenderOptions()}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('pets.fields.gender')}
+        options={buildGenderOptions()}
       />
       {HEALTH_FIELDS.map((name) => (
-        <Controller
+        <FormChoiceField
           key={name}
           control={control}
           name={name}
-          render={({ field }) => (
-            <ChoiceField
-              label={t(`pets.fields.${name}`)}
-              options={buildAnswerOptions()}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label={t(`pets.fields.${name}`)}
+          options={buildAnswerOptions()}
         />
       ))}
       <FormTextField

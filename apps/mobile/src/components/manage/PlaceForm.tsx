@@ -11,7 +11,8 @@ import { usePlaceForm } from '@/hooks/use-place-form'
 import { generateId } from '@/lib/id'
 import { confirmDeletion, showToast } from '@/store/overlay-store'
 import { formatService } from '../directory/place-appearance'
-import { ChoiceField, MultiChoiceField } from '../form/ChoiceField'
+import { MultiChoiceField } from '../form/ChoiceField'
+import { FormChoiceField } from '../form/FormChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
 import { buildOptions } from '../ui/option'
@@ -61,17 +62,11 @@ export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
       title={t(place ? 'manage.places.edit' : 'manage.places.add')}
       footer={<Button label={t('common.save')} loading={isSaving} onPress={savePlace} />}
     >
-      <Controller
+      <FormChoiceField
         control={control}
         name="type"
-        render={({ field }) => (
-          <ChoiceField
-            label={t('manage.places.type')}
-            options={buildOptions(PLACE_TYPES, (type) => t(`directory.types.${type}`))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('manage.places.type')}
+        options={buildOptions(PLACE_TYPES, (type) => t(`directory.types.${type}`))}
       />
       <FormTextField
         control={control}

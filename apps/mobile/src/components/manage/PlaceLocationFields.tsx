@@ -1,12 +1,11 @@
 import { useEffect, type JSX } from 'react'
-import { Controller, useController } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useLocality } from '@/hooks/api/use-platform'
 import { formatCoordinates, parseCoordinates, type PlaceFormState } from '@/hooks/use-place-form'
 import { useUserLocation } from '@/store/preferences-store'
+import { FormStateField } from '../form/FormStateField'
 import { FormTextField } from '../form/FormTextField'
-import { SelectField } from '../form/SelectField'
-import { buildStateOptions } from '../form/common-options'
 import { PinField } from '../map/PinField'
 
 export function PlaceLocationFields({ form }: { readonly form: PlaceFormState }): JSX.Element {
@@ -54,19 +53,7 @@ export function PlaceLocationFields({ form }: { readonly form: PlaceFormState })
         label={t('manage.places.city')}
         autoCapitalize="words"
       />
-      <Controller
-        control={control}
-        name="state"
-        render={({ field, fieldState }) => (
-          <SelectField
-            label={t('pets.fields.state')}
-            error={fieldState.error?.message}
-            options={buildStateOptions()}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormStateField control={control} name="state" />
     </>
   )
 }

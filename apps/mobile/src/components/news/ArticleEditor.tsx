@@ -5,10 +5,10 @@ import { Controller, useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useArticleEditor, type ArticleValues } from '@/hooks/use-article-editor'
 import { DateTimeField } from '../form/DateTimeField'
+import { FormSwitchField } from '../form/FormSwitchField'
 import { FormTextField } from '../form/FormTextField'
 import { PhotoField } from '../photos/PhotoField'
 import { EditorScreen } from '../rich-text/EditorScreen'
-import { PublishedField } from '../rich-text/PublishedField'
 import { RichTextField } from '../rich-text/RichTextField'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
@@ -75,7 +75,12 @@ export function ArticleEditor({ article }: { readonly article?: ManagedArticle }
           />
         )}
       />
-      <PublishedField control={control} name="isPublished" />
+      <FormSwitchField
+        control={control}
+        name="isPublished"
+        label={t('learn.manage.published')}
+        hint={t('learn.manage.publishedHint')}
+      />
       {article?.feedId === null && (
         <Button variant="danger" icon={Trash} label={t('common.delete')} onPress={deleteArticle} />
       )}

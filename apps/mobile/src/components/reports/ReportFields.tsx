@@ -4,8 +4,8 @@ import type { JSX } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ReportFormValues, ValidReportForm } from '@/lib/report-form'
-import { ChoiceField } from '../form/ChoiceField'
 import { DateTimeField } from '../form/DateTimeField'
+import { FormChoiceField } from '../form/FormChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { buildGenderOptions } from '../listings/pet-options'
 import { PinField } from '../map/PinField'
@@ -24,7 +24,6 @@ export function AnimalFields({ control, kind }: FieldsProps): JSX.Element {
   const photos = useController({ control, name: 'photos' })
   const species = useController({ control, name: 'species' })
   const colours = useController({ control, name: 'colours' })
-  const gender = useController({ control, name: 'gender' })
   return (
     <>
       <PhotoField
@@ -42,11 +41,11 @@ export function AnimalFields({ control, kind }: FieldsProps): JSX.Element {
         onChange={species.field.onChange}
       />
       <ColoursField values={colours.field.value} onChange={colours.field.onChange} />
-      <ChoiceField
+      <FormChoiceField
+        control={control}
+        name="gender"
         label={t('pets.fields.gender')}
         options={buildGenderOptions()}
-        value={gender.field.value}
-        onChange={gender.field.onChange}
       />
       <FormTextField
         control={control}
@@ -68,7 +67,6 @@ export function PlaceFields({
   const { t } = useTranslation()
   const point = useController({ control, name: 'point' })
   const lastSeenAt = useController({ control, name: 'lastSeenAt' })
-  const custody = useController({ control, name: 'custody' })
   return (
     <>
       <PinField
@@ -94,11 +92,11 @@ export function PlaceFields({
         onChange={lastSeenAt.field.onChange}
       />
       {kind === 'found' && (
-        <ChoiceField
+        <FormChoiceField
+          control={control}
+          name="custody"
           label={t('reports.editor.custody.label')}
           options={buildOptions(CUSTODIES, (value) => t(`reports.editor.custody.${value}`))}
-          value={custody.field.value}
-          onChange={custody.field.onChange}
         />
       )}
     </>

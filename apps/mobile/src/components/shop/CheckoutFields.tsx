@@ -1,14 +1,13 @@
 import { receiptEmailSchema, shippingSchema } from '@pulang/shared/contracts/orders'
 import type { JSX } from 'react'
-import { Controller, type Control } from 'react-hook-form'
+import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { z } from 'zod'
 import { useCapabilities } from '@/hooks/api/use-platform'
 import { useCurrentUser } from '@/store/session-store'
+import { FormStateField } from '../form/FormStateField'
 import { FormTextField } from '../form/FormTextField'
-import { SelectField } from '../form/SelectField'
-import { buildStateOptions } from '../form/common-options'
 import { Column, Row } from '../ui/Layout'
 
 export const checkoutSchema = shippingSchema.extend({
@@ -76,19 +75,7 @@ export function CheckoutFields({ control }: CheckoutFieldsProps): JSX.Element {
           />
         </Column>
       </Row>
-      <Controller
-        control={control}
-        name="state"
-        render={({ field, fieldState }) => (
-          <SelectField
-            label={t('pets.fields.state')}
-            error={fieldState.error?.message}
-            options={buildStateOptions()}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormStateField control={control} name="state" />
       {isMobileAccount && canSendMail && (
         <FormTextField
           control={control}

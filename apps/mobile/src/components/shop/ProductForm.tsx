@@ -9,8 +9,8 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { usePhotoUpload } from '@/hooks/use-photo-upload'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { showToast } from '@/store/overlay-store'
+import { FormSwitchField } from '../form/FormSwitchField'
 import { FormTextField } from '../form/FormTextField'
-import { SwitchField } from '../form/SwitchField'
 import { Button } from '../ui/Button'
 import {
   productFormSchema,
@@ -102,17 +102,11 @@ export function ProductForm({ product, onSaved }: ProductFormProps): JSX.Element
         label={t('shop.manageProducts.description')}
         multiline
       />
-      <Controller
+      <FormSwitchField
         control={control}
         name="isListed"
-        render={({ field }) => (
-          <SwitchField
-            label={t('shop.manageProducts.listed')}
-            hint={t('shop.manageProducts.listedHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('shop.manageProducts.listed')}
+        hint={t('shop.manageProducts.listedHint')}
       />
       <Button
         label={t('common.save')}

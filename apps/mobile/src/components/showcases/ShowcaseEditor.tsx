@@ -16,8 +16,8 @@ import { useDraftForm } from '@/hooks/use-draft-form'
 import type { DraftPhoto } from '@/lib/draft-photo'
 import { buildRequest } from '@/lib/queued-write'
 import { PhotoAssistant } from '../assistant/PhotoAssistant'
-import { ChoiceField } from '../form/ChoiceField'
 import { DateTimeField } from '../form/DateTimeField'
+import { FormChoiceField } from '../form/FormChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { buildGenderOptions } from '../listings/pet-options'
 import { ColoursField } from '../pet-fields/ColoursField'
@@ -60,7 +60,6 @@ export function ShowcaseEditor({ title, showcase, onSaved }: ShowcaseEditorProps
   const { control, formState } = form
   const photos = useController({ control, name: 'photos' }).field
   const species = useController({ control, name: 'species' }).field
-  const gender = useController({ control, name: 'gender' }).field
   const colours = useController({ control, name: 'colours' }).field
   const birthday = useController({ control, name: 'birthday' }).field
 
@@ -135,11 +134,11 @@ export function ShowcaseEditor({ title, showcase, onSaved }: ShowcaseEditorProps
           onPress={() => birthday.onChange(null)}
         />
       )}
-      <ChoiceField
+      <FormChoiceField
+        control={control}
+        name="gender"
         label={t('pets.fields.gender')}
         options={buildGenderOptions()}
-        value={gender.value}
-        onChange={gender.onChange}
       />
       <FormTextField
         control={control}
