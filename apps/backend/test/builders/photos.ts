@@ -17,6 +17,9 @@ export function createSolidImage(width = 64, height = 48) {
 }
 
 export async function uploadPhoto(client: ApiClient, content?: Buffer, body: { id?: string } = {}) {
-  const file = new File([content ?? (await createSolidImage().jpeg().toBuffer())], 'photo.jpg')
+  const file = new File(
+    [new Uint8Array(content ?? (await createSolidImage().jpeg().toBuffer()))],
+    'photo.jpg',
+  )
   return client.call(photosApi.uploadPhoto, { body, file })
 }
