@@ -65,7 +65,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const closeSockets = attachSocketServer(httpServer, core.context, core.sessions, socketRoutes)
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening')
   const jobs = features.flatMap((feature) => feature.jobs ?? [])
-  const stopJobs = await startJobRunner(core.context, jobs)
+  const stopJobs = startJobRunner(core.context, jobs)
 
   async function stop(): Promise<void> {
     health.markDraining()

@@ -15,7 +15,7 @@ export function assembleAccounts(core: Core): Feature {
     ],
     routers: [createSignInPage(context.settings, signIn)],
     jobs: [
-      defineJobHandler(DELIVER_PUSH_JOB, (delivery) => push.deliverPush(delivery)),
+      defineJobHandler(DELIVER_PUSH_JOB, (delivery) => push.deliverPush(delivery), 'push'),
       defineScheduledJob('purge_sign_in_codes', '10 * * * *', () => signIn.purgeExpiredCodes()),
       defineScheduledJob('purge_sessions', '20 19 * * *', () => sessions.purgeExpiredSessions()),
       defineScheduledJob('purge_notifications', '30 19 * * *', () =>

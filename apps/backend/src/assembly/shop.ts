@@ -22,7 +22,11 @@ export function assembleShop({ context, photos, notifications }: Core): Feature 
     ],
     routers: [createPaymentRouter(context, payments)],
     jobs: [
-      defineJobHandler(SEND_RECEIPT_JOB, ({ orderId }) => messages.sendReceipt(orderId)),
+      defineJobHandler(
+        SEND_RECEIPT_JOB,
+        ({ orderId }) => messages.sendReceipt(orderId),
+        'receipts',
+      ),
       defineScheduledJob('settle_orders', '* * * * *', () => payments.settleOrders()),
     ],
   }

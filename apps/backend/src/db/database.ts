@@ -2,6 +2,7 @@ import { userInfo } from 'node:os'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import type { Sql } from 'sql-template-tag'
+import { UnavailableError } from '../lib/api-error'
 import { buildRows, typeParsers } from './row-decoding'
 
 interface QueryOptions {
@@ -16,6 +17,8 @@ const CONNECTION_TIMEOUT_MS = 10_000
 const STATEMENT_TIMEOUT_MS = 30_000
 // JIT compilation takes longer than any query here, and the default page cost assumes a hard disk.
 const SESSION_OPTIONS = '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1'
+// Connection failure, insufficient resources, shutdown or timeout, and a read-only standby.
+const UNAVAILABLE_STATE_PATTERN = /^(08|53|57|25006)/
 
 // pg falls back to $USER, which containers and service managers often leave unset.
 pg.defaults.user ??= userInfo().username
@@ -26,6 +29,15 @@ function getStatementName(text: string): string {
   const name = statementNames.get(text) ?? `statement_${statementNames.size}`
   statementNames.set(text, name)
   return name
+}
+
+// pg reports a lost connection as a plain Error, and a value that it cannot encode as a TypeError.
+function rethrowDriverError(error: unknown): never {
+  const isUnavailable =
+    error instanceof pg.DatabaseError
+      ? error.severity === 'FATAL' || UNAVAILABLE_STATE_PATTERN.test(error.code ?? '')
+      : !(error instanceof TypeError)
+  throw isUnavailable ? new UnavailableError('database', error) : error
 }
 
 /** Runs `sql` templates. Rows have camelCase keys, and timestamps are ISO strings. */
@@ -39,7 +51,9 @@ export class Queryable {
     const { text, values } = query
     const name = prepared ? getStatementName(text) : undefined
     const connection = prepared ? this.preparedConnection : this.connection
-    const result = await connection.query<unknown[]>({ name, text, values, rowMode: 'array' })
+    const result = await connection
+      .query<unknown[]>({ name, text, values, rowMode: 'array' })
+      .catch(rethrowDriverError)
     return buildRows<Row>(result)
   }
 
@@ -56,7 +70,7 @@ export class Queryable {
 
   /** Returns the number of affected rows. */
   async execute({ text, values }: Sql): Promise<number> {
-    const result = await this.connection.query(text, values)
+    const result = await this.connection.query(text, values).catch(rethrowDriverError)
     return result.rowCount ?? 0
   }
 }
@@ -77,6 +91,23 @@ export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   pool.on('error', logError)
   pool.on('connect', (client) => client.on('error', logError))
   return pool
+}
+
+/** Returns an unconnected client, for session state that a pool would not keep. */
+export function createClient(
+  databaseUrl: string,
+  applicationName: string,
+  logger: Logger,
+): pg.Client {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    application_name: applicationName,
+    keepAlive: true,
+  })
+  return client.on('error', (error) =>
+    logger.warn({ error, applicationName }, 'database connection lost'),
+  )
 }
 
 export class Database extends Queryable {
@@ -104,13 +135,13 @@ export class Database extends Queryable {
   async runTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const client = await this.pool.connect()
+    const client = await this.pool.connect().catch(rethrowDriverError)
     const transaction = new Transaction(client)
     let isConnectionBroken = false
     try {
-      await client.query('BEGIN')
+      await client.query('BEGIN').catch(rethrowDriverError)
       const result = await work(transaction)
-      await client.query('COMMIT')
+      await client.query('COMMIT').catch(rethrowDriverError)
       transaction.commitCallbacks.forEach((callback) => callback())
       return result
     } catch (error) {

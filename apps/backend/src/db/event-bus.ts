@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { EventEmitter } from 'node:events'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
-import pg from 'pg'
+import type pg from 'pg'
 import type { Logger } from 'pino'
+import { createClient } from './database'
 
 interface BusEvents {
   /** An event for every socket of a user. */
@@ -44,13 +45,8 @@ export class EventBus extends EventEmitter<BusEvents> {
   }
 
   async connect(): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.databaseUrl,
-      application_name: 'pulang_event_bus',
-      keepAlive: true,
-    })
+    const client = createClient(this.databaseUrl, 'pulang_event_bus', this.logger)
     client.on('notification', ({ payload = '' }) => this.receiveChunk(payload))
-    client.on('error', (error) => this.logger.warn({ error }, 'event bus connection lost'))
     client.once('end', () => this.scheduleReconnect())
     await client.connect()
     await client.query(`SET synchronous_commit = off; LISTEN ${CHANNEL}`)

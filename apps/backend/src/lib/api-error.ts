@@ -18,6 +18,20 @@ export class ApiError extends Error {
   }
 }
 
+/** A resource of the server failed, so the same request may succeed later. */
+export class UnavailableError extends Error {
+  constructor(resourceName: string, cause: unknown) {
+    super(`The ${resourceName} is unavailable: ${String(cause)}`, { cause })
+  }
+}
+
+/** Returns what the caller is told about an unexpected error, which the server then logs. */
+export function toServerError(error: unknown): ApiError {
+  return error instanceof UnavailableError
+    ? new ApiError('SERVER_BUSY', { message: 'The server is unavailable. Try again shortly.' })
+    : new ApiError('INTERNAL')
+}
+
 const MAX_REPORTED_ISSUES = 20
 
 export function parseInput<Schema extends z.ZodType>(

@@ -1,7 +1,9 @@
 import type { ErrorResponse } from '@pulang/shared/errors/codes'
 import type { ErrorRequestHandler, Request, Response } from 'express'
 import type { Logger } from 'pino'
-import { ApiError } from '../lib/api-error'
+import { ApiError, toServerError, UnavailableError } from '../lib/api-error'
+
+const BUSY_RETRY_SECONDS = 2
 
 // Express and its parsers mark client errors with an HTTP `status`.
 function toApiError(error: unknown): ApiError {
@@ -9,7 +11,7 @@ function toApiError(error: unknown): ApiError {
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500
   if (status === 404) return new ApiError('NOT_FOUND')
   if (status === 413) return new ApiError('PAYLOAD_TOO_LARGE')
-  return new ApiError(status >= 400 && status < 500 ? 'MALFORMED_REQUEST' : 'INTERNAL')
+  return status >= 400 && status < 500 ? new ApiError('MALFORMED_REQUEST') : toServerError(error)
 }
 
 export function sendErrorJson(error: ApiError, _request: Request, response: Response): void {
@@ -26,13 +28,14 @@ export function createErrorHandler(
 ): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const apiError = toApiError(error)
-    if (apiError.code === 'INTERNAL') {
+    if (apiError.code === 'INTERNAL' || error instanceof UnavailableError) {
       logger.error({ error, requestId: response.locals.requestId }, 'request failed')
     }
     if (response.headersSent) {
       response.destroy()
       return
     }
+    if (apiError.code === 'SERVER_BUSY') response.setHeader('Retry-After', BUSY_RETRY_SECONDS)
     response.status(apiError.status).setHeader('Cache-Control', 'no-store')
     sendError(apiError, request, response)
   }

@@ -2,7 +2,7 @@ import { idSchema } from '@pulang/shared/contracts/fields'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
 import { LRUCache } from 'lru-cache'
 import { z } from 'zod'
-import { ApiError, parseInput } from '../lib/api-error'
+import { ApiError, parseInput, toServerError } from '../lib/api-error'
 import type { Actor, Context } from '../services/context'
 import type { SocketRoute } from './socket-route'
 
@@ -44,7 +44,7 @@ export class FrameDispatcher {
     } catch (error) {
       const isExpected = error instanceof ApiError
       if (!isExpected) this.context.logger.error({ error }, 'socket event failed')
-      const { code, message, fields } = isExpected ? error : new ApiError('INTERNAL')
+      const { code, message, fields } = isExpected ? error : toServerError(error)
       return { type: 'error', id: idSchema.safeParse(envelope?.id).data, code, message, fields }
     }
   }

@@ -5,6 +5,7 @@ import { createAuthentication } from '../middleware/authenticate'
 import { createErrorHandler, sendErrorJson } from '../middleware/error-handler'
 import { createBodyParsers } from '../middleware/parse-body'
 import { createRateLimiter } from '../middleware/rate-limit'
+import { UploadBudget } from '../middleware/upload-budget'
 import type { Context } from '../services/context'
 import type { SessionService } from '../services/session-service'
 import type { Route } from './route'
@@ -40,6 +41,7 @@ export function createApiRouter(
 ): Router {
   const router = Router()
   const globalRateLimiter = createRateLimiter(settings, GLOBAL_RATE_LIMIT)
+  const uploadBudget = new UploadBudget()
 
   for (const route of routes) {
     const { endpoint } = route
@@ -48,6 +50,7 @@ export function createApiRouter(
       createAuthentication(endpoint, sessions),
       globalRateLimiter,
       ...(endpoint.rateLimit ? [createRateLimiter(settings, endpoint.rateLimit)] : []),
+      ...(endpoint.upload ? [uploadBudget.createLimiter(endpoint.upload.maxBytes)] : []),
       ...createBodyParsers(endpoint),
       createRouteHandler(route),
     )

@@ -1,4 +1,8 @@
+import pTimeout from 'p-timeout'
 import type { Context } from './context'
+
+// A probe that hangs, as on a stalled network volume, counts as failed.
+const PROBE_TIMEOUT = { milliseconds: 5000 }
 
 interface Readiness {
   accepting: boolean
@@ -19,8 +23,8 @@ export class HealthService {
   async checkReadiness(): Promise<Readiness> {
     const { database, mediaStore, eventBus } = this.context
     const [databaseProbe, mediaProbe] = await Promise.allSettled([
-      database.assertReachable(),
-      mediaStore.assertWritable(),
+      pTimeout(database.assertReachable(), PROBE_TIMEOUT),
+      pTimeout(mediaStore.assertWritable(), PROBE_TIMEOUT),
     ])
     return {
       accepting: !this.isDraining,

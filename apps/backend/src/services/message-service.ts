@@ -62,7 +62,12 @@ export class MessageService {
       // A retry is acknowledged again, even if a block followed the first attempt.
       const earlierRow = await findSentMessage(transaction, message)
       if (!earlierRow) throw new ApiError(restriction ? 'RECIPIENT_UNAVAILABLE' : 'ID_CONFLICT')
-      return transaction.runAfterCommit(() => this.publishMessage(senderId, earlierRow))
+      return transaction.runAfterCommit(() => {
+        this.publishMessage(senderId, earlierRow)
+        // The first attempt's server may have died between the commit and the broadcast.
+        if (!restriction)
+          this.context.eventBus.publish('userEvent', recipientId, { type: 'sync.required' })
+      })
     }
 
     transaction.runAfterCommit(() => {

@@ -6,6 +6,8 @@ import type { RgbaImage } from '../../workers/heic.worker'
 import { ApiError } from '../api-error'
 
 const MAX_INPUT_PIXELS = 52_000_000 // Admits "50 MP" phone sensors, which have up to 50.4 million.
+// Admits an iPhone's 24 MP default. Decoding 50 MP of HEIC would take about 1.6 GB.
+const MAX_HEIC_PIXELS = 25_000_000
 
 // sharp cannot decode HEVC. The WebAssembly decoder needs about 390 MB for 12 megapixels, so it
 // runs on a single thread that exits when idle.
@@ -26,6 +28,11 @@ async function openImage(content: Buffer): Promise<Sharp> {
   // Some phone cameras write JPEGs that raise decoder warnings but display correctly.
   if (!isHeic) return sharp(content, { autoOrient: true, failOn: 'truncated' })
 
+  if (header.width * header.height > MAX_HEIC_PIXELS) {
+    throw new ApiError('PHOTO_TOO_MANY_PIXELS', {
+      message: 'The HEIC photo exceeds 25 megapixels.',
+    })
+  }
   const { data, width, height } = await heicPool.run(content)
   return sharp(data, { raw: { width, height, channels: 4 } })
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises'
 import path from 'node:path'
+import { UnavailableError } from '../api-error'
 
 const SHARD_PATTERN = /^[0-9a-f]{2}$/
 export const PHOTO_KEY_PATTERN = /^[0-9a-f]{32}$/
@@ -31,9 +32,13 @@ export class MediaStore {
   async writeFile(key: string, fileName: string, content: Buffer): Promise<void> {
     const directory = this.resolveDirectory(key)
     const temporaryPath = path.join(directory, `${randomUUID()}.tmp`)
-    await mkdir(directory, { recursive: true })
-    await writeFile(temporaryPath, content, { flush: true })
-    await rename(temporaryPath, path.join(directory, fileName))
+    try {
+      await mkdir(directory, { recursive: true })
+      await writeFile(temporaryPath, content, { flush: true })
+      await rename(temporaryPath, path.join(directory, fileName))
+    } catch (error) {
+      throw new UnavailableError('media directory', error)
+    }
   }
 
   deleteFiles(key: string): Promise<void> {
