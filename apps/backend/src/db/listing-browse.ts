@@ -8,6 +8,8 @@ import type { Queryable } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
 import { CARD_COLUMNS, type SortedCardRow } from './listing-cards'
 
+const MAX_SEARCH_WALK_ROW_COUNT = 1000
+
 interface BrowseOptions {
   filters: ListingFilters
   now: Date
@@ -29,11 +31,6 @@ export function buildFilterCondition(filters: ListingFilters, now: Date): Sql {
   ])
 }
 
-// The best plan for a text search depends on how common its words are.
-function canReusePlan(filters: ListingFilters): boolean {
-  return !filters.q
-}
-
 export function listNewestCards(
   database: Queryable,
   { filters, now, rowCount }: BrowseOptions,
@@ -41,16 +38,16 @@ export function listNewestCards(
 ): Promise<SortedCardRow[]> {
   return database.queryRows(
     sql`
-    SELECT ${CARD_COLUMNS}, published_at AS sort_key FROM listings
-    WHERE ${buildFilterCondition(filters, now)} AND published_at IS NOT NULL
-      AND ${buildOlderThanCondition(sql`published_at, id`, cursor)}
-    ORDER BY published_at DESC, id DESC LIMIT ${rowCount}`,
-    { prepared: canReusePlan(filters) },
+      SELECT ${CARD_COLUMNS}, published_at AS sort_key FROM listings
+      WHERE ${buildFilterCondition(filters, now)} AND published_at IS NOT NULL
+        AND ${buildOlderThanCondition(sql`published_at, id`, cursor)}
+      ORDER BY published_at DESC, id DESC LIMIT ${rowCount}`,
+    // The best plan for a text search depends on how common its words are.
+    { prepared: !filters.q },
   )
 }
 
-// Ordering by (distance, id) would lose the index order, so the inner query takes ties instead.
-export function listNearestCards(
+export async function listNearestCards(
   database: Queryable,
   { filters, now, rowCount }: BrowseOptions,
   origin: Point,
@@ -58,18 +55,30 @@ export function listNearestCards(
 ): Promise<SortedCardRow[]> {
   const { x, y } = projectToMercator(origin)
   const distance = sql`sort_point <-> point(${x}, ${y})`
-  const conditions = joinConditions([
-    buildFilterCondition(filters, now),
+  const matchesFilters = buildFilterCondition(filters, now)
+  const followsCursor = joinConditions([
     sql`sort_point IS NOT NULL`,
     cursor && sql`(${distance}, id) > (${cursor[0]}::float8, ${cursor[1]}::uuid)`,
   ])
-  return database.queryRows(
-    sql`
+  // Ordering by (distance, id) would lose the index order, so the inner query takes ties instead.
+  const buildPageQuery = (source: Sql): Sql => sql`
     SELECT * FROM (
-      SELECT ${CARD_COLUMNS}, ${distance} AS sort_key FROM listings WHERE ${conditions}
+      SELECT ${CARD_COLUMNS}, ${distance} AS sort_key FROM ${source}
       ORDER BY sort_key FETCH FIRST (${rowCount}) ROWS WITH TIES
     ) AS nearest
-    ORDER BY sort_key, id LIMIT ${rowCount}`,
-    { prepared: canReusePlan(filters) },
+    ORDER BY sort_key, id LIMIT ${rowCount}`
+  const matches = sql`listings WHERE ${matchesFilters} AND ${followsCursor}`
+  if (!filters.q) return database.queryRows(buildPageQuery(matches), { prepared: true })
+
+  // A word can be common overall but absent nearby, as a distant town's name is. So the walk
+  // outwards is bounded, and if it does not fill the page, all matches are sorted instead.
+  const nearbyCards = await database.queryRows<SortedCardRow>(
+    buildPageQuery(sql`(
+      SELECT * FROM listings WHERE visible_status = 'available' AND ${followsCursor}
+      ORDER BY ${distance} FETCH FIRST (${MAX_SEARCH_WALK_ROW_COUNT}) ROWS WITH TIES
+    ) AS listings WHERE ${matchesFilters}`),
   )
+  if (nearbyCards.length === rowCount) return nearbyCards
+  // OFFSET 0 keeps the planner from using the distance index for the sort.
+  return database.queryRows(buildPageQuery(sql`(SELECT * FROM ${matches} OFFSET 0) AS listings`))
 }

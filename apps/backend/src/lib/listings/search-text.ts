@@ -3,7 +3,7 @@ import { LOCALES } from '@pulang/shared/rules/locale'
 import { COLOURS, SPECIES } from '@pulang/shared/rules/pets'
 import { translatePet } from '../../i18n/pets'
 
-const MAX_QUERY_TERM_COUNT = 8
+const MAX_QUERY_TOKEN_COUNT = 12
 const MIN_PREFIX_LENGTH = 3
 
 const TERM_PATTERN = /\p{Script=Han}+|(?:(?!\p{Script=Han})[\p{L}\p{N}])+/gu
@@ -19,11 +19,25 @@ const ATTRIBUTE_WORDS = new Map<string, string>(
   ATTRIBUTE_KEYS.map((key) => [key, LOCALES.map((locale) => translatePet(locale, key)).join(' ')]),
 )
 
-// Chinese has no spaces, so each character is a token and a run of them is matched as a phrase.
-function splitIntoTerms(text: string): string[][] {
+function splitIntoTerms(text: string): string[] {
   const normalizedText = text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase()
-  const terms = normalizedText.match(TERM_PATTERN) ?? []
-  return terms.map((term) => (HAN_PATTERN.test(term) ? Array.from(term) : [term]))
+  return normalizedText.match(TERM_PATTERN) ?? []
+}
+
+// Chinese has no spaces, so a run of characters is matched by its overlapping pairs. Unlike a
+// phrase of single characters, a pair has planner statistics and needs no recheck of the row.
+function listCharacterPairs(term: string): string[] {
+  const characters = Array.from(term)
+  return characters.slice(1).map((character, index) => `${characters[index]}${character}`)
+}
+
+function listDocumentTokens(term: string): string[] {
+  return HAN_PATTERN.test(term) ? [...term, ...listCharacterPairs(term)] : [term]
+}
+
+function listQueryTokens(term: string): string[] {
+  const pairs = HAN_PATTERN.test(term) ? listCharacterPairs(term) : []
+  return pairs.length > 0 ? pairs : [term]
 }
 
 /** Returns the input of `to_tsvector` for a listing. */
@@ -37,13 +51,12 @@ export function buildSearchDocument(fields: ListingFields): string {
     ...fields.colours.map((colour) => ATTRIBUTE_WORDS.get(`colour.${colour}`)),
     fields.description,
   ]
-  return splitIntoTerms(parts.join(' ')).flat().join(' ')
+  return splitIntoTerms(parts.join(' ')).flatMap(listDocumentTokens).join(' ')
 }
 
 /** Returns the input of `to_tsquery`: all terms are required, and the last may be unfinished. */
 export function buildSearchQuery(text: string): string {
-  const terms = splitIntoTerms(text).slice(0, MAX_QUERY_TERM_COUNT)
-  const lastToken = terms.at(-1)?.at(-1) ?? ''
-  const query = terms.map((tokens) => tokens.join(' <-> ')).join(' & ')
-  return lastToken.length >= MIN_PREFIX_LENGTH ? `${query}:*` : query
+  const tokens = splitIntoTerms(text).flatMap(listQueryTokens).slice(0, MAX_QUERY_TOKEN_COUNT)
+  const query = tokens.join(' & ')
+  return (tokens.at(-1) ?? '').length >= MIN_PREFIX_LENGTH ? `${query}:*` : query
 }

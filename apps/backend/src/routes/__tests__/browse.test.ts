@@ -57,6 +57,9 @@ test.for([
   [{ q: 'kucing oren' }, ['Oyen']],
   [{ q: '狗' }, ['Will']],
   [{ q: '橘猫' }, ['Zoë']],
+  [{ q: '亲人的橘猫' }, ['Zoë']],
+  [{ q: 'cat', sort: 'nearest', ...PETALING_JAYA }, ['Oyen', 'Zoë']],
+  [{ q: 'kopitiam', sort: 'nearest', limit: 1, ...GEORGE_TOWN }, ['Will']],
   [{ q: "oyen' & !(:*" }, ['Oyen']],
 ])('browsing with %j returns %j', async ([query, expectedNames], { browseNames }) => {
   expect(await browseNames(query)).toEqual(expectedNames)
