@@ -33,7 +33,7 @@ function drawRabbitEar(pet: Appearance, isLop: boolean): string {
   )
 }
 
-export function drawRabbitHead(pet: Appearance, expression: Expression): string {
+function drawRabbitHead(pet: Appearance, expression: Expression): string {
   return joinLayers(
     drawRabbitEar(pet, pet.ears === 'floppy' || pet.ears === 'uneven'),
     applyTransform('scale(-1 1)', drawRabbitEar(pet, pet.ears === 'floppy')),

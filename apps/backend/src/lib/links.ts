@@ -1,6 +1,6 @@
 import type { Settings } from '../config/settings'
 
-export const APP_SCHEME = 'pulang'
+const APP_SCHEME = 'pulang'
 export const APP_BUNDLE_ID = 'my.pulang.app'
 
 /** A public page is served at this prefix plus the deep-link path of the screen that it mirrors. */

@@ -3,7 +3,6 @@ import { defineEndpoint } from './endpoint'
 import { pointQuerySchema, pointSchema, stateSchema } from './fields'
 
 const localitySchema = z.object({ state: stateSchema, city: z.string() })
-export type Locality = z.output<typeof localitySchema>
 
 const townSchema = localitySchema.extend(pointSchema.shape)
 export type Town = z.output<typeof townSchema>

@@ -4,7 +4,7 @@ export const AGE_BANDS = ['baby', 'junior', 'young', 'adult', 'senior'] as const
 export type AgeBand = (typeof AGE_BANDS)[number]
 
 /** Inclusive bounds in months. A listed pet keeps ageing, so `senior` exceeds MAX_AGE_MONTHS. */
-export const AGE_BAND_MONTHS: Record<AgeBand, { min: number; max: number }> = {
+const AGE_BAND_MONTHS: Record<AgeBand, { min: number; max: number }> = {
   baby: { min: 0, max: 3 },
   junior: { min: 4, max: 11 },
   young: { min: 12, max: 35 },
