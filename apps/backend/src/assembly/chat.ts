@@ -24,12 +24,7 @@ export function assembleChat({ context, photos, notifications }: Core): Feature 
       ...createAdopterCardRoutes(new AdopterCardService(context)),
     ],
     socketRoutes: createChatSocketRoutes(messages),
-    jobs: [
-      defineScheduledJob('flush_push_batch', '* * * * *', () => pushQueue.flushBatch()),
-      defineScheduledJob('detach_message_photos', '40 18 * * *', () =>
-        messages.detachOrphanedPhotos(),
-      ),
-    ],
+    jobs: [defineScheduledJob('flush_push_batch', '* * * * *', () => pushQueue.flushBatch())],
     stop: () => Promise.resolve(pushQueue.cancelFlush()),
   }
 }

@@ -29,7 +29,7 @@ export function assembleLearn({ context, photos }: Core): Feature {
         .use(GUIDE_PICTURES_PATH, express.static(GUIDE_PICTURES_DIRECTORY, PICTURE_CACHING))
         .use(STICKERS_PATH, express.static(STICKERS_DIRECTORY, PICTURE_CACHING)),
     ],
-    jobs: [defineScheduledJob('refresh-feeds', '17 * * * *', () => feeds.refreshEnabledFeeds())],
+    jobs: [defineScheduledJob('refresh_feeds', '17 * * * *', () => feeds.refreshEnabledFeeds())],
     start: () => guides.loadBundledGuides(),
   }
 }

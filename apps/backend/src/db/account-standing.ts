@@ -1,7 +1,7 @@
 import type { AccountStanding } from '@pulang/shared/contracts/moderation'
 import type { FlagReason } from '@pulang/shared/rules/moderation'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition } from './fragments'
 
@@ -36,15 +36,16 @@ export function lockStanding(
 
 export function listStandings(
   database: Queryable,
-  page: { searchText: string; cursor?: TimeCursor; rowCount: number },
+  searchText: string,
+  { cursor, rowCount }: PageRange,
 ): Promise<AccountStanding[]> {
-  const condition = page.searchText
-    ? sql`strpos(lower(display_name), lower(${page.searchText})) > 0`
+  const condition = searchText
+    ? sql`strpos(lower(display_name), lower(${searchText})) > 0`
     : sql`(lister_type <> 'individual' OR suspended_at IS NOT NULL)`
   return database.queryRows(sql`
     ${STANDING_QUERY}
-    WHERE ${condition} AND ${buildOlderThanCondition(sql`created_at, id`, page.cursor)}
-    ORDER BY created_at DESC, id DESC LIMIT ${page.rowCount}`)
+    WHERE ${condition} AND ${buildOlderThanCondition(sql`created_at, id`, cursor)}
+    ORDER BY created_at DESC, id DESC LIMIT ${rowCount}`)
 }
 
 export async function updateSuspension(

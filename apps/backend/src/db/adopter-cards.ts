@@ -2,17 +2,16 @@ import type { AdopterCard } from '@pulang/shared/contracts/adopter-card'
 import sql from 'sql-template-tag'
 import type { Queryable } from './database'
 
-export async function findAdopterCard(
+export function findAdopterCard(
   database: Queryable,
   userId: string,
-): Promise<AdopterCard | null> {
-  const card = await database.queryOptional<AdopterCard>(
+): Promise<AdopterCard | undefined> {
+  return database.queryOptional(
     sql`
       SELECT home, other_pets, experience, will_neuter
       FROM adopter_cards WHERE user_id = ${userId}`,
     { prepared: true },
   )
-  return card ?? null
 }
 
 export async function upsertAdopterCard(

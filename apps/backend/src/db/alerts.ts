@@ -1,8 +1,9 @@
 import type { AlertSettings } from '@pulang/shared/contracts/alerts'
-import { MALAYSIA_TIME_ZONE } from '@pulang/shared/rules/locale'
 import { MAX_RADIUS_KM, REPORT_LIMITS } from '@pulang/shared/rules/reports'
 import sql from 'sql-template-tag'
+import { formatMalaysiaDate } from '../lib/malaysia-date'
 import { buildRestriction } from './blocks'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 import { buildRadiusCondition } from './radius'
 import type { ReportRow } from './reports'
@@ -37,10 +38,12 @@ export function countAlertingReports(
   database: Queryable,
   ownerId: string,
   since: Date,
-): Promise<{ count: number }> {
-  return database.queryOne(sql`
-    SELECT count(*) FROM reports
-    WHERE owner_id = ${ownerId} AND created_at > ${since} AND alert_status <> 'skipped'`)
+): Promise<number> {
+  return countRows(
+    database,
+    sql`reports
+    WHERE owner_id = ${ownerId} AND created_at > ${since} AND alert_status <> 'skipped'`,
+  )
 }
 
 /** Counts one alert against the daily cap of each subscriber due one, and returns their ids. */
@@ -49,7 +52,7 @@ export async function reserveAlerts(
   { ownerId, species, areaLat, areaLng }: ReportRow,
   now: Date,
 ): Promise<string[]> {
-  const today = sql`(${now}::timestamptz AT TIME ZONE ${MALAYSIA_TIME_ZONE})::date`
+  const today = formatMalaysiaDate(now)
   const rows = await transaction.queryRows<{ userId: string }>(sql`
     UPDATE alert_subscriptions SET
       alert_count = CASE WHEN alert_day = ${today} THEN alert_count + 1 ELSE 1 END,

@@ -7,23 +7,18 @@ import type {
 } from '@pulang/shared/contracts/news'
 import sql, { type Sql } from 'sql-template-tag'
 import type { FeedEntry } from '../lib/news/parse-feed'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition } from './fragments'
-import { buildPhotosJson, type PhotoRow } from './photos'
+import { buildPhotoJson, type PhotoRow } from './photos'
 
 export type ArticleRow<View> = Omit<View, 'photo'> & { photo: PhotoRow | null }
 
 type ArticleRecord = ArticleFields & { id: string; excerpt: string }
 
-export interface ArticlePageRange {
-  cursor: TimeCursor | undefined
-  rowCount: number
-}
-
 const COMMON_COLUMNS = sql`
   id, source_org, title, image_url, published_at,
-  CASE WHEN photo_id IS NOT NULL THEN ${buildPhotosJson(sql`ARRAY[photo_id]`)} -> 0 END AS photo`
+  ${buildPhotoJson(sql`photo_id`)} AS photo`
 const CARD_COLUMNS = sql`${COMMON_COLUMNS}, excerpt`
 const ARTICLE_COLUMNS = sql`${COMMON_COLUMNS}, body, source_url`
 const MANAGED_COLUMNS = sql`${ARTICLE_COLUMNS}, photo_id, is_published, feed_id, version`
@@ -32,7 +27,7 @@ function buildPublicCondition(now: Date): Sql {
   return sql`is_published AND published_at <= ${now}`
 }
 
-function buildPageQuery(columns: Sql, condition: Sql, { cursor, rowCount }: ArticlePageRange): Sql {
+function buildPageQuery(columns: Sql, condition: Sql, { cursor, rowCount }: PageRange): Sql {
   return sql`
     SELECT ${columns} FROM news_articles
     WHERE ${condition} AND ${buildOlderThanCondition(sql`published_at, id`, cursor)}
@@ -41,7 +36,7 @@ function buildPageQuery(columns: Sql, condition: Sql, { cursor, rowCount }: Arti
 
 export function listPublicArticles(
   database: Queryable,
-  range: ArticlePageRange,
+  range: PageRange,
   now: Date,
 ): Promise<ArticleRow<ArticleCard>[]> {
   return database.queryRows(buildPageQuery(CARD_COLUMNS, buildPublicCondition(now), range), {
@@ -51,7 +46,7 @@ export function listPublicArticles(
 
 export function listManagedArticles(
   database: Queryable,
-  range: ArticlePageRange,
+  range: PageRange,
 ): Promise<ArticleRow<ManagedArticleCard>[]> {
   return database.queryRows(buildPageQuery(sql`${CARD_COLUMNS}, is_published`, sql`true`, range))
 }

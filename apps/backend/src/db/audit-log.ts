@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@pulang/shared/contracts/moderation'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { TARGET_JOIN } from './flag-targets'
 import { buildOlderThanCondition, joinConditions } from './fragments'
@@ -27,12 +27,13 @@ export async function insertAuditEntry(
 export function listAuditEntries(
   database: Queryable,
   moderatorId: string,
-  page: { userId?: string; cursor?: TimeCursor; rowCount: number },
+  userId: string | undefined,
+  { cursor, rowCount }: PageRange,
 ): Promise<AuditEntry[]> {
   const conditions = joinConditions([
     sql`(case_id IS NULL OR entries.user_id <> ${moderatorId})`,
-    page.userId && sql`entries.user_id = ${page.userId}`,
-    buildOlderThanCondition(sql`created_at, entries.id`, page.cursor),
+    userId && sql`entries.user_id = ${userId}`,
+    buildOlderThanCondition(sql`created_at, entries.id`, cursor),
   ])
   return database.queryRows(sql`
     SELECT entries.id, action, case_id, target_type, target.name AS target_name, reason, role,
@@ -41,5 +42,5 @@ export function listAuditEntries(
     FROM audit_entries AS entries
     LEFT JOIN moderation_cases ON moderation_cases.id = case_id
     ${TARGET_JOIN}
-    WHERE ${conditions} ORDER BY created_at DESC, entries.id DESC LIMIT ${page.rowCount}`)
+    WHERE ${conditions} ORDER BY created_at DESC, entries.id DESC LIMIT ${rowCount}`)
 }

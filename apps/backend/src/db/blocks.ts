@@ -1,7 +1,7 @@
 import type { PublicUser } from '@pulang/shared/contracts/account'
 import type { Restriction } from '@pulang/shared/contracts/conversations'
 import sql, { type Sql } from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable } from './database'
 import { buildOlderThanCondition } from './fragments'
 import { PUBLIC_USER_JSON } from './users'
@@ -53,8 +53,7 @@ export async function deleteBlock(
 export function listBlocks(
   database: Queryable,
   blockerId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<{ blockedUser: PublicUser; createdAt: string }[]> {
   return database.queryRows(sql`
     SELECT ${PUBLIC_USER_JSON} AS blocked_user, blocks.created_at

@@ -1,9 +1,9 @@
 import type { CutenessResult } from '@pulang/shared/contracts/assistant'
 import sql, { type Sql } from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
-import { buildPhotosJson, type PhotoRow } from './photos'
+import { buildPhotoJson, type PhotoRow } from './photos'
 
 export interface CutenessRow extends Omit<CutenessResult, 'photo'> {
   photo: PhotoRow
@@ -35,21 +35,21 @@ function buildPetCondition(petId: string): Sql {
 
 export function listCutenessResults(
   database: Queryable,
-  query: { ownerId: string; petId?: string; cursor?: TimeCursor; limit: number },
+  { ownerId, petId }: { ownerId: string; petId?: string },
+  { cursor, rowCount }: PageRange,
 ): Promise<CutenessRow[]> {
-  const { ownerId, petId, cursor, limit } = query
   const conditions = joinConditions([
     sql`results.owner_id = ${ownerId}`,
     buildOlderThanCondition(sql`scored_at, photo_id`, cursor),
     petId && buildPetCondition(petId),
   ])
   return database.queryRows(sql`
-    SELECT photo_id AS id, ${buildPhotosJson(sql`ARRAY[photo_id]`)} -> 0 AS photo,
+    SELECT photo_id AS id, ${buildPhotoJson(sql`photo_id`)} AS photo,
       cuteness_score AS score, cuteness_tips AS tips, factor_points, scored_at
     FROM cuteness_results AS results JOIN photos AS scored ON scored.id = photo_id
     WHERE ${conditions}
     ORDER BY scored_at DESC, photo_id DESC
-    LIMIT ${limit + 1}`)
+    LIMIT ${rowCount}`)
 }
 
 /** Returns the ids of the photos whose results were deleted. */

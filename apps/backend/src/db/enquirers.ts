@@ -1,6 +1,6 @@
 import type { PublicUser } from '@pulang/shared/contracts/account'
 import sql, { type Sql } from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import { buildRestriction } from './blocks'
 import type { Queryable } from './database'
 import { buildOlderThanCondition } from './fragments'
@@ -17,8 +17,7 @@ const OWNER_RESTRICTION = buildRestriction(sql`owner_id`, sql`enquirer_id`)
 export function listEnquirers(
   database: Queryable,
   listingId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<{ enquirer: PublicUser; lastMessageAt: string }[]> {
   return database.queryRows(sql`
     SELECT ${PUBLIC_USER_JSON} AS enquirer, last_message_at

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable } from './database'
 import { buildOlderThanCondition } from './fragments'
 import { CARD_COLUMNS, type SortedCardRow } from './listing-cards'
@@ -35,8 +35,7 @@ export async function listFavouriteIds(database: Queryable, userId: string): Pro
 export function listFavouriteCards(
   database: Queryable,
   userId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<SortedCardRow[]> {
   return database.queryRows(
     sql`

@@ -2,6 +2,7 @@ import type { Flag, FlagTarget } from '@pulang/shared/contracts/flags'
 import type { CaseFlag } from '@pulang/shared/contracts/moderation'
 import type { FlagReason } from '@pulang/shared/rules/moderation'
 import sql from 'sql-template-tag'
+import { countRows } from './counts'
 import type { Queryable } from './database'
 import { buildPublicUserJson } from './users'
 
@@ -20,9 +21,8 @@ export function countFlagsSince(
   database: Queryable,
   reporterId: string,
   since: Date,
-): Promise<{ count: number }> {
-  return database.queryOne(sql`
-    SELECT count(*) FROM flags WHERE reporter_id = ${reporterId} AND created_at > ${since}`)
+): Promise<number> {
+  return countRows(database, sql`flags WHERE reporter_id = ${reporterId} AND created_at > ${since}`)
 }
 
 /** Returns false if the id is taken. */

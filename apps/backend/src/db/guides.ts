@@ -7,6 +7,7 @@ import type {
 import type { Locale } from '@pulang/shared/rules/locale'
 import sql from 'sql-template-tag'
 import type { BundledGuide } from '../lib/guides/bundled-guides'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 
 const MANAGED_COLUMNS = sql`
@@ -40,8 +41,7 @@ export function findGuide(database: Queryable, guideId: string): Promise<Managed
 }
 
 export async function countGuides(database: Queryable): Promise<number> {
-  const { count } = await database.queryOne<{ count: number }>(sql`SELECT count(*) FROM guides`)
-  return count
+  return countRows(database, sql`guides`)
 }
 
 export function insertCustomGuide(

@@ -1,6 +1,6 @@
 import type { Conversation, ConversationGroup } from '@pulang/shared/contracts/conversations'
 import sql, { type Sql } from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import { SUBJECT_COLUMNS, SUBJECT_JOIN, type SubjectRow } from './conversation-subjects'
 import type { Queryable } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
@@ -9,12 +9,10 @@ import { PUBLIC_USER_JSON } from './users'
 export type ConversationRow = SubjectRow & Omit<Conversation, 'subject' | 'participantIds'>
 export type ConversationGroupRow = SubjectRow & Omit<ConversationGroup, 'subject' | 'id'>
 
-export interface InboxFilters {
+interface InboxFilters {
   userId: string
   subjectId?: string
   needsReply?: boolean
-  cursor?: TimeCursor
-  rowCount: number
 }
 
 // The largest page, and the row that signals another.
@@ -60,12 +58,13 @@ export function findConversation(
 export function listConversations(
   database: Queryable,
   filters: InboxFilters,
+  { cursor, rowCount }: PageRange,
 ): Promise<ConversationRow[]> {
   const conditions = joinConditions([
     buildInboxCondition(filters.userId),
     filters.subjectId && sql`subject_id = ${filters.subjectId}`,
     filters.needsReply && NEEDS_REPLY,
-    buildOlderThanCondition(sql`last_message_at, entries.id`, filters.cursor),
+    buildOlderThanCondition(sql`last_message_at, entries.id`, cursor),
   ])
   // With only a parameter as its limit, PostgreSQL would plan the statement anew on every call.
   return database.queryRows(
@@ -73,7 +72,7 @@ export function listConversations(
       SELECT * FROM (
         ${CONVERSATION_QUERY} WHERE ${conditions}
         ORDER BY last_message_at DESC, entries.id DESC LIMIT ${MAX_ROW_COUNT}
-      ) AS page ORDER BY last_message_at DESC, id DESC LIMIT ${filters.rowCount}`,
+      ) AS page ORDER BY last_message_at DESC, id DESC LIMIT ${rowCount}`,
     { prepared: true },
   )
 }
@@ -81,10 +80,11 @@ export function listConversations(
 export function listConversationGroups(
   database: Queryable,
   filters: Omit<InboxFilters, 'subjectId'>,
+  { cursor, rowCount }: PageRange,
 ): Promise<ConversationGroupRow[]> {
   const groupConditions = joinConditions([
     filters.needsReply && sql`needs_reply_count > 0`,
-    buildOlderThanCondition(sql`last_message_at, subject_id`, filters.cursor),
+    buildOlderThanCondition(sql`last_message_at, subject_id`, cursor),
   ])
   return database.queryRows(sql`
     WITH groups AS MATERIALIZED (
@@ -98,7 +98,7 @@ export function listConversationGroups(
     SELECT ${SUBJECT_COLUMNS}, conversation_count, needs_reply_count, unread_count, last_message_at
     FROM (
       SELECT * FROM groups WHERE ${groupConditions}
-      ORDER BY last_message_at DESC, subject_id DESC LIMIT ${filters.rowCount}
+      ORDER BY last_message_at DESC, subject_id DESC LIMIT ${rowCount}
     ) AS page
     ${SUBJECT_JOIN}
     ORDER BY last_message_at DESC, subject_id DESC`)

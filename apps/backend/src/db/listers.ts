@@ -1,6 +1,6 @@
 import type { PublicUser } from '@pulang/shared/contracts/account'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable } from './database'
 import { buildOlderThanCondition } from './fragments'
 import { CARD_COLUMNS, type SortedCardRow } from './listing-cards'
@@ -32,8 +32,7 @@ export function findLister(database: Queryable, userId: string): Promise<ListerR
 export function listListerCards(
   database: Queryable,
   userId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<SortedCardRow[]> {
   return database.queryRows(
     sql`

@@ -3,6 +3,7 @@ import type { ExportedListing } from '../lib/imports/export-listings'
 import type { PhotoCandidate } from '../lib/imports/match-photos'
 import type { ParsedRow } from '../lib/imports/parse-spreadsheet'
 import type { MatchedListing } from '../lib/imports/plan-row'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 
 export interface ListingCode extends Pick<
@@ -66,9 +67,7 @@ export async function upsertListingCodes(
 }
 
 export async function countImportedListings(database: Queryable, ownerId: string): Promise<number> {
-  const { count } = await database.queryOne<{ count: number }>(sql`
-    SELECT count(*) FROM listing_codes WHERE owner_id = ${ownerId}`)
-  return count
+  return countRows(database, sql`listing_codes WHERE owner_id = ${ownerId}`)
 }
 
 export function listOpenListingNames(

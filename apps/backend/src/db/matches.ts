@@ -2,6 +2,7 @@ import { projectToMercator } from '@pulang/shared/geo/distance'
 import type { Species } from '@pulang/shared/rules/pets'
 import sql from 'sql-template-tag'
 import type { MatchProfile } from '../lib/reports/match-ranking'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 
 export interface MatchRow extends MatchProfile {
@@ -66,10 +67,12 @@ export function countAnnouncedMatches(
   database: Queryable,
   sourceUserId: string,
   since: Date,
-): Promise<{ count: number }> {
-  return database.queryOne(sql`
-    SELECT count(*) FROM announced_matches
-    WHERE source_user_id = ${sourceUserId} AND created_at > ${since}`)
+): Promise<number> {
+  return countRows(
+    database,
+    sql`announced_matches
+    WHERE source_user_id = ${sourceUserId} AND created_at > ${since}`,
+  )
 }
 
 /** Returns false if the pair has been announced before. */

@@ -1,8 +1,9 @@
 import type { Message } from '@pulang/shared/contracts/conversations'
 import sql from 'sql-template-tag'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { joinConditions } from './fragments'
-import { buildPhotosJson, type PhotoRow } from './photos'
+import { buildPhotoJson, type PhotoRow } from './photos'
 
 export const MESSAGE_PHOTO_SUBJECT = 'message'
 const PREVIEW_LENGTH = 100
@@ -21,7 +22,7 @@ export interface NewMessage {
 
 const MESSAGE_COLUMNS = sql`
   id, conversation_id, sequence, sender_id, text, photo_id, created_at,
-  CASE WHEN photo_id IS NOT NULL THEN ${buildPhotosJson(sql`ARRAY[photo_id]`)} -> 0 END AS photo`
+  ${buildPhotoJson(sql`photo_id`)} AS photo`
 
 /** The conversation must be locked. Returns undefined, and changes nothing, if the id is taken. */
 export function appendMessage(
@@ -67,23 +68,17 @@ export function findSentMessage(
 
 export function listMessages(
   database: Queryable,
-  range: { conversationId: string; after: number; before?: number; rowCount: number },
+  { conversationId, after }: { conversationId: string; after: number },
+  { cursor, rowCount }: PageRange<number>,
 ): Promise<MessageRow[]> {
   const conditions = joinConditions([
-    sql`conversation_id = ${range.conversationId} AND sequence > ${range.after}`,
-    range.before !== undefined && sql`sequence < ${range.before}`,
+    sql`conversation_id = ${conversationId} AND sequence > ${after}`,
+    cursor !== undefined && sql`sequence < ${cursor}`,
   ])
   return database.queryRows(
     sql`
       SELECT ${MESSAGE_COLUMNS} FROM messages WHERE ${conditions}
-      ORDER BY sequence DESC LIMIT ${range.rowCount}`,
+      ORDER BY sequence DESC LIMIT ${rowCount}`,
     { prepared: true },
   )
-}
-
-export async function deleteOrphanedAttachments(database: Queryable): Promise<void> {
-  await database.execute(sql`
-    DELETE FROM photo_attachments
-    WHERE subject_type = ${MESSAGE_PHOTO_SUBJECT}
-      AND NOT EXISTS (SELECT FROM messages WHERE messages.id = subject_id)`)
 }

@@ -5,7 +5,7 @@ import { MIGRATIONS_DIRECTORY } from '../paths'
 import { createPool } from './database'
 import { createWorkerLogger } from './job-queue'
 
-/** Applies the job queue's migrations and ours. Servers that start together take turns. */
+/** Applies the job queue's migrations and ours. An advisory lock serialises concurrent starts. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
   const pool = createPool({ connectionString: databaseUrl, max: 2 }, logger)
   const client = await pool.connect()

@@ -1,7 +1,7 @@
 import type { ModerationCase } from '@pulang/shared/contracts/moderation'
 import type { FlagStatus } from '@pulang/shared/rules/moderation'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { TARGET_JOIN, type TargetRow } from './flag-targets'
 import { buildOlderThanCondition } from './fragments'
@@ -46,13 +46,14 @@ export function findCase(
 export function listCases(
   database: Queryable,
   moderatorId: string,
-  page: { status: FlagStatus; cursor?: TimeCursor; rowCount: number },
+  status: FlagStatus,
+  { cursor, rowCount }: PageRange,
 ): Promise<CaseRow[]> {
   return database.queryRows(sql`
     ${CASE_QUERY}
-    WHERE status = ${page.status} AND user_id <> ${moderatorId}
-      AND ${buildOlderThanCondition(sql`updated_at, cases.id`, page.cursor)}
-    ORDER BY updated_at DESC, cases.id DESC LIMIT ${page.rowCount}`)
+    WHERE status = ${status} AND user_id <> ${moderatorId}
+      AND ${buildOlderThanCondition(sql`updated_at, cases.id`, cursor)}
+    ORDER BY updated_at DESC, cases.id DESC LIMIT ${rowCount}`)
 }
 
 /** Creates the target's case, or reopens a dismissed one. An actioned case stays actioned. */

@@ -1,6 +1,6 @@
 import type { Notification, NotificationCategory } from '@pulang/shared/contracts/notifications'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable } from './database'
 import { buildOlderThanCondition } from './fragments'
 
@@ -43,8 +43,7 @@ export function insertNotifications(
 export function listNotifications(
   database: Queryable,
   userId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<Notification[]> {
   return database.queryRows(
     sql`

@@ -1,7 +1,8 @@
 import type { Order, OrderFilter, OrderItem, Shipping } from '@pulang/shared/contracts/orders'
 import type { Totals } from '@pulang/shared/rules/shop'
 import sql, { type Sql } from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
 import { PRODUCT_PHOTO_JSON } from './products'
@@ -92,20 +93,19 @@ function buildSearchCondition(text: string): Sql {
   return sql`(number = ${orderNumber} OR payment_ref = ${text})`
 }
 
-/** Newest first. A null `limit` returns every match. */
 export function listOrders(
   database: Queryable,
-  { view, q, userId, after }: OrderFilter & { userId?: string; after?: TimeCursor },
-  limit: number | null,
+  { view, q, userId }: OrderFilter & { userId?: string },
+  { cursor, rowCount }: PageRange,
 ): Promise<OrderRow[]> {
   const conditions = joinConditions([
     userId && sql`user_id = ${userId}`,
     view !== 'all' && (view === 'attention' ? NEEDS_ATTENTION : sql`status = ${view}`),
     q && buildSearchCondition(q),
-    buildOlderThanCondition(sql`created_at, id`, after),
+    buildOlderThanCondition(sql`created_at, id`, cursor),
   ])
   return database.queryRows(
-    sql`${SELECT_ORDERS} WHERE ${conditions} ORDER BY created_at DESC, id DESC LIMIT ${limit}`,
+    sql`${SELECT_ORDERS} WHERE ${conditions} ORDER BY created_at DESC, id DESC LIMIT ${rowCount}`,
     { prepared: userId !== undefined },
   )
 }
@@ -116,9 +116,7 @@ export function listExpiredOrders(database: Queryable, now: Date): Promise<{ id:
 }
 
 export async function countPendingOrders(database: Queryable, userId: string): Promise<number> {
-  const { count } = await database.queryOne<{ count: number }>(sql`
-    SELECT count(*) FROM orders WHERE user_id = ${userId} AND status = 'pending'`)
-  return count
+  return countRows(database, sql`orders WHERE user_id = ${userId} AND status = 'pending'`)
 }
 
 export function countOpenOrders(database: Queryable): Promise<{ paid: number; attention: number }> {

@@ -2,7 +2,7 @@ import type { ListingSelection, OwnListingFilters } from '@pulang/shared/contrac
 import type { ListingCompleteness, ListingStatus } from '@pulang/shared/rules/listing-lifecycle'
 import sql, { type Sql } from 'sql-template-tag'
 import { buildSearchQuery } from '../lib/listings/search-text'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange, TimeCursor } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildEnquiryCondition } from './enquirers'
 import { joinConditions } from './fragments'
@@ -57,13 +57,9 @@ export function buildSelectionCondition(ownerId: string, selection: ListingSelec
 export function listOwnCards(
   database: Queryable,
   ownerId: string,
-  query: {
-    filters: OwnListingFilters
-    cursor: [ListingStatus, TimeCursor] | undefined
-    rowCount: number
-  },
+  filters: OwnListingFilters,
+  { cursor, rowCount }: PageRange<[ListingStatus, TimeCursor]>,
 ): Promise<OwnCardRow[]> {
-  const { filters, cursor, rowCount } = query
   const conditions = joinConditions([
     buildOwnerCondition(ownerId, filters),
     cursor &&

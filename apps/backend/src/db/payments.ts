@@ -41,13 +41,13 @@ export async function insertPayment(
 export function claimDueLookups(
   database: Queryable,
   now: Date,
-  limit: number,
+  rowCount: number,
 ): Promise<{ id: string; paymentRef: string }[]> {
   const currentTime = sql`${now}::timestamptz`
   return database.queryRows(sql`
     WITH due AS (
       SELECT id FROM orders WHERE next_lookup_at <= ${currentTime}
-      ORDER BY next_lookup_at LIMIT ${limit} FOR UPDATE SKIP LOCKED)
+      ORDER BY next_lookup_at LIMIT ${rowCount} FOR UPDATE SKIP LOCKED)
     UPDATE orders SET next_lookup_at = CASE
       WHEN status = 'pending' THEN ${currentTime} + ${PENDING_LOOKUP_INTERVAL}
       WHEN ${currentTime} < created_at + ${LOOKUP_PERIOD}

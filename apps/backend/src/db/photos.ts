@@ -27,6 +27,18 @@ export function buildPhotosJson(photoIds: Sql): Sql {
     FROM photos WHERE photos.id = ANY(${photoIds}))`
 }
 
+/** The `PhotoRow` for a `uuid` expression, or NULL. */
+export function buildPhotoJson(photoId: Sql): Sql {
+  return sql`CASE WHEN ${photoId} IS NOT NULL THEN ${buildPhotosJson(sql`ARRAY[${photoId}]`)} -> 0 END`
+}
+
+/** The `PhotoReference` for a `uuid` expression, or NULL. */
+export function buildPhotoReferenceJson(photoId: Sql): Sql {
+  return sql`(
+    SELECT json_build_object('key', key, 'placeholder', placeholder)
+    FROM photos WHERE photos.id = ${photoId})`
+}
+
 /** Returns undefined if the id is taken. */
 export function insertPhoto(
   database: Queryable,
@@ -58,15 +70,19 @@ export function lockOwnedPhotos(
 }
 
 /** A hidden attachment stays, so deleting a hidden item does not make its photos servable again. */
+export async function detachPhotos(transaction: Transaction, subject: PhotoSubject): Promise<void> {
+  await transaction.execute(sql`
+    DELETE FROM photo_attachments
+    WHERE subject_type = ${subject.type} AND subject_id = ${subject.id} AND visibility <> 'hidden'`)
+}
+
 export async function replaceAttachments(
   transaction: Transaction,
   subject: PhotoSubject,
   photoIds: string[],
   visibility: PhotoVisibility,
 ): Promise<void> {
-  await transaction.execute(sql`
-    DELETE FROM photo_attachments
-    WHERE subject_type = ${subject.type} AND subject_id = ${subject.id} AND visibility <> 'hidden'`)
+  await detachPhotos(transaction, subject)
   await transaction.execute(sql`
     INSERT INTO photo_attachments (subject_type, subject_id, photo_id, visibility)
     SELECT ${subject.type}, ${subject.id}, unnest(${photoIds}::uuid[]), ${visibility}

@@ -2,6 +2,7 @@ import type { PlaceFilters, PlacePin } from '@pulang/shared/contracts/places'
 import { projectToMercator, type Point } from '@pulang/shared/geo/distance'
 import { MINUTES_PER_WEEK } from '@pulang/shared/rules/weekly-schedule'
 import sql, { type Sql } from 'sql-template-tag'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable } from './database'
 import { joinConditions } from './fragments'
 import { PLACE_COLUMNS, type PlaceRow } from './places'
@@ -58,8 +59,7 @@ export async function hasPlaceMatching(database: Queryable, term: SearchTerm): P
 export function listPlaces(
   database: Queryable,
   criteria: PlaceCriteria,
-  cursor: PlaceCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange<PlaceCursor>,
 ): Promise<(PlaceRow & { sortKey: PlaceCursor[0] })[]> {
   const sortKey = buildSortKey(criteria.origin)
   const conditions = joinConditions([

@@ -1,15 +1,14 @@
 import type { Product, ProductFields } from '@pulang/shared/contracts/products'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
+import { buildPhotoReferenceJson } from './photos'
 
 export type ProductRow = Omit<Product, 'imageUrl'>
 
 /** The `PhotoReference` of the `products` row in scope. */
-export const PRODUCT_PHOTO_JSON = sql`(
-  SELECT json_build_object('key', key, 'placeholder', placeholder)
-  FROM photos WHERE photos.id = products.photo_id)`
+export const PRODUCT_PHOTO_JSON = buildPhotoReferenceJson(sql`products.photo_id`)
 
 const SELECT_PRODUCTS = sql`
   SELECT id, name, description, price_sen, donation_sen, stock, photo_id, is_listed, version,
@@ -18,16 +17,16 @@ const SELECT_PRODUCTS = sql`
 
 export function listProducts(
   database: Queryable,
-  filter: { includesUnlisted: boolean; ids?: string[]; after?: TimeCursor },
-  limit: number,
+  filter: { includesUnlisted: boolean; ids?: string[] },
+  { cursor, rowCount }: PageRange,
 ): Promise<ProductRow[]> {
   const conditions = joinConditions([
     !filter.includesUnlisted && sql`is_listed`,
     filter.ids && sql`id = ANY(${filter.ids}::uuid[])`,
-    buildOlderThanCondition(sql`created_at, id`, filter.after),
+    buildOlderThanCondition(sql`created_at, id`, cursor),
   ])
   return database.queryRows(
-    sql`${SELECT_PRODUCTS} WHERE ${conditions} ORDER BY created_at DESC, id DESC LIMIT ${limit}`,
+    sql`${SELECT_PRODUCTS} WHERE ${conditions} ORDER BY created_at DESC, id DESC LIMIT ${rowCount}`,
     { prepared: true },
   )
 }

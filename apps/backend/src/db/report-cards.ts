@@ -2,7 +2,7 @@ import type { ReportCard, ReportsQuery } from '@pulang/shared/contracts/reports'
 import type { Point } from '@pulang/shared/geo/distance'
 import type { ReportStatus } from '@pulang/shared/rules/reports'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
 import type { Queryable } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
 import { buildRadiusCondition } from './radius'
@@ -22,8 +22,7 @@ export const REPORT_CARD_COLUMNS = sql`
 export function listOpenReportCards(
   database: Queryable,
   { kind, species, radiusKm, origin }: ReportsQuery & { origin?: Point },
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<ReportCardRow[]> {
   const conditions = joinConditions([
     sql`visible_status = 'open'`,
@@ -40,8 +39,7 @@ export function listOpenReportCards(
 export function listOwnReportCards(
   database: Queryable,
   ownerId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<ReportCardRow[]> {
   return database.queryRows(
     sql`

@@ -1,5 +1,6 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
 import sql, { join, type Sql } from 'sql-template-tag'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 import { buildFilterCondition } from './listing-browse'
 
@@ -91,10 +92,11 @@ export async function countUndigestedMatches(
   const conditions = searches.map((search) =>
     buildMatchCondition(search, search.digestedAt, cutoff),
   )
-  const { count } = await database.queryOne<{ count: number }>(sql`
-    SELECT count(*) FROM listings
-    WHERE published_at <= ${cutoff} AND (${join(conditions, ' OR ')})`)
-  return count
+  return countRows(
+    database,
+    sql`listings
+    WHERE published_at <= ${cutoff} AND (${join(conditions, ' OR ')})`,
+  )
 }
 
 export async function markSearchesDigested(

@@ -1,5 +1,6 @@
 import type { Showcase, ShowcaseFields } from '@pulang/shared/contracts/showcases'
 import sql, { type Sql } from 'sql-template-tag'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 import { buildPhotosJson, type PhotoRow } from './photos'
 
@@ -86,9 +87,7 @@ export function listShowcases(database: Queryable, ownerId: string): Promise<Sho
 }
 
 export async function countShowcases(database: Queryable, ownerId: string): Promise<number> {
-  const { count } = await database.queryOne<{ count: number }>(sql`
-    SELECT count(*) FROM showcases WHERE owner_id = ${ownerId}`)
-  return count
+  return countRows(database, sql`showcases WHERE owner_id = ${ownerId}`)
 }
 
 export function findShowcaseBySource(

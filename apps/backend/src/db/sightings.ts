@@ -1,8 +1,10 @@
 import type { NewSighting, Sighting } from '@pulang/shared/contracts/sightings'
 import sql from 'sql-template-tag'
-import type { TimeCursor } from '../lib/pagination'
+import type { PageRange } from '../lib/pagination'
+import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition } from './fragments'
+import { buildPhotoReferenceJson } from './photos'
 
 interface SightingSource {
   reportId: string
@@ -38,24 +40,24 @@ export function countSightings(
   database: Queryable,
   { reportId, userId }: SightingSource,
   since: Date,
-): Promise<{ count: number }> {
-  return database.queryOne(sql`
-    SELECT count(*) FROM sightings
+): Promise<number> {
+  return countRows(
+    database,
+    sql`sightings
     WHERE report_id = ${reportId} AND user_id IS NOT DISTINCT FROM ${userId}
-      AND created_at > ${since}`)
+      AND created_at > ${since}`,
+  )
 }
 
 /** Omits the sightings of suspended accounts and of accounts awaiting deletion. */
 export function listSightings(
   database: Queryable,
   reportId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  { cursor, rowCount }: PageRange,
 ): Promise<Sighting[]> {
   return database.queryRows(sql`
     SELECT sightings.id, seen_at, lat, lng, place_label, note, users.display_name AS witness_name,
-      (SELECT json_build_object('key', key, 'placeholder', placeholder)
-        FROM photos WHERE photos.id = photo_id) AS photo
+      ${buildPhotoReferenceJson(sql`photo_id`)} AS photo
     FROM sightings LEFT JOIN users ON users.id = user_id
     WHERE report_id = ${reportId} AND users.is_active IS NOT false
       AND ${buildOlderThanCondition(sql`seen_at, sightings.id`, cursor)}

@@ -1,5 +1,6 @@
 import type { ContactAddress } from '@pulang/shared/rules/contact'
 import sql from 'sql-template-tag'
+import { countRows } from './counts'
 import type { Queryable } from './database'
 
 export async function countChallengesSince(
@@ -7,9 +8,10 @@ export async function countChallengesSince(
   address: string,
   since: Date,
 ): Promise<number> {
-  const { count } = await database.queryOne<{ count: number }>(sql`
-    SELECT count(*) FROM sign_in_challenges WHERE auth_id = ${address} AND created_at > ${since}`)
-  return count
+  return countRows(
+    database,
+    sql`sign_in_challenges WHERE auth_id = ${address} AND created_at > ${since}`,
+  )
 }
 
 export async function insertChallenge(

@@ -1,10 +1,12 @@
 import { tz } from '@date-fns/tz'
 import { MALAYSIA_TIME_ZONE } from '@pulang/shared/rules/locale'
 import { addDays } from 'date-fns/addDays'
+import { millisecondsInDay } from 'date-fns/constants'
 import { formatISO } from 'date-fns/formatISO'
 import { startOfDay } from 'date-fns/startOfDay'
 
-const IN_MALAYSIA = { in: tz(MALAYSIA_TIME_ZONE) }
+/** The date-fns option that evaluates a function in Malaysian time. */
+export const IN_MALAYSIA = { in: tz(MALAYSIA_TIME_ZONE) }
 
 /** Returns the calendar date in Malaysia at `time`, as YYYY-MM-DD. */
 export function formatMalaysiaDate(time: Date): string {
@@ -13,4 +15,9 @@ export function formatMalaysiaDate(time: Date): string {
 
 export function getNextMalaysiaMidnight(time: Date): Date {
   return new Date(addDays(startOfDay(time, IN_MALAYSIA), 1))
+}
+
+/** Returns the date that is `epochDay` days after 1970-01-01, as YYYY-MM-DD. */
+export function formatEpochDay(epochDay: number): string {
+  return new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10)
 }

@@ -1,17 +1,32 @@
 import type { Page } from '@pulang/shared/contracts/endpoint'
-import { idSchema, timestampSchema } from '@pulang/shared/contracts/fields'
+import { idSchema, timestampSchema, type PageQuery } from '@pulang/shared/contracts/fields'
 import { z } from 'zod'
 import { ApiError } from './api-error'
 
+// PostgreSQL rejects some fractions and offsets that ISO 8601 allows, so only our own form is read.
+const cursorTimeSchema = timestampSchema.pipe(z.iso.datetime({ precision: 3 }))
+
 /** The sort key of the last row of a page ordered by time, then id. */
-export const timeCursorSchema = z.tuple([timestampSchema.endsWith('Z'), idSchema])
+export const timeCursorSchema = z.tuple([cursorTimeSchema, idSchema])
 export type TimeCursor = z.output<typeof timeCursorSchema>
 
 /** The sort key of the last row of a page ordered by distance, then id. */
 export const distanceCursorSchema = z.tuple([z.number(), idSchema])
 export type DistanceCursor = z.output<typeof distanceCursorSchema>
 
-export function decodeCursor<Cursor>(
+/** The rows to query for one page: up to `rowCount` of those that follow `cursor`. */
+export interface PageRange<Cursor = TimeCursor> {
+  cursor: Cursor | undefined
+  rowCount: number
+}
+
+interface PageSource<Cursor, Row> {
+  cursorSchema: z.ZodType<Cursor>
+  listRows: (range: PageRange<Cursor>) => Promise<Row[]>
+  getCursor: (row: Row) => unknown
+}
+
+function decodeCursor<Cursor>(
   cursor: string | undefined,
   schema: z.ZodType<Cursor>,
 ): Cursor | undefined {
@@ -23,17 +38,23 @@ export function decodeCursor<Cursor>(
   }
 }
 
-/** `rows` must be queried with `limit + 1`; the extra row signals that another page exists. */
-export function buildPage<Row, Item>(
-  rows: Row[],
-  limit: number,
-  mapping: { getCursor: (row: Row) => unknown; toItem: (row: Row) => Item },
-): Page<Item> {
+function encodeCursor(cursor: unknown): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url')
+}
+
+export async function loadPage<Cursor, Row>(
+  { cursor, limit }: PageQuery,
+  { cursorSchema, listRows, getCursor }: PageSource<Cursor, Row>,
+): Promise<Page<Row>> {
+  // The extra row signals that another page exists.
+  const rows = await listRows({ cursor: decodeCursor(cursor, cursorSchema), rowCount: limit + 1 })
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined
   return {
-    data: rows.slice(0, limit).map((row) => mapping.toItem(row)),
-    nextCursor: lastRow
-      ? Buffer.from(JSON.stringify(mapping.getCursor(lastRow))).toString('base64url')
-      : null,
+    data: rows.slice(0, limit),
+    nextCursor: lastRow ? encodeCursor(getCursor(lastRow)) : null,
   }
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
+  return { data: page.data.map((row) => toItem(row)), nextCursor: page.nextCursor }
 }

@@ -1,3 +1,4 @@
+import { createTextSchema } from '@pulang/shared/contracts/fields'
 import type { ContactAddress } from '@pulang/shared/rules/contact'
 import type { Request, Response } from 'express'
 import { z } from 'zod'
@@ -16,9 +17,9 @@ const PROBLEM_STATUSES: Partial<Record<SignInProblem, number>> = {
 }
 
 const formSchema = z.object({
-  address: z.string().max(254),
-  challenge: z.string().max(100).optional(),
-  code: z.string().max(50).default(''),
+  address: createTextSchema(0, 254),
+  challenge: createTextSchema(0, 100).optional(),
+  code: createTextSchema(0, 50).default(''),
 })
 
 interface CodeFlowContent {

@@ -1,4 +1,4 @@
-import { idSchema, pageQuerySchema } from '@pulang/shared/contracts/fields'
+import { pageQuerySchema } from '@pulang/shared/contracts/fields'
 import type { Lister } from '@pulang/shared/contracts/listers'
 import type { ListingCard } from '@pulang/shared/contracts/listings'
 import type { Locale } from '@pulang/shared/rules/locale'
@@ -6,12 +6,13 @@ import { buildPhotoPath } from '@pulang/shared/rules/photos'
 import { Router } from 'express'
 import { translateAdoption } from '../i18n/adoption'
 import { formatAge } from '../i18n/pets'
-import { parseInput, requireFound } from '../lib/api-error'
+import { parseInput } from '../lib/api-error'
+import { buildListerPath, buildListingPath } from '../lib/app-paths'
 import { SHARE_PREFIX } from '../lib/links'
 import type { ListerService } from '../services/lister-service'
 import { html, type Markup } from './html'
 import { getPageLocale, sendPage } from './layout'
-import { buildSharePage, renderTags } from './share'
+import { buildSharePage, renderTags, requirePageId } from './share'
 
 function listFacts(locale: Locale, lister: Lister): string[] {
   const { listerType, isVerified, availableCount, adoptedCount } = lister
@@ -28,7 +29,7 @@ function listFacts(locale: Locale, lister: Lister): string[] {
 function renderPet(locale: Locale, { id, name, cover, ageMonths, city }: ListingCard): Markup {
   const facts = [ageMonths !== null && formatAge(locale, ageMonths), city].filter(Boolean)
   return html`<li>
-    <a href="${SHARE_PREFIX}/pets/${id}?locale=${locale}">
+    <a href="${SHARE_PREFIX}${buildListingPath(id)}?locale=${locale}">
       ${cover && html`<img src=${buildPhotoPath(cover.key, 'card')} alt="" loading="lazy" />`}
       <strong>${name}</strong>
       <small class="secondary">${facts.join(' · ')}</small>
@@ -53,7 +54,7 @@ function renderPets(locale: Locale, listings: ListingCard[], nextCursor: string 
 
 export function createListerPage(publicUrl: string, listers: ListerService): Router {
   return Router().get(`${SHARE_PREFIX}/listers/:id`, async (request, response) => {
-    const listerId = requireFound(idSchema.safeParse(request.params.id).data)
+    const listerId = requirePageId(request)
     const pageQuery = parseInput(pageQuerySchema, request.query)
     const lister = await listers.getLister(listerId)
     const { data: listings, nextCursor } = await listers.listListings(listerId, pageQuery)
@@ -63,7 +64,7 @@ export function createListerPage(publicUrl: string, listers: ListerService): Rou
     const page = buildSharePage({
       publicUrl,
       locale,
-      appPath: `/listers/${lister.id}`,
+      appPath: buildListerPath(lister.id),
       title: translateAdoption(locale, 'lister.title', { name: lister.displayName }),
       description: facts.join(' · '),
       photoKey: listings[0]?.cover?.key,

@@ -1,15 +1,14 @@
-import { idSchema } from '@pulang/shared/contracts/fields'
 import type { PublicListing } from '@pulang/shared/contracts/listings'
 import type { Locale } from '@pulang/shared/rules/locale'
 import { formatRinggit } from '@pulang/shared/rules/money'
 import { Router } from 'express'
 import { formatAge, translatePet } from '../i18n/pets'
-import { requireFound } from '../lib/api-error'
+import { buildListingPath } from '../lib/app-paths'
 import { SHARE_PREFIX } from '../lib/links'
 import type { CatalogueService } from '../services/catalogue-service'
 import { html } from './html'
 import { getPageLocale, sendPage } from './layout'
-import { buildSharePage, renderTags } from './share'
+import { buildSharePage, renderTags, requirePageId } from './share'
 
 function formatHeadline(locale: Locale, { status, name }: PublicListing): string {
   const headline = status === 'reserved' || status === 'adopted' ? status : 'available'
@@ -32,7 +31,7 @@ function listFacts(locale: Locale, listing: PublicListing): (string | false | nu
 
 export function createListingPage(publicUrl: string, catalogue: CatalogueService): Router {
   return Router().get(`${SHARE_PREFIX}/pets/:id`, async (request, response) => {
-    const listingId = requireFound(idSchema.safeParse(request.params.id).data)
+    const listingId = requirePageId(request)
     const listing = await catalogue.getListing(undefined, listingId)
     const locale = getPageLocale(request)
     const location = [...new Set([listing.city, listing.state])].join(', ')
@@ -41,7 +40,7 @@ export function createListingPage(publicUrl: string, catalogue: CatalogueService
     const page = buildSharePage({
       publicUrl,
       locale,
-      appPath: `/pets/${listing.id}`,
+      appPath: buildListingPath(listing.id),
       title: formatHeadline(locale, listing),
       description: `${location}. ${listing.description}`,
       photoKey: listing.cover?.key,

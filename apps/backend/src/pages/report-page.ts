@@ -1,11 +1,11 @@
 import { buildRequestPath } from '@pulang/shared/contracts/endpoint'
-import { idSchema } from '@pulang/shared/contracts/fields'
 import { reportsApi, type PublicReport } from '@pulang/shared/contracts/reports'
 import { sightingsApi } from '@pulang/shared/contracts/sightings'
 import type { Locale } from '@pulang/shared/rules/locale'
 import { Router, type Request } from 'express'
 import { translateReportPage } from '../i18n/report-page'
-import { ApiError, parseInput, requireFound } from '../lib/api-error'
+import { ApiError, parseInput } from '../lib/api-error'
+import { buildReportPath } from '../lib/app-paths'
 import { SHARE_PREFIX } from '../lib/links'
 import {
   formatReportPlace,
@@ -17,11 +17,10 @@ import { parseForm } from '../middleware/parse-body'
 import { createRateLimiter } from '../middleware/rate-limit'
 import type { Context } from '../services/context'
 import type { ReportSearchService } from '../services/report-search-service'
-import { buildReportPath } from '../services/report-views'
 import type { SightingService } from '../services/sighting-service'
 import { html } from './html'
 import { getPageLocale, sendPage, type PageContent } from './layout'
-import { buildSharePage, renderTags } from './share'
+import { buildSharePage, renderTags, requirePageId } from './share'
 import {
   buildInitialFormValues,
   FORM_PROBLEMS,
@@ -93,7 +92,7 @@ export function createReportPage(
   const router = Router()
   const rateLimiter = createRateLimiter(settings, sightingsApi.createSighting.rateLimit)
   const loadReport = (request: Request): Promise<PublicReport> =>
-    search.getReport(undefined, requireFound(idSchema.safeParse(request.params.id).data))
+    search.getReport(undefined, requirePageId(request))
 
   router.get(PAGE_PATH, async (request, response) => {
     const report = await loadReport(request)

@@ -1,7 +1,9 @@
+import { idParamsSchema } from '@pulang/shared/contracts/fields'
 import type { Locale } from '@pulang/shared/rules/locale'
 import { buildPhotoPath } from '@pulang/shared/rules/photos'
 import { truncateText } from '@pulang/shared/rules/text'
 import { translatePage } from '../i18n/pages'
+import { requireFound } from '../lib/api-error'
 import { buildAppUrl, buildShareUrl } from '../lib/links'
 import { LINK_PREVIEW } from '../lib/photos/encode-photo'
 import { html, type Markup } from './html'
@@ -21,6 +23,11 @@ interface SharePage {
   summary: Markup
   /** Shown below the buttons. */
   details?: Markup
+}
+
+/** A malformed id is a mistyped link, so it gives NOT_FOUND instead of VALIDATION_FAILED. */
+export function requirePageId({ params }: { params: unknown }): string {
+  return requireFound(idParamsSchema.safeParse(params).data).id
 }
 
 function renderPreviewImage(publicUrl: string, photoKey: string): Markup {

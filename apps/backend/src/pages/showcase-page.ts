@@ -1,15 +1,14 @@
-import { idSchema } from '@pulang/shared/contracts/fields'
 import type { Showcase } from '@pulang/shared/contracts/showcases'
 import type { Locale } from '@pulang/shared/rules/locale'
 import { Router } from 'express'
 import { translateAssistant } from '../i18n/assistant'
 import { translatePet } from '../i18n/pets'
-import { requireFound } from '../lib/api-error'
+import { buildShowcasePath } from '../lib/app-paths'
 import { SHARE_PREFIX } from '../lib/links'
 import type { ShowcaseService } from '../services/showcase-service'
 import { html } from './html'
 import { getPageLocale, sendPage } from './layout'
-import { buildSharePage, renderTags } from './share'
+import { buildSharePage, renderTags, requirePageId } from './share'
 
 function formatBirthday(locale: Locale, birthday: string): string {
   const format = { dateStyle: 'long', timeZone: 'UTC' } as const
@@ -30,7 +29,7 @@ function listFacts(locale: Locale, showcase: Showcase): (string | false | null)[
 
 export function createShowcasePage(publicUrl: string, showcases: ShowcaseService): Router {
   return Router().get(`${SHARE_PREFIX}/showcases/:id`, async (request, response) => {
-    const showcaseId = requireFound(idSchema.safeParse(request.params.id).data)
+    const showcaseId = requirePageId(request)
     const showcase = await showcases.getShowcase(undefined, showcaseId)
     const locale = getPageLocale(request)
     const facts = listFacts(locale, showcase)
@@ -38,7 +37,7 @@ export function createShowcasePage(publicUrl: string, showcases: ShowcaseService
     const page = buildSharePage({
       publicUrl,
       locale,
-      appPath: `/showcases/${showcase.id}`,
+      appPath: buildShowcasePath(showcase.id),
       title: translateAssistant(locale, 'showcase.title', { name: showcase.name }),
       description: showcase.story || facts.filter(Boolean).join(' · '),
       photoKey: showcase.photos[0]?.key,

@@ -1,15 +1,13 @@
-import { tz } from '@date-fns/tz'
 import { newSightingSchema, type NewSighting } from '@pulang/shared/contracts/sightings'
-import { MALAYSIA_TIME_ZONE, type Locale } from '@pulang/shared/rules/locale'
+import type { Locale } from '@pulang/shared/rules/locale'
 import { REPORT_LIMITS } from '@pulang/shared/rules/reports'
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 import { z } from 'zod'
 import { translateReportPage } from '../i18n/report-page'
 import { parseInput } from '../lib/api-error'
+import { IN_MALAYSIA } from '../lib/malaysia-date'
 import { html, type Markup } from './html'
-
-const IN_MALAYSIA = { in: tz(MALAYSIA_TIME_ZONE) }
 
 /** The refusals that a visitor can act on, which are shown in the form with their input kept. */
 export const FORM_PROBLEMS = [

@@ -27,7 +27,7 @@ export function createSignInPage(settings: Settings, signIn: SignInService): Rou
     redirect_uri: z.enum(listRedirectUris(settings)),
     code_challenge: z.base64url().length(43),
     code_challenge_method: z.literal('S256'),
-    state: z.string().max(200),
+    state: z.string().regex(/^[\x20-\x7e]{0,200}$/),
   })
   const rateLimiter = createRateLimiter(settings, CODE_FLOW_RATE_LIMIT)
 

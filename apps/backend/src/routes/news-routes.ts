@@ -13,9 +13,7 @@ export function createNewsRoutes(articles: ArticleService, feeds: FeedService): 
     defineRoute(newsApi.updateArticle, ({ actor, params, body }) =>
       articles.updateArticle(actor, params.id, body),
     ),
-    defineRoute(newsApi.deleteArticle, ({ actor, params }) =>
-      articles.deleteArticle(actor, params.id),
-    ),
+    defineRoute(newsApi.deleteArticle, ({ params }) => articles.deleteArticle(params.id)),
     defineRoute(feedsApi.listFeeds, () => feeds.listFeeds()),
     defineRoute(feedsApi.createFeed, ({ body }) => feeds.createFeed(body)),
     defineRoute(feedsApi.updateFeed, ({ params, body }) => feeds.updateFeed(params.id, body)),

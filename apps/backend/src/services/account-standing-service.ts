@@ -12,7 +12,7 @@ import { insertAuditEntry } from '../db/audit-log'
 import type { Transaction } from '../db/database'
 import { translateModeration } from '../i18n/moderation'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import type { NotificationService } from './notification-service'
 import type { SessionService } from './session-service'
@@ -25,12 +25,11 @@ export class AccountStandingService {
     private readonly notifications: NotificationService,
   ) {}
 
-  async listAccounts(query: AccountQuery): Promise<Page<AccountStanding>> {
-    const cursor = decodeCursor(query.cursor, timeCursorSchema)
-    const page = { searchText: query.q, cursor, rowCount: query.limit + 1 }
-    return buildPage(await listStandings(this.context.database, page), query.limit, {
-      getCursor: (account) => [account.createdAt, account.id],
-      toItem: (account) => account,
+  listAccounts(query: AccountQuery): Promise<Page<AccountStanding>> {
+    return loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listStandings(this.context.database, query.q, range),
+      getCursor: (row) => [row.createdAt, row.id],
     })
   }
 

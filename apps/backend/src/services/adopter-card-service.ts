@@ -5,8 +5,8 @@ import type { Actor, Context } from './context'
 export class AdopterCardService {
   constructor(private readonly context: Context) {}
 
-  getCard(actor: Actor): Promise<AdopterCard | null> {
-    return findAdopterCard(this.context.database, actor.id)
+  async getCard(actor: Actor): Promise<AdopterCard | null> {
+    return (await findAdopterCard(this.context.database, actor.id)) ?? null
   }
 
   saveCard(actor: Actor, card: AdopterCard): Promise<void> {

@@ -7,30 +7,27 @@ import { findListing, type ListingRow } from '../db/listings'
 import { translateAdoption } from '../i18n/adoption'
 import { translatePet } from '../i18n/pets'
 import { ApiError } from '../lib/api-error'
-import { requireOwnListing } from '../lib/listings/listing-ownership'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
+import { requireOwnListing } from './listing-access'
 import type { NotificationService } from './notification-service'
 
-/** The end of an adoption: who could have adopted the pet, and what each of them is told. */
+/** Lists a listing's enquirers, and notifies them when it is marked adopted. */
 export class AdoptionService {
   constructor(
     private readonly context: Context,
     private readonly notifications: NotificationService,
   ) {}
 
-  async listEnquirers(
-    actor: Actor,
-    listingId: string,
-    { cursor, limit }: PageQuery,
-  ): Promise<Page<Enquirer>> {
+  async listEnquirers(actor: Actor, listingId: string, query: PageQuery): Promise<Page<Enquirer>> {
     const { database } = this.context
-    requireOwnListing(await findListing(database, listingId), actor.id)
-    const after = decodeCursor(cursor, timeCursorSchema)
-    return buildPage(await listEnquirers(database, listingId, after, limit + 1), limit, {
-      getCursor: ({ enquirer, lastMessageAt }) => [lastMessageAt, enquirer.id],
-      toItem: ({ enquirer, lastMessageAt }) => ({ ...enquirer, lastMessageAt }),
+    requireOwnListing(await findListing(database, listingId), actor)
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listEnquirers(database, listingId, range),
+      getCursor: (row) => [row.lastMessageAt, row.enquirer.id],
     })
+    return mapPage(page, ({ enquirer, lastMessageAt }) => ({ ...enquirer, lastMessageAt }))
   }
 
   /**

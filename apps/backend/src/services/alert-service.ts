@@ -12,11 +12,11 @@ import type { JobType } from '../db/job-queue'
 import { acquireLock } from '../db/locks'
 import { lockReport, type ReportRow } from '../db/reports'
 import { translateReport } from '../i18n/reports'
+import { buildReportPath } from '../lib/app-paths'
 import { assertInMalaysia, findNearestTown } from '../lib/geo/malaysia'
 import { formatReportHeadline, listReportFacts } from '../lib/reports/report-text'
 import type { Actor, Context } from './context'
 import type { NotificationService } from './notification-service'
-import { buildReportPath } from './report-views'
 
 export const SEND_ALERTS_JOB: JobType<{ reportId: string }> = { name: 'send_report_alerts' }
 

@@ -6,11 +6,11 @@ import { compareDescriptors } from '../lib/vision/descriptor'
 import type { VisionPool } from '../lib/vision/vision-pool'
 import type { Context } from './context'
 
-export const DESCRIBE_PHOTO_JOB: JobType<{ photoId: string }> = { name: 'describe-photo' }
+export const DESCRIBE_PHOTO_JOB: JobType<{ photoId: string }> = { name: 'describe_photo' }
 
 // One description runs at a time, so a backlog holds one job slot and puts at most one task ahead
 // of a Cuteness Meter request.
-const QUEUE_NAME = 'photo-descriptions'
+const QUEUE_NAME = 'photo_descriptions'
 // A smaller photo shows too little of the animal to compare.
 const MIN_PHOTO_EDGE = 128
 

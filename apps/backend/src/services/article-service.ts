@@ -18,14 +18,14 @@ import {
   listPublicArticles,
   lockArticle,
   updateArticle,
-  type ArticlePageRange,
   type ArticleRow,
 } from '../db/articles'
 import type { Transaction } from '../db/database'
 import { acquireLock } from '../db/locks'
+import { detachPhotos } from '../db/photos'
 import { ApiError, requireFound } from '../lib/api-error'
 import { buildExcerpt } from '../lib/news/excerpt'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema, type PageRange } from '../lib/pagination'
 import { addPhotoUrl } from '../lib/photos/photo-url'
 import { hasEffectiveChanges } from '../lib/versioning'
 import type { Actor, Context } from './context'
@@ -46,7 +46,7 @@ export class ArticleService {
 
   listArticles(query: PageQuery): Promise<Page<ArticleCard>> {
     const { database, clock } = this.context
-    return this.loadPage(query, (range) => listPublicArticles(database, range, clock.now()))
+    return this.loadCardPage(query, (range) => listPublicArticles(database, range, clock.now()))
   }
 
   async getArticle(articleId: string): Promise<Article> {
@@ -56,7 +56,7 @@ export class ArticleService {
   }
 
   listManagedArticles(query: PageQuery): Promise<Page<ManagedArticleCard>> {
-    return this.loadPage(query, (range) => listManagedArticles(this.context.database, range))
+    return this.loadCardPage(query, (range) => listManagedArticles(this.context.database, range))
   }
 
   async getManagedArticle(articleId: string): Promise<ManagedArticle> {
@@ -105,12 +105,12 @@ export class ArticleService {
     return this.getManagedArticle(articleId)
   }
 
-  deleteArticle(actor: Actor, articleId: string): Promise<void> {
+  deleteArticle(articleId: string): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
       const article = await lockArticle(transaction, articleId)
       // The next refresh of its feed would import it again.
       if (article?.feedId) throw new ApiError('ARTICLE_IS_IMPORTED')
-      await this.attachPhoto(transaction, actor, { id: articleId, photoId: null })
+      await detachPhotos(transaction, { type: 'article', id: articleId })
       await deleteArticle(transaction, articleId)
     })
   }
@@ -133,14 +133,15 @@ export class ArticleService {
     return { photo, imageUrl: photo?.url ?? row.imageUrl }
   }
 
-  private async loadPage<Row extends ArticleRow<ArticleCard>>(
-    { cursor, limit }: PageQuery,
-    listRows: (range: ArticlePageRange) => Promise<Row[]>,
+  private async loadCardPage<Row extends ArticleRow<ArticleCard>>(
+    query: PageQuery,
+    listRows: (range: PageRange) => Promise<Row[]>,
   ): Promise<Page<Row & ArticlePicture>> {
-    const range = { cursor: decodeCursor(cursor, timeCursorSchema), rowCount: limit + 1 }
-    return buildPage(await listRows(range), limit, {
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows,
       getCursor: (row) => [row.publishedAt, row.id],
-      toItem: (row) => ({ ...row, ...this.resolvePicture(row) }),
     })
+    return mapPage(page, (row) => ({ ...row, ...this.resolvePicture(row) }))
   }
 }

@@ -6,7 +6,7 @@ import { clearUnreadFromPeer } from '../db/conversations'
 import { deleteMessageNotifications } from '../db/notifications'
 import { findUser } from '../db/users'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import type { InboxService } from './inbox-service'
 
@@ -16,13 +16,13 @@ export class BlockService {
     private readonly inbox: InboxService,
   ) {}
 
-  async listBlockedUsers(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<PublicUser>> {
-    const after = decodeCursor(cursor, timeCursorSchema)
-    const rows = await listBlocks(this.context.database, actor.id, after, limit + 1)
-    return buildPage(rows, limit, {
+  async listBlockedUsers(actor: Actor, query: PageQuery): Promise<Page<PublicUser>> {
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listBlocks(this.context.database, actor.id, range),
       getCursor: (row) => [row.createdAt, row.blockedUser.id],
-      toItem: (row) => row.blockedUser,
     })
+    return mapPage(page, (row) => row.blockedUser)
   }
 
   /** The conversations leave the inbox, so their unread messages leave the badges too. */

@@ -6,15 +6,16 @@ import type {
   OwnListing,
   PublicListing,
 } from '@pulang/shared/contracts/listings'
-import { isPublicStatus, JUST_ADOPTED_DAYS } from '@pulang/shared/rules/listing-lifecycle'
+import { JUST_ADOPTED_DAYS } from '@pulang/shared/rules/listing-lifecycle'
 import { subDays } from 'date-fns/subDays'
 import { listNearestCards, listNewestCards } from '../db/listing-browse'
 import { listCardsAdoptedSince, type SortedCardRow } from '../db/listing-cards'
 import { findListing } from '../db/listings'
-import { ApiError, parseInput, requireFound } from '../lib/api-error'
-import { decodeCursor, distanceCursorSchema, timeCursorSchema } from '../lib/pagination'
+import { parseInput, requireFound } from '../lib/api-error'
+import { distanceCursorSchema, loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
-import { toCardPage, toListingCard, toOwnListing, toPublicListing } from './listing-views'
+import { requirePublicListing } from './listing-access'
+import { getCardCursor, toListingCard, toOwnListing, toPublicListing } from './listing-views'
 
 const MAX_JUST_ADOPTED_COUNT = 20
 
@@ -24,7 +25,7 @@ export class CatalogueService {
 
   async browseListings(query: BrowseQuery): Promise<Page<ListingCard>> {
     const now = this.context.clock.now()
-    return toCardPage(await this.queryBrowseRows(query, now), query.limit, now)
+    return mapPage(await this.loadBrowsePage(query, now), (row) => toListingCard(row, now))
   }
 
   async listJustAdopted(): Promise<ListingCard[]> {
@@ -40,18 +41,25 @@ export class CatalogueService {
   ): Promise<OwnListing | PublicListing> {
     const row = requireFound(await findListing(this.context.database, listingId))
     if (row.ownerId === actor?.id) return toOwnListing(row, this.context)
-    if (!isPublicStatus(row.visibleStatus)) throw new ApiError('NOT_FOUND')
-    return toPublicListing(row, this.context)
+    return toPublicListing(requirePublicListing(row), this.context)
   }
 
-  private queryBrowseRows(query: BrowseQuery, now: Date): Promise<SortedCardRow[]> {
+  private loadBrowsePage(query: BrowseQuery, now: Date): Promise<Page<SortedCardRow>> {
     const { database } = this.context
-    const options = { filters: query, now, rowCount: query.limit + 1 }
     if (query.sort === 'newest') {
-      return listNewestCards(database, options, decodeCursor(query.cursor, timeCursorSchema))
+      return loadPage(query, {
+        cursorSchema: timeCursorSchema,
+        listRows: ({ cursor, rowCount }) =>
+          listNewestCards(database, { filters: query, now, rowCount }, cursor),
+        getCursor: getCardCursor,
+      })
     }
     const origin = parseInput(pointSchema, query)
-    const cursor = decodeCursor(query.cursor, distanceCursorSchema)
-    return listNearestCards(database, options, origin, cursor)
+    return loadPage(query, {
+      cursorSchema: distanceCursorSchema,
+      listRows: ({ cursor, rowCount }) =>
+        listNearestCards(database, { filters: query, now, rowCount }, origin, cursor),
+      getCursor: getCardCursor,
+    })
   }
 }

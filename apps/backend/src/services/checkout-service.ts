@@ -9,7 +9,7 @@ import { adjustStock, lockProducts, type ProductRow } from '../db/products'
 import { ApiError, requireFound } from '../lib/api-error'
 import { buildReturnUrl } from '../lib/shop/payment-links'
 import type { Actor, Context } from './context'
-import { toOrder } from './order-state'
+import { toOrder } from './order-views'
 import type { PaymentService } from './payment-service'
 
 function priceItems(requestedItems: OrderRequest['items'], products: ProductRow[]): OrderItem[] {

@@ -17,7 +17,7 @@ import type { Queryable, Transaction } from '../db/database'
 import { findConversation } from '../db/inbox'
 import { listMessages } from '../db/messages'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor } from '../lib/pagination'
+import { loadPage, mapPage } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import { toConversation, toMessage, toSubjectFields } from './conversation-views'
 import type { MessageService } from './message-service'
@@ -77,16 +77,16 @@ export class ConversationService {
   async listMessages(
     actor: Actor,
     conversationId: string,
-    { after, cursor, limit }: MessagesQuery,
+    query: MessagesQuery,
   ): Promise<Page<Message>> {
     const { database, settings } = this.context
-    const before = decodeCursor(cursor, sequenceCursorSchema)
     requireFound(await findConversation(database, actor.id, conversationId))
-    const range = { conversationId, after, before, rowCount: limit + 1 }
-    return buildPage(await listMessages(database, range), limit, {
+    const page = await loadPage(query, {
+      cursorSchema: sequenceCursorSchema,
+      listRows: (range) => listMessages(database, { conversationId, after: query.after }, range),
       getCursor: (row) => row.sequence,
-      toItem: (row) => toMessage(row, settings.PUBLIC_URL),
     })
+    return mapPage(page, (row) => toMessage(row, settings.PUBLIC_URL))
   }
 
   private async findOrInsertConversation(
@@ -113,11 +113,11 @@ export class ConversationService {
   ): Promise<Pick<Enquiry, 'restriction' | 'adopterCard'>> {
     const { database } = this.context
     const enquirerId = isOwner ? peer.id : actor.id
-    const [restriction, adopterCard] = await Promise.all([
+    const [restriction, adopterCard = null] = await Promise.all([
       findRestriction(database, actor.id, peer.id),
       subjectType === 'listing' ? findAdopterCard(database, enquirerId) : null,
     ])
-    // Blocking a lister also withdraws the card from them.
-    return { restriction, adopterCard: restriction === 'unavailable' ? null : adopterCard }
+    // A lister's own block masks the enquirer's, so any restriction must withdraw the card.
+    return { restriction, adopterCard: restriction ? null : adopterCard }
   }
 }

@@ -7,10 +7,11 @@ import type { Page } from '@pulang/shared/contracts/endpoint'
 import { PHOTO_FILE_NAMES } from '@pulang/shared/rules/photos'
 import { deleteCutenessResults, listCutenessResults, upsertCutenessResult } from '../db/cuteness'
 import type { Transaction } from '../db/database'
+import { detachPhotos } from '../db/photos'
 import { findUser } from '../db/users'
 import { translateAssistant } from '../i18n/assistant'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import { addPhotoUrl } from '../lib/photos/photo-url'
 import { scorePhoto } from '../lib/vision/score-photo'
 import type { VisionPool } from '../lib/vision/vision-pool'
@@ -43,27 +44,27 @@ export class CutenessService {
     const tips = tipCodes.map((tipCode) => translateAssistant(locale, `tip.${tipCode}`))
     const result = { id, ...points, tips, scoredAt: clock.now().toISOString() }
     await database.runTransaction(async (transaction) => {
-      await this.attachPhotos(transaction, actor, id, [id])
+      // The attachment keeps a photo that only the history shows from being swept.
+      await this.photos.attachPhotos(transaction, {
+        ownerId: actor.id,
+        subject: { type: 'cuteness', id },
+        photoIds: [id],
+        visibility: 'private',
+      })
       await upsertCutenessResult(transaction, { ...result, ownerId: actor.id, petId })
     })
     return { ...result, photo: { id, key, placeholder, url, width, height } }
   }
 
-  async listHistory(
-    actor: Actor,
-    { petId, cursor, limit }: CutenessHistoryQuery,
-  ): Promise<Page<CutenessResult>> {
+  async listHistory(actor: Actor, query: CutenessHistoryQuery): Promise<Page<CutenessResult>> {
     const { database, settings } = this.context
-    const rows = await listCutenessResults(database, {
-      ownerId: actor.id,
-      petId,
-      cursor: decodeCursor(cursor, timeCursorSchema),
-      limit,
-    })
-    return buildPage(rows, limit, {
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) =>
+        listCutenessResults(database, { ownerId: actor.id, petId: query.petId }, range),
       getCursor: (row) => [row.scoredAt, row.id],
-      toItem: (row) => ({ ...row, photo: addPhotoUrl(settings.PUBLIC_URL, row.photo) }),
     })
+    return mapPage(page, (row) => ({ ...row, photo: addPhotoUrl(settings.PUBLIC_URL, row.photo) }))
   }
 
   deleteResult(actor: Actor, photoId: string): Promise<void> {
@@ -78,22 +79,7 @@ export class CutenessService {
     filter: { photoId: string } | { petId: string },
   ): Promise<void> {
     for (const resultId of await deleteCutenessResults(transaction, actor.id, filter)) {
-      await this.attachPhotos(transaction, actor, resultId, [])
+      await detachPhotos(transaction, { type: 'cuteness', id: resultId })
     }
-  }
-
-  // The attachment keeps a photo that only the history shows from being swept.
-  private async attachPhotos(
-    transaction: Transaction,
-    owner: Actor,
-    resultId: string,
-    photoIds: string[],
-  ): Promise<void> {
-    await this.photos.attachPhotos(transaction, {
-      ownerId: owner.id,
-      subject: { type: 'cuteness', id: resultId },
-      photoIds,
-      visibility: 'private',
-    })
   }
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@pulang/shared/contracts/endpoint'
-import { idSchema, pointSchema } from '@pulang/shared/contracts/fields'
+import { idSchema } from '@pulang/shared/contracts/fields'
 import type { Place, PlacePin, PlacePinsQuery, PlacesQuery } from '@pulang/shared/contracts/places'
 import { PLACE_LIMITS } from '@pulang/shared/rules/places'
-import { getMinuteOfWeek, getOpenStatus } from '@pulang/shared/rules/weekly-schedule'
+import { getMinuteOfWeek } from '@pulang/shared/rules/weekly-schedule'
 import { z } from 'zod'
 import {
   hasPlaceMatching,
@@ -12,37 +12,19 @@ import {
   type PlaceCursor,
   type SearchTerm,
 } from '../db/place-search'
-import { findPlace, type PlaceRow } from '../db/places'
-import { parseInput, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, distanceCursorSchema } from '../lib/pagination'
+import { findPlace } from '../db/places'
+import { requireFound } from '../lib/api-error'
+import { parseOptionalPoint } from '../lib/geo/optional-point'
+import { distanceCursorSchema, loadPage, mapPage } from '../lib/pagination'
 import { toSearchWords } from '../lib/places/place-record'
 import type { Context } from './context'
+import { toPlace } from './place-views'
 
 const MAX_SEARCH_TERM_COUNT = 6
 // Two edits cover a pair of swapped letters.
 const MAX_EDIT_COUNT = 2
 
 const nameCursorSchema = z.tuple([z.string().regex(/^[^\0]*$/), idSchema])
-
-export function toPlace(row: PlaceRow, now: Date): Place {
-  return {
-    id: row.id,
-    type: row.type,
-    name: row.name,
-    address: row.address,
-    city: row.city,
-    state: row.state,
-    lat: row.lat,
-    lng: row.lng,
-    phone: row.phone,
-    hours: row.hours,
-    services: row.services,
-    sourceRef: row.sourceRef,
-    version: row.version,
-    schedule: row.schedule,
-    openStatus: getOpenStatus(row.schedule, getMinuteOfWeek(now)),
-  }
-}
 
 /** Reads of places. */
 export class DirectoryService {
@@ -51,13 +33,15 @@ export class DirectoryService {
   async listPlaces(query: PlacesQuery): Promise<Page<Place>> {
     const now = this.context.clock.now()
     const criteria = await this.buildCriteria(query, now)
-    const cursorSchema = criteria.origin ? distanceCursorSchema : nameCursorSchema
-    const cursor = decodeCursor<PlaceCursor>(query.cursor, cursorSchema)
-    const rows = await listPlaces(this.context.database, criteria, cursor, query.limit + 1)
-    return buildPage(rows, query.limit, {
+    const cursorSchema: z.ZodType<PlaceCursor> = criteria.origin
+      ? distanceCursorSchema
+      : nameCursorSchema
+    const page = await loadPage(query, {
+      cursorSchema,
+      listRows: (range) => listPlaces(this.context.database, criteria, range),
       getCursor: (row) => [row.sortKey, row.id],
-      toItem: (row) => toPlace(row, now),
     })
+    return mapPage(page, (row) => toPlace(row, now))
   }
 
   async listPins(query: PlacePinsQuery): Promise<PlacePin[]> {
@@ -75,17 +59,17 @@ export class DirectoryService {
     for (const word of toSearchWords(query.q ?? '').slice(0, MAX_SEARCH_TERM_COUNT)) {
       terms.push(await this.resolveSearchTerm(word))
     }
-    const hasOrigin = query.lat !== undefined || query.lng !== undefined
+
     return {
       type: query.type,
       state: query.state,
-      origin: hasOrigin ? parseInput(pointSchema, query) : undefined,
+      origin: parseOptionalPoint(query),
       openAtMinute: query.openNow ? getMinuteOfWeek(now) : undefined,
       terms,
     }
   }
 
-  /** Allows the fewest typos that find anything, so a correct word is never buried in near misses. */
+  /** Allows the fewest typos that find anything, so an exact match excludes approximate ones. */
   private async resolveSearchTerm(word: string): Promise<SearchTerm> {
     // A word of three or four letters may have one typo; a longer one may have two.
     const editLimit = Math.min(MAX_EDIT_COUNT, Math.floor((word.length - 1) / 2))

@@ -9,10 +9,12 @@ import {
   listFavouriteIds,
 } from '../db/favourites'
 import { findListing } from '../db/listings'
+import { acquireLock } from '../db/locks'
 import { ApiError } from '../lib/api-error'
-import { decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
-import { toCardPage } from './listing-views'
+import { requirePublicListing } from './listing-access'
+import { getCardCursor, toListingCard } from './listing-views'
 
 const MAX_FAVOURITE_COUNT = 500
 
@@ -40,27 +42,32 @@ function redactCard(card: ListingCard): ListingCard {
 export class FavouriteService {
   constructor(private readonly context: Context) {}
 
-  async listFavourites(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<ListingCard>> {
+  async listFavourites(actor: Actor, query: PageQuery): Promise<Page<ListingCard>> {
     const { database, clock } = this.context
-    const after = decodeCursor(cursor, timeCursorSchema)
-    const rows = await listFavouriteCards(database, actor.id, after, limit + 1)
-    const page = toCardPage(rows, limit, clock.now())
-    return { ...page, data: page.data.map(redactCard) }
+    const now = clock.now()
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listFavouriteCards(database, actor.id, range),
+      getCursor: getCardCursor,
+    })
+    return mapPage(page, (row) => redactCard(toListingCard(row, now)))
   }
 
   listFavouriteIds(actor: Actor): Promise<string[]> {
     return listFavouriteIds(this.context.database, actor.id)
   }
 
-  async addFavourite(actor: Actor, listingId: string): Promise<void> {
+  addFavourite(actor: Actor, listingId: string): Promise<void> {
     const { database, clock } = this.context
-    const favouriteIds = await listFavouriteIds(database, actor.id)
-    if (favouriteIds.includes(listingId)) return
-    if (favouriteIds.length >= MAX_FAVOURITE_COUNT) throw new ApiError('FAVOURITE_LIMIT_REACHED')
+    return database.runTransaction(async (transaction) => {
+      await acquireLock(transaction, `favourites:${actor.id}`)
+      const favouriteIds = await listFavouriteIds(transaction, actor.id)
+      if (favouriteIds.includes(listingId)) return
+      if (favouriteIds.length >= MAX_FAVOURITE_COUNT) throw new ApiError('FAVOURITE_LIMIT_REACHED')
 
-    const listing = await findListing(database, listingId)
-    if (!listing || !isPublicStatus(listing.visibleStatus)) throw new ApiError('NOT_FOUND')
-    await insertFavourite(database, actor.id, listingId, clock.now())
+      requirePublicListing(await findListing(transaction, listingId))
+      await insertFavourite(transaction, actor.id, listingId, clock.now())
+    })
   }
 
   removeFavourite(actor: Actor, listingId: string): Promise<void> {

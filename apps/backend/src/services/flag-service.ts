@@ -33,8 +33,8 @@ export class FlagService {
       const target = requireFound(await lockTarget(transaction, input, actor.id))
       if (target.userId === actor.id) throw new ApiError('SELF_FLAG')
       if (!target.isPublished) throw new ApiError('NOT_FOUND')
-      const { count } = await countFlagsSince(transaction, actor.id, subDays(now, 1))
-      if (count >= FLAG_LIMITS.maxDailyCount) throw new ApiError('FLAG_LIMIT_REACHED')
+      const flagCount = await countFlagsSince(transaction, actor.id, subDays(now, 1))
+      if (flagCount >= FLAG_LIMITS.maxDailyCount) throw new ApiError('FLAG_LIMIT_REACHED')
 
       // An automatically hidden listing still takes flags from those who had it on screen.
       const { id: caseId, status } = await openCase(transaction, target, now)

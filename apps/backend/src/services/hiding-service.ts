@@ -2,18 +2,18 @@ import type { Locale } from '@pulang/shared/rules/locale'
 import { countReasons, type FlagReason } from '@pulang/shared/rules/moderation'
 import type { Transaction } from '../db/database'
 import { deleteQuotingNotifications, updateTargetHidden, type TargetRow } from '../db/flag-targets'
-import { replaceAttachments, updatePhotoVisibility, type PhotoSubject } from '../db/photos'
+import { detachPhotos, updatePhotoVisibility, type PhotoSubject } from '../db/photos'
 import { translateModeration } from '../i18n/moderation'
+import { buildListingPath, buildReportPath } from '../lib/app-paths'
 import type { Context } from './context'
 import type { NotificationService } from './notification-service'
-import { buildReportPath } from './report-views'
 
 export function selectMainReason(reasons: FlagReason[]): FlagReason {
   return countReasons(reasons)[0]?.reason ?? 'other'
 }
 
 function buildTargetPath({ targetType, targetId }: TargetRow): string {
-  return targetType === 'listing' ? `/pets/${targetId}` : buildReportPath(targetId)
+  return targetType === 'listing' ? buildListingPath(targetId) : buildReportPath(targetId)
 }
 
 function toPhotoSubject({ targetType, targetId }: TargetRow): PhotoSubject {
@@ -47,7 +47,7 @@ export class HidingService {
     await updateTargetHidden(transaction, target, false)
     await updatePhotoVisibility(transaction, subject, target.isPublished ? 'public' : 'private')
     // A listing that was deleted while hidden kept its photos only as evidence.
-    if (target.isDeleted) await replaceAttachments(transaction, subject, [], 'private')
+    if (target.isDeleted) await detachPhotos(transaction, subject)
     await this.notifyOwner(transaction, target, 'restore')
   }
 

@@ -7,6 +7,7 @@ import { ApiError, requireFound } from '../lib/api-error'
 import { matchPhotos } from '../lib/imports/match-photos'
 import { buildListingRecord, toListingFields } from '../lib/listings/listing-record'
 import type { Actor, Context } from './context'
+import { assertNotHidden, requireOwnListing } from './listing-access'
 import type { PhotoService } from './photo-service'
 
 /** Returns a version 8 UUID that is the same each time a file is sent for a listing. */
@@ -28,16 +29,14 @@ export class ImportPhotoService {
 
   async addPhoto(actor: Actor, listingId: string, content: Buffer): Promise<void> {
     const { database, clock } = this.context
-    if ((await findListing(database, listingId))?.ownerId !== actor.id) {
-      throw new ApiError('NOT_FOUND')
-    }
+    requireOwnListing(await findListing(database, listingId), actor)
     const photoId = derivePhotoId(listingId, content)
     await this.photos.createPhoto(actor, content, { id: photoId })
 
     await database.runTransaction(async (transaction) => {
       const row = requireFound(await lockListing(transaction, listingId))
       if (row.photoIds.includes(photoId)) return
-      if (row.visibleStatus === 'hidden') throw new ApiError('ITEM_HIDDEN')
+      assertNotHidden(row)
       const photoIds = [...row.photoIds, photoId]
       if (photoIds.length > LISTING_LIMITS.maxPhotoCount) throw new ApiError('PHOTO_LIMIT_REACHED')
 

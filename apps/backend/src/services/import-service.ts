@@ -15,6 +15,7 @@ import { insertListings, updateListings } from '../db/listings'
 import { acquireLock } from '../db/locks'
 import { findUser } from '../db/users'
 import { ApiError } from '../lib/api-error'
+import { splitIntoBatches } from '../lib/batches'
 import { findNamesakes } from '../lib/imports/find-namesakes'
 import type { ParsedRow } from '../lib/imports/parse-spreadsheet'
 import {
@@ -141,8 +142,8 @@ export class ImportService {
       const run = { ...options, transaction, ownerId, namesakeIds }
 
       const plans: PlannedRow[] = []
-      for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-        const batch = await planBatch(run, rows.slice(start, start + BATCH_SIZE))
+      for (const batchRows of splitIntoBatches(rows, BATCH_SIZE)) {
+        const batch = await planBatch(run, batchRows)
         if (!run.dryRun) await saveBatch(run, batch)
         plans.push(...batch)
       }

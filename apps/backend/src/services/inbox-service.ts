@@ -11,18 +11,12 @@ import {
   findConversation,
   listConversationGroups,
   listConversations,
-  type InboxFilters,
 } from '../db/inbox'
 import { markCollapsedNotificationRead } from '../db/notifications'
 import { requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import { toConversation, toConversationGroup } from './conversation-views'
-
-function toInboxFilters(actor: Actor, { cursor, limit, ...filters }: InboxQuery): InboxFilters {
-  const after = decodeCursor(cursor, timeCursorSchema)
-  return { ...filters, userId: actor.id, cursor: after, rowCount: limit + 1 }
-}
 
 /** A user's list of conversations, and what is unread or unanswered in it. */
 export class InboxService {
@@ -32,19 +26,23 @@ export class InboxService {
   constructor(private readonly context: Context) {}
 
   async listConversations(actor: Actor, query: InboxQuery): Promise<Page<Conversation>> {
-    const rows = await listConversations(this.context.database, toInboxFilters(actor, query))
-    return buildPage(rows, query.limit, {
+    const filters = { ...query, userId: actor.id }
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listConversations(this.context.database, filters, range),
       getCursor: (row) => [row.lastMessageAt, row.id],
-      toItem: (row) => toConversation(row, actor.id),
     })
+    return mapPage(page, (row) => toConversation(row, actor.id))
   }
 
   async listGroups(actor: Actor, query: InboxQuery): Promise<Page<ConversationGroup>> {
-    const rows = await listConversationGroups(this.context.database, toInboxFilters(actor, query))
-    return buildPage(rows, query.limit, {
+    const filters = { ...query, userId: actor.id }
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listConversationGroups(this.context.database, filters, range),
       getCursor: (row) => [row.lastMessageAt, row.subjectId],
-      toItem: toConversationGroup,
     })
+    return mapPage(page, toConversationGroup)
   }
 
   countUnread(actor: Actor): Promise<{ count: number }> {

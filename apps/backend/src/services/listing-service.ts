@@ -28,11 +28,11 @@ import {
 import { findUser } from '../db/users'
 import { ApiError, requireFound } from '../lib/api-error'
 import { resolveLocation } from '../lib/listings/listing-location'
-import { requireOwnListing } from '../lib/listings/listing-ownership'
 import { buildListingRecord, toListingFields } from '../lib/listings/listing-record'
 import { hasEffectiveChanges } from '../lib/versioning'
 import type { AdoptionService } from './adoption-service'
 import type { Actor, Context } from './context'
+import { assertNotHidden, requireOwnListing } from './listing-access'
 import { toOwnListing } from './listing-views'
 import { ANNOUNCE_MATCHES_JOB } from './match-service'
 import type { PhotoService } from './photo-service'
@@ -55,10 +55,6 @@ function assertPublishable(listing: Parameters<typeof findMissingRequirements>[0
     message: `A published listing needs ${missing.map(([, text]) => text).join(', ')}.`,
     fields: Object.fromEntries(missing.map(([field, text]) => [field, `Expected ${text}`])),
   })
-}
-
-function assertNotHidden(row: ListingRow): void {
-  if (row.visibleStatus === 'hidden') throw new ApiError('ITEM_HIDDEN')
 }
 
 /** The owner's changes to a listing. Each is idempotent, so a client can safely retry it. */
@@ -131,7 +127,7 @@ export class ListingService {
   deleteListing(actor: Actor, listingId: string): Promise<void> {
     const { database, clock } = this.context
     return database.runTransaction(async (transaction) => {
-      const { name } = requireOwnListing(await lockListing(transaction, listingId), actor.id)
+      const { name } = requireOwnListing(await lockListing(transaction, listingId), actor)
       const record = buildListingRecord(listingId, { ...EMPTY_LISTING_FIELDS, name }, clock.now())
       await this.attachPhotos(transaction, actor, record, 'archived')
       await updateListings(transaction, [record], clock.now())
@@ -145,7 +141,7 @@ export class ListingService {
     modify: (transaction: Transaction, row: ListingRow) => Promise<void>,
   ): Promise<OwnListing> {
     return this.context.database.runTransaction(async (transaction) => {
-      const row = requireOwnListing(await lockListing(transaction, listingId), actor.id)
+      const row = requireOwnListing(await lockListing(transaction, listingId), actor)
       await modify(transaction, row)
       return toOwnListing(requireFound(await findListing(transaction, listingId)), this.context)
     })

@@ -1,4 +1,3 @@
-import type { Page } from '@pulang/shared/contracts/endpoint'
 import type {
   ListingCard,
   OwnListing,
@@ -9,9 +8,9 @@ import { checkCompleteness } from '@pulang/shared/rules/listing-lifecycle'
 import type { ListingCardRow, SortedCardRow } from '../db/listing-cards'
 import type { ListingRow } from '../db/listings'
 import type { OwnCardRow } from '../db/own-listings'
+import { buildListingPath } from '../lib/app-paths'
 import { buildShareUrl } from '../lib/links'
 import { toAgeMonths } from '../lib/listings/listing-record'
-import { buildPage } from '../lib/pagination'
 import { addPhotoUrl } from '../lib/photos/photo-url'
 import type { Context } from './context'
 
@@ -43,11 +42,8 @@ export function toOwnListingCard(row: OwnCardRow, now: Date): OwnListingCard {
   return { ...toListingCard(row, now), missingRequirements, enquiryCount, favouriteCount, isQuiet }
 }
 
-export function toCardPage(rows: SortedCardRow[], limit: number, now: Date): Page<ListingCard> {
-  return buildPage(rows, limit, {
-    getCursor: (row) => [row.sortKey, row.id],
-    toItem: (row) => toListingCard(row, now),
-  })
+export function getCardCursor(row: SortedCardRow): [SortedCardRow['sortKey'], string] {
+  return [row.sortKey, row.id]
 }
 
 export function toPublicListing(row: ListingRow, { settings, clock }: Context): PublicListing {
@@ -61,7 +57,7 @@ export function toPublicListing(row: ListingRow, { settings, clock }: Context): 
     summaryPoints: row.summaryPoints,
     photoIds: row.photoIds,
     photos: row.photos.map((photo) => addPhotoUrl(settings.PUBLIC_URL, photo)),
-    shareUrl: buildShareUrl(settings.PUBLIC_URL, `/pets/${row.id}`),
+    shareUrl: buildShareUrl(settings.PUBLIC_URL, buildListingPath(row.id)),
     createdAt: row.createdAt,
     publishedAt: row.publishedAt,
   }

@@ -17,6 +17,7 @@ import {
 } from '../db/matches'
 import { findReport } from '../db/reports'
 import { translateReport } from '../i18n/reports'
+import { buildReportPath } from '../lib/app-paths'
 import { rankMatches, type RankedMatch } from '../lib/reports/match-ranking'
 import { formatMatchReason } from '../lib/reports/match-text'
 import { formatReportTitle } from '../lib/reports/report-text'
@@ -24,7 +25,6 @@ import { enqueuePhotoDescriptions, findAppearanceSimilarities } from './appearan
 import type { Actor, Context } from './context'
 import type { NotificationService } from './notification-service'
 import { requireOwnReport } from './report-access'
-import { buildReportPath } from './report-views'
 
 /** Announces the strong matches of newly published or edited reports and listings. */
 export const ANNOUNCE_MATCHES_JOB: JobType<{ subjectIds: string[] }> = { name: 'announce_matches' }
@@ -121,8 +121,12 @@ export class MatchService {
     const { candidate, isMicrochipMatch } = match
     const now = this.context.clock.now()
     await acquireLock(transaction, `match-announcements:${subject.ownerId}`)
-    const { count } = await countAnnouncedMatches(transaction, subject.ownerId, subDays(now, 1))
-    if (count >= MAX_ANNOUNCEMENTS_PER_ACCOUNT_PER_DAY && !isMicrochipMatch) return
+    const announcedCount = await countAnnouncedMatches(
+      transaction,
+      subject.ownerId,
+      subDays(now, 1),
+    )
+    if (announcedCount >= MAX_ANNOUNCEMENTS_PER_ACCOUNT_PER_DAY && !isMicrochipMatch) return
     if (await findRestriction(transaction, subject.ownerId, candidate.ownerId)) return
     if (!(await insertAnnouncedMatch(transaction, subject, match, now))) return
 

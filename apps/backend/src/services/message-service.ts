@@ -7,7 +7,6 @@ import { lockConversation, type SendingRow } from '../db/conversations'
 import type { Transaction } from '../db/database'
 import {
   appendMessage,
-  deleteOrphanedAttachments,
   findSentMessage,
   MESSAGE_PHOTO_SUBJECT,
   type MessageRow,
@@ -51,7 +50,7 @@ export class MessageService {
     )
   }
 
-  /** Stores the message and its push in `transaction`; sockets hear after the commit. */
+  /** Stores the message and its push in `transaction`; socket events follow the commit. */
   async deliverMessage(transaction: Transaction, message: NewMessage): Promise<void> {
     const { senderId, conversationId } = message
     const conversation = requireFound(await lockConversation(transaction, senderId, conversationId))
@@ -91,11 +90,6 @@ export class MessageService {
       isPushBatched: row.sequence > 1,
       renderText: (locale) => renderNotification(locale, conversation, row),
     })
-  }
-
-  /** Erasing a user deletes both sides of their chats; this frees the other side's photos. */
-  detachOrphanedPhotos(): Promise<void> {
-    return deleteOrphanedAttachments(this.context.database)
   }
 
   private async storeMessage(

@@ -14,7 +14,7 @@ import { listCaseFlags } from '../db/flags'
 import { listMessages } from '../db/messages'
 import { findCase, listCases, type CaseRow } from '../db/moderation-cases'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import type { PhotoGrantService, PhotoMapper } from './photo-grant-service'
 
@@ -32,15 +32,14 @@ export class ModerationQueueService {
   ) {}
 
   async listQueue(moderator: Actor, query: QueueQuery): Promise<Page<CaseCard>> {
-    const cursor = decodeCursor(query.cursor, timeCursorSchema)
-    const page = { status: query.status, cursor, rowCount: query.limit + 1 }
-    const rows = await listCases(this.context.database, moderator.id, page)
-    const covers = rows.flatMap(({ photos }) => photos.slice(0, 1))
-    const toPhoto = await this.grants.grantPhotos(moderator, covers)
-    return buildPage(rows, query.limit, {
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listCases(this.context.database, moderator.id, query.status, range),
       getCursor: (row) => [row.updatedAt, row.id],
-      toItem: (row) => toCaseCard(row, toPhoto),
     })
+    const covers = page.data.flatMap(({ photos }) => photos.slice(0, 1))
+    const toPhoto = await this.grants.grantPhotos(moderator, covers)
+    return mapPage(page, (row) => toCaseCard(row, toPhoto))
   }
 
   async getCase(moderator: Actor, caseId: string): Promise<ModerationCase> {
@@ -66,29 +65,27 @@ export class ModerationQueueService {
 
     // The bound also applies to the cursor, which a client could otherwise forge to read further.
     const endSequence = row.decidedSequence === null ? undefined : row.decidedSequence + 1
-    const cursorSchema = z.int32().max(endSequence ?? Infinity)
-    const messages = await listMessages(database, {
-      conversationId: row.targetId,
-      after: 0,
-      before: decodeCursor(query.cursor, cursorSchema) ?? endSequence,
-      rowCount: query.limit + 1,
-    })
-    const photos = messages.flatMap(({ photo }) => photo ?? [])
-    const toPhoto = await this.grants.grantPhotos(moderator, photos)
-    return buildPage(messages, query.limit, {
+    const filter = { conversationId: row.targetId, after: 0 }
+    const page = await loadPage(query, {
+      cursorSchema: z.int32().max(endSequence ?? Infinity),
+      listRows: (range) =>
+        listMessages(database, filter, { ...range, cursor: range.cursor ?? endSequence }),
       getCursor: (message) => message.sequence,
-      toItem: (message) => ({ ...message, photo: message.photo && toPhoto(message.photo) }),
     })
+    const photos = page.data.flatMap(({ photo }) => photo ?? [])
+    const toPhoto = await this.grants.grantPhotos(moderator, photos)
+    return mapPage(page, (message) => ({
+      ...message,
+      photo: message.photo && toPhoto(message.photo),
+    }))
   }
 
-  async listAuditLog(
-    moderator: Actor,
-    { userId, cursor, limit }: AuditQuery,
-  ): Promise<Page<AuditEntry>> {
-    const page = { userId, cursor: decodeCursor(cursor, timeCursorSchema), rowCount: limit + 1 }
-    return buildPage(await listAuditEntries(this.context.database, moderator.id, page), limit, {
-      getCursor: (entry) => [entry.createdAt, entry.id],
-      toItem: (entry) => entry,
+  listAuditLog(moderator: Actor, query: AuditQuery): Promise<Page<AuditEntry>> {
+    return loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) =>
+        listAuditEntries(this.context.database, moderator.id, query.userId, range),
+      getCursor: (row) => [row.createdAt, row.id],
     })
   }
 }

@@ -14,7 +14,7 @@ import {
   markNotificationsRead,
   type NotificationTarget,
 } from '../db/notifications'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import { PushQueue } from './push-queue'
 
@@ -35,7 +35,7 @@ export class NotificationService {
     this.pushQueue = new PushQueue(context)
   }
 
-  /** Stores the notifications and their push jobs in `transaction`; sockets hear after the commit. */
+  /** Stores the notifications and their push jobs in `transaction`; socket events follow the commit. */
   async notifyUsers(transaction: Transaction, request: NotificationRequest): Promise<void> {
     const { clock, eventBus, gateways } = this.context
     const texts = LOCALES.map((locale) => {
@@ -60,12 +60,11 @@ export class NotificationService {
     })
   }
 
-  async listNotifications(actor: Actor, { cursor, limit }: PageQuery): Promise<Page<Notification>> {
-    const after = decodeCursor(cursor, timeCursorSchema)
-    const rows = await listNotifications(this.context.database, actor.id, after, limit + 1)
-    return buildPage(rows, limit, {
+  listNotifications(actor: Actor, query: PageQuery): Promise<Page<Notification>> {
+    return loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listNotifications(this.context.database, actor.id, range),
       getCursor: (row) => [row.createdAt, row.id],
-      toItem: (row) => row,
     })
   }
 

@@ -2,6 +2,7 @@ import type { Transaction } from '../db/database'
 import { enqueueJob, type JobType } from '../db/job-queue'
 import { findOrder, markReceiptSent, type OrderRow } from '../db/orders'
 import { findUser } from '../db/users'
+import { buildOrderPath } from '../lib/app-paths'
 import { applyGatewayTimeout } from '../lib/gateway-timeout'
 import {
   renderMailReceipt,
@@ -9,10 +10,9 @@ import {
   renderSmsReceipt,
   type OrderEvent,
 } from '../lib/shop/order-texts'
-import { buildOrderPath } from '../lib/shop/payment-links'
 import type { Context } from './context'
 import type { NotificationService } from './notification-service'
-import { toOrder } from './order-state'
+import { toOrder } from './order-views'
 
 export const SEND_RECEIPT_JOB: JobType<{ orderId: string }> = { name: 'send_receipt' }
 

@@ -5,18 +5,12 @@ import { hasRole } from '@pulang/shared/rules/roles'
 import { canShipOrder, type AttentionReason } from '@pulang/shared/rules/shop'
 import { countOpenOrders, findOrder, getShopImpact, listOrders, type OrderRow } from '../db/orders'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import { writeOrdersCsv } from '../lib/shop/orders-csv'
 import type { Actor, Context } from './context'
 import type { OrderMessageService } from './order-message-service'
-import {
-  addAttention,
-  holdStock,
-  modifyOrder,
-  releaseStock,
-  removeAttention,
-  toOrder,
-} from './order-state'
+import { addAttention, holdStock, modifyOrder, releaseStock, removeAttention } from './order-state'
+import { toOrder } from './order-views'
 import type { PaymentService } from './payment-service'
 
 const EXPORT_BATCH_SIZE = 1000
@@ -54,12 +48,12 @@ export class OrderService {
   }
 
   async listOrders(query: OrderFilter & PageQuery & { userId?: string }): Promise<Page<Order>> {
-    const after = decodeCursor(query.cursor, timeCursorSchema)
-    const rows = await listOrders(this.context.database, { ...query, after }, query.limit + 1)
-    return buildPage(rows, query.limit, {
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listOrders(this.context.database, query, range),
       getCursor: (row) => [row.createdAt, row.id],
-      toItem: toOrder,
     })
+    return mapPage(page, toOrder)
   }
 
   async exportOrders(filter: OrderFilter): Promise<DownloadedFile> {

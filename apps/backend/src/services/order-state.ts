@@ -4,18 +4,7 @@ import type { Database, Transaction } from '../db/database'
 import { lockOrder, updateOrderState, type OrderRow } from '../db/orders'
 import { adjustStock, lockProducts, type ProductRow } from '../db/products'
 import { requireFound } from '../lib/api-error'
-import { formatAddress } from '../lib/shop/address'
-
-export function toOrder({ holdsStock, receiptEmail, isReceiptSent, ...order }: OrderRow): Order {
-  const { shipping } = order
-  return {
-    ...order,
-    paymentUrl: order.status === 'pending' ? order.paymentUrl : null,
-    shippingAddress: shipping
-      ? [shipping.name, formatAddress(shipping), shipping.phone].join('\n')
-      : '',
-  }
-}
+import { toOrder } from './order-views'
 
 /** Stores the state that `modify` returns. The order is always locked before its products. */
 export function modifyOrder(

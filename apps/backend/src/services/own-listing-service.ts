@@ -20,7 +20,8 @@ import type { Transaction } from '../db/database'
 import { enqueueJob } from '../db/job-queue'
 import { updateListingStatuses } from '../db/listings'
 import { countOwnListings, listOwnCards, lockSelectedListings } from '../db/own-listings'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { splitIntoBatches } from '../lib/batches'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import { toOwnListingCard } from './listing-views'
 import { ANNOUNCE_MATCHES_JOB } from './match-service'
@@ -46,10 +47,8 @@ function countMissingRequirements(
 
 // Short jobs a second apart delay neither a shutdown nor the pushes queued behind them.
 async function enqueueMatchJobs(transaction: Transaction, listingIds: string[]): Promise<void> {
-  for (let offset = 0; offset < listingIds.length; offset += MATCH_BATCH_SIZE) {
-    const subjectIds = listingIds.slice(offset, offset + MATCH_BATCH_SIZE)
-    const delaySeconds = offset / MATCH_BATCH_SIZE
-    await enqueueJob(transaction, ANNOUNCE_MATCHES_JOB, { subjectIds }, { delaySeconds })
+  for (const [index, subjectIds] of splitIntoBatches(listingIds, MATCH_BATCH_SIZE).entries()) {
+    await enqueueJob(transaction, ANNOUNCE_MATCHES_JOB, { subjectIds }, { delaySeconds: index })
   }
 }
 
@@ -58,16 +57,13 @@ export class OwnListingService {
   constructor(private readonly context: Context) {}
 
   async listListings(actor: Actor, query: OwnListingsQuery): Promise<Page<OwnListingCard>> {
-    const rows = await listOwnCards(this.context.database, actor.id, {
-      filters: query,
-      cursor: decodeCursor(query.cursor, groupCursorSchema),
-      rowCount: query.limit + 1,
-    })
     const now = this.context.clock.now()
-    return buildPage(rows, query.limit, {
+    const page = await loadPage(query, {
+      cursorSchema: groupCursorSchema,
+      listRows: (range) => listOwnCards(this.context.database, actor.id, query, range),
       getCursor: (row) => [row.visibleStatus, [row.createdAt, row.id]],
-      toItem: (row) => toOwnListingCard(row, now),
     })
+    return mapPage(page, (row) => toOwnListingCard(row, now))
   }
 
   /** Groups without a listing are omitted. */

@@ -11,7 +11,7 @@ const GRANT_HOURS = 1
 
 export type PhotoMapper = (photo: PhotoRow) => Photo
 
-/** Lets moderators load hidden photos. An image element sends no token, so the address is the proof. */
+/** Lets moderators load hidden photos. An image element sends no token, so the URL is the credential. */
 export class PhotoGrantService {
   constructor(private readonly context: Context) {}
 

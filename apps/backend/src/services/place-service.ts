@@ -18,7 +18,7 @@ import { compileHours } from '../lib/places/opening-hours'
 import { buildPlaceRecord, toPlaceFields, type PlaceRecord } from '../lib/places/place-record'
 import { hasEffectiveChanges } from '../lib/versioning'
 import type { Context } from './context'
-import { toPlace } from './directory-service'
+import { toPlace } from './place-views'
 
 // Compiling hours is synchronous, so small batches leave the event loop free for requests.
 const REFRESH_BATCH_SIZE = 25
@@ -27,7 +27,7 @@ function assertHoursReadable({ hours, schedule }: PlaceRecord): void {
   if (hours !== null && schedule === null) throw new ApiError('HOURS_UNREADABLE')
 }
 
-/** Admins' changes to places, and the upkeep of their schedules. */
+/** Admins' changes to places, and the periodic recompilation of their schedules. */
 export class PlaceService {
   constructor(private readonly context: Context) {}
 

@@ -20,7 +20,7 @@ import {
   type ProductRow,
 } from '../db/products'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import { hasEffectiveChanges } from '../lib/versioning'
 import type { Actor, Context } from './context'
 import type { PhotoService } from './photo-service'
@@ -37,14 +37,16 @@ export class ProductService {
   ) {}
 
   async listProducts(
-    { ids, cursor, limit }: ProductQuery,
+    query: ProductQuery,
     { includesUnlisted = false } = {},
   ): Promise<Page<Product>> {
-    const filter = { includesUnlisted, ids, after: decodeCursor(cursor, timeCursorSchema) }
-    return buildPage(await listProducts(this.context.database, filter, limit + 1), limit, {
+    const filter = { includesUnlisted, ids: query.ids }
+    const page = await loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listProducts(this.context.database, filter, range),
       getCursor: (row) => [row.createdAt, row.id],
-      toItem: (row) => this.toProduct(row),
     })
+    return mapPage(page, (row) => this.toProduct(row))
   }
 
   async getProduct(actor: Actor | undefined, productId: string): Promise<Product> {

@@ -1,23 +1,22 @@
 import type { Transaction } from '../db/database'
 import { enqueueJob } from '../db/job-queue'
 import { insertPendingPushes, takePendingPushes } from '../db/pending-pushes'
+import { splitIntoBatches } from '../lib/batches'
 import type { Context } from './context'
 import { DELIVER_PUSH_JOB } from './push-service'
 
 const MAX_PUSHES_PER_JOB = 500
 const BATCH_DELAY_MS = 200
 
-/** Turns notifications into delivery jobs. Either way in, the push commits with its cause. */
+/** Turns notifications into delivery jobs. A push commits in the transaction that causes it. */
 export class PushQueue {
   private flushTimer: NodeJS.Timeout | undefined
 
   constructor(private readonly context: Context) {}
 
   async enqueuePushes(transaction: Transaction, notificationIds: string[]): Promise<void> {
-    for (let offset = 0; offset < notificationIds.length; offset += MAX_PUSHES_PER_JOB) {
-      await enqueueJob(transaction, DELIVER_PUSH_JOB, {
-        notificationIds: notificationIds.slice(offset, offset + MAX_PUSHES_PER_JOB),
-      })
+    for (const batch of splitIntoBatches(notificationIds, MAX_PUSHES_PER_JOB)) {
+      await enqueueJob(transaction, DELIVER_PUSH_JOB, { notificationIds: batch })
     }
   }
 

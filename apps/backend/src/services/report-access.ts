@@ -1,6 +1,7 @@
 import { isPublicReportStatus, type ReportStatus } from '@pulang/shared/rules/reports'
 import type { ReportRow } from '../db/reports'
 import { ApiError } from '../lib/api-error'
+import { requireOwned } from '../lib/ownership'
 import type { Actor } from './context'
 
 export function requirePublicReport(row: ReportRow | undefined): ReportRow {
@@ -9,9 +10,7 @@ export function requirePublicReport(row: ReportRow | undefined): ReportRow {
 }
 
 export function requireOwnReport(row: ReportRow | undefined, actor: Actor): ReportRow {
-  if (row?.ownerId === actor.id) return row
-  requirePublicReport(row)
-  throw new ApiError('FORBIDDEN')
+  return requireOwned(row, actor.id, ({ visibleStatus }) => isPublicReportStatus(visibleStatus))
 }
 
 export function assertReportOpen(status: ReportStatus): void {

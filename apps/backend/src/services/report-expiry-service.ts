@@ -5,10 +5,10 @@ import type { Transaction } from '../db/database'
 import { updatePhotoVisibility } from '../db/photos'
 import { closeExpiredReports, markClosingAnnounced, type DueReportRow } from '../db/reports'
 import { translateReport } from '../i18n/reports'
+import { buildReportPath } from '../lib/app-paths'
 import { formatReportTitle } from '../lib/reports/report-text'
 import type { Context } from './context'
 import type { NotificationService } from './notification-service'
-import { buildReportPath } from './report-views'
 
 const BATCH_SIZE = 100
 // A notice that is later than this, as after downtime, postpones the closing.
@@ -20,7 +20,7 @@ export class ReportExpiryService {
     private readonly notifications: NotificationService,
   ) {}
 
-  /** Warns of the reports that are about to close, and closes those whose notice has run out. */
+  /** Warns of the reports that are about to close, and closes those whose notice has expired. */
   async expireReports(): Promise<void> {
     const now = this.context.clock.now()
     const dueBy = addDays(now, REPORT_LIMITS.closingNoticeDays)
@@ -37,7 +37,7 @@ export class ReportExpiryService {
     })
   }
 
-  // A batch and its notifications commit together, so each author hears exactly once.
+  // A batch and its notifications commit together, so each author is notified exactly once.
   private async processBatches(
     event: 'closing' | 'closed',
     updateBatch: (transaction: Transaction) => Promise<DueReportRow[]>,

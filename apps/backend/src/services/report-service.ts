@@ -97,8 +97,8 @@ export class ReportService {
     await this.attachPhotos(transaction, actor, reportId, record.photoIds)
 
     await acquireLock(transaction, `author-alerts:${actor.id}`)
-    const recentAlerts = await countAlertingReports(transaction, actor.id, subDays(now, 1))
-    const sendsAlerts = recentAlerts.count < REPORT_LIMITS.maxAlertsPerAuthorPerDay
+    const alertCount = await countAlertingReports(transaction, actor.id, subDays(now, 1))
+    const sendsAlerts = alertCount < REPORT_LIMITS.maxAlertsPerAuthorPerDay
     const report = {
       id: reportId,
       ownerId: actor.id,

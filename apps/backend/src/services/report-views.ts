@@ -1,15 +1,12 @@
 import type { OwnReport, PublicReport, ReportCard } from '@pulang/shared/contracts/reports'
 import type { ReportCardRow } from '../db/report-cards'
 import type { ReportRow } from '../db/reports'
+import { buildReportPath } from '../lib/app-paths'
 import { buildShareUrl } from '../lib/links'
 import { addPhotoUrl } from '../lib/photos/photo-url'
 import type { Context } from './context'
 
 // Views name each field, so the exact point and the microchip cannot reach a response by accident.
-
-export function buildReportPath(reportId: string): string {
-  return `/reports/${reportId}`
-}
 
 export function toReportCard(row: ReportCardRow): ReportCard {
   return {

@@ -6,17 +6,17 @@ import {
   type ShowcaseOffer,
 } from '@pulang/shared/contracts/showcases'
 import { PHOTO_FILE_NAMES } from '@pulang/shared/rules/photos'
-import { milliseconds } from 'date-fns/milliseconds'
 import { findListing, type ListingRow } from '../db/listings'
 import { acquireLock } from '../db/locks'
 import { findPhotoVisibility } from '../db/photos'
 import { findShowcaseBySource, isRecordedAdopter } from '../db/showcases'
 import { ApiError } from '../lib/api-error'
-import { formatMalaysiaDate } from '../lib/malaysia-date'
+import { formatEpochDay } from '../lib/malaysia-date'
 import { addPhotoUrl } from '../lib/photos/photo-url'
 import type { Actor, Context } from './context'
 import type { PhotoService } from './photo-service'
-import { toShowcase, type ShowcaseService } from './showcase-service'
+import type { ShowcaseService } from './showcase-service'
+import { toShowcase } from './showcase-views'
 
 // The description is not copied: it is the lister's appeal, and may hold their contact details.
 function buildShowcaseFields(listing: ListingRow, photoIds: string[]): ShowcaseFields {
@@ -28,8 +28,7 @@ function buildShowcaseFields(listing: ListingRow, photoIds: string[]): ShowcaseF
     breed: breed ?? '',
     gender,
     colours,
-    birthday:
-      birthDay === null ? null : formatMalaysiaDate(new Date(milliseconds({ days: birthDay }))),
+    birthday: birthDay === null ? null : formatEpochDay(birthDay),
     photoIds,
   }
 }

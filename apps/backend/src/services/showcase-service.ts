@@ -7,6 +7,7 @@ import {
 } from '@pulang/shared/contracts/showcases'
 import type { Transaction } from '../db/database'
 import { acquireLock } from '../db/locks'
+import { detachPhotos } from '../db/photos'
 import {
   countShowcases,
   deleteShowcase,
@@ -19,22 +20,18 @@ import {
   type ShowcaseRow,
 } from '../db/showcases'
 import { ApiError, requireFound } from '../lib/api-error'
-import { buildShareUrl } from '../lib/links'
 import { formatMalaysiaDate } from '../lib/malaysia-date'
-import { addPhotoUrl } from '../lib/photos/photo-url'
+import { requireOwned } from '../lib/ownership'
 import { hasEffectiveChanges } from '../lib/versioning'
 import type { Actor, Context } from './context'
 import type { CutenessService } from './cuteness-service'
 import type { PhotoService } from './photo-service'
+import { toShowcase } from './showcase-views'
 
 const MAX_SHOWCASE_COUNT = 50
 
-export function toShowcase(row: ShowcaseRow, { settings }: Context): Showcase {
-  return {
-    ...row,
-    photos: row.photos.map((photo) => addPhotoUrl(settings.PUBLIC_URL, photo)),
-    shareUrl: buildShareUrl(settings.PUBLIC_URL, `/showcases/${row.id}`),
-  }
+function isPublicShowcase({ isPublic, isHidden }: ShowcaseRow): boolean {
+  return isPublic && !isHidden
 }
 
 export class ShowcaseService {
@@ -51,8 +48,7 @@ export class ShowcaseService {
 
   async getShowcase(actor: Actor | undefined, showcaseId: string): Promise<Showcase> {
     const row = requireFound(await findShowcase(this.context.database, showcaseId))
-    const isVisible = row.ownerId === actor?.id || (row.isPublic && !row.isHidden)
-    if (!isVisible) throw new ApiError('NOT_FOUND')
+    if (row.ownerId !== actor?.id && !isPublicShowcase(row)) throw new ApiError('NOT_FOUND')
     return toShowcase(row, this.context)
   }
 
@@ -87,7 +83,11 @@ export class ShowcaseService {
   ): Promise<Showcase> {
     this.assertNotFutureBirthday(changes.birthday)
     return this.context.database.runTransaction(async (transaction) => {
-      const row = await this.lockOwnShowcase(transaction, actor, showcaseId)
+      const row = requireOwned(
+        await lockShowcase(transaction, showcaseId),
+        actor.id,
+        isPublicShowcase,
+      )
       if (row.isHidden) throw new ApiError('ITEM_HIDDEN')
       const editedRow = { ...row, ...changes }
       if (hasEffectiveChanges(row, editedRow, { version: row.version, baseVersion })) {
@@ -100,9 +100,13 @@ export class ShowcaseService {
 
   deleteShowcase(actor: Actor, showcaseId: string): Promise<void> {
     return this.context.database.runTransaction(async (transaction) => {
-      const row = await this.lockOwnShowcase(transaction, actor, showcaseId)
+      const row = requireOwned(
+        await lockShowcase(transaction, showcaseId),
+        actor.id,
+        isPublicShowcase,
+      )
       await this.cuteness.deleteResults(transaction, actor, { petId: showcaseId })
-      await this.attachPhotos(transaction, actor, { ...row, photoIds: [] })
+      await detachPhotos(transaction, { type: 'showcase', id: row.id })
       await deleteShowcase(transaction, showcaseId)
     })
   }
@@ -112,16 +116,6 @@ export class ShowcaseService {
     if (!birthday || birthday <= today) return
     const fields = { birthday: `Expected a date no later than ${today}` }
     throw new ApiError('VALIDATION_FAILED', { fields })
-  }
-
-  private async lockOwnShowcase(
-    transaction: Transaction,
-    actor: Actor,
-    showcaseId: string,
-  ): Promise<ShowcaseRow> {
-    const row = requireFound(await lockShowcase(transaction, showcaseId))
-    if (row.ownerId === actor.id) return row
-    throw new ApiError(row.isPublic && !row.isHidden ? 'FORBIDDEN' : 'NOT_FOUND')
   }
 
   private async attachPhotos(

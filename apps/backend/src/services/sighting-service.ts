@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import type { Page } from '@pulang/shared/contracts/endpoint'
-import { pointSchema, type PageQuery } from '@pulang/shared/contracts/fields'
+import type { PageQuery } from '@pulang/shared/contracts/fields'
 import type { NewSighting, Sighting } from '@pulang/shared/contracts/sightings'
 import { subHours } from 'date-fns/subHours'
 import { findRestriction } from '../db/blocks'
 import type { Transaction } from '../db/database'
-import { replaceAttachments } from '../db/photos'
+import { detachPhotos } from '../db/photos'
 import { findReport, lockReport, type ReportRow } from '../db/reports'
 import {
   countSightings,
@@ -17,27 +17,28 @@ import {
   updateAnonymousSightings,
 } from '../db/sightings'
 import { translateReport } from '../i18n/reports'
-import { ApiError, parseInput } from '../lib/api-error'
+import { ApiError } from '../lib/api-error'
+import { buildReportPath } from '../lib/app-paths'
 import { assertInMalaysia, findNearestTown } from '../lib/geo/malaysia'
-import { buildPage, decodeCursor, timeCursorSchema } from '../lib/pagination'
+import { parseOptionalPoint } from '../lib/geo/optional-point'
+import { loadPage, timeCursorSchema } from '../lib/pagination'
 import { resolveSeenTime } from '../lib/reports/report-record'
 import { formatReportTitle, formatSeenTime } from '../lib/reports/report-text'
 import type { Actor, Context } from './context'
 import type { NotificationService } from './notification-service'
 import type { PhotoService } from './photo-service'
 import { assertReportOpen, requireOwnReport, requirePublicReport } from './report-access'
-import { buildReportPath } from './report-views'
 
 // For each account, and for all visitors together, so that changing address does not lift it.
 const MAX_HOURLY_SIGHTINGS_PER_REPORT = 10
 
 function resolvePlaceLabel({ lat, lng, placeLabel }: NewSighting): string {
-  if (lat === undefined && lng === undefined) {
+  const point = parseOptionalPoint({ lat, lng })
+  if (!point) {
     if (placeLabel) return placeLabel
     const fields = { placeLabel: 'Expected placeLabel, or lat and lng' }
     throw new ApiError('VALIDATION_FAILED', { fields })
   }
-  const point = parseInput(pointSchema, { lat, lng })
   assertInMalaysia(point)
   return placeLabel || findNearestTown(point).city
 }
@@ -83,11 +84,10 @@ export class SightingService {
   async listSightings(actor: Actor, reportId: string, query: PageQuery): Promise<Page<Sighting>> {
     const { database } = this.context
     requireOwnReport(await findReport(database, reportId), actor)
-    const cursor = decodeCursor(query.cursor, timeCursorSchema)
-    const rows = await listSightings(database, reportId, cursor, query.limit + 1)
-    return buildPage(rows, query.limit, {
+    return loadPage(query, {
+      cursorSchema: timeCursorSchema,
+      listRows: (range) => listSightings(database, reportId, range),
       getCursor: (row) => [row.seenAt, row.id],
-      toItem: (row) => row,
     })
   }
 
@@ -95,7 +95,7 @@ export class SightingService {
     return this.context.database.runTransaction(async (transaction) => {
       requireOwnReport(await findReport(transaction, reportId), actor)
       if (await deleteSighting(transaction, reportId, sightingId)) {
-        await replaceAttachments(transaction, { type: 'sighting', id: sightingId }, [], 'private')
+        await detachPhotos(transaction, { type: 'sighting', id: sightingId })
       }
     })
   }
@@ -120,8 +120,12 @@ export class SightingService {
       throw new ApiError('FORBIDDEN')
     }
     const source = { reportId: report.id, userId: actor?.id ?? null }
-    const recent = await countSightings(transaction, source, subHours(this.context.clock.now(), 1))
-    if (recent.count >= MAX_HOURLY_SIGHTINGS_PER_REPORT) throw new ApiError('RATE_LIMITED')
+    const recentCount = await countSightings(
+      transaction,
+      source,
+      subHours(this.context.clock.now(), 1),
+    )
+    if (recentCount >= MAX_HOURLY_SIGHTINGS_PER_REPORT) throw new ApiError('RATE_LIMITED')
   }
 
   private notifyAuthor(

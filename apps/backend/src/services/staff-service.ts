@@ -1,12 +1,11 @@
 import type { RoleChange, StaffMember } from '@pulang/shared/contracts/staff'
 import { parseContactAddress } from '@pulang/shared/rules/contact'
-import { insertAuditEntry } from '../db/audit-log'
 import type { Transaction } from '../db/database'
 import { acquireLock } from '../db/locks'
 import { findAccountByAddress, listActiveAdminIds, listStaff } from '../db/staff'
-import { updateUserRole } from '../db/users'
 import { ApiError } from '../lib/api-error'
 import type { Actor, Context } from './context'
+import { applyRoleChange } from './role-change'
 
 /** The lock lasts until the commit, so two admins cannot remove each other at the same time. */
 async function assertNotLastAdmin(transaction: Transaction, userId: string): Promise<void> {
@@ -24,17 +23,17 @@ export class StaffService {
 
   /** The account must exist, so that a mistyped address cannot reserve a role for a stranger. */
   changeRole(admin: Actor, { address, role }: RoleChange): Promise<StaffMember> {
-    const { database, eventBus, clock } = this.context
     const contact = parseContactAddress(address)
-    return database.runTransaction(async (transaction) => {
+    return this.context.database.runTransaction(async (transaction) => {
       const account = contact && (await findAccountByAddress(transaction, contact.address))
       if (!account) throw new ApiError('ACCOUNT_NOT_FOUND')
       if (role !== 'admin') await assertNotLastAdmin(transaction, account.id)
 
-      const entry = { action: 'change_role', actorId: admin.id, userId: account.id, role } as const
-      const hasChanged = await updateUserRole(transaction, account.id, role)
-      if (hasChanged) await insertAuditEntry(transaction, entry, clock.now())
-      transaction.runAfterCommit(() => eventBus.publish('sessionsChanged', account.id))
+      await applyRoleChange(this.context, transaction, {
+        actorId: admin.id,
+        userId: account.id,
+        role,
+      })
       return { ...account, role }
     })
   }

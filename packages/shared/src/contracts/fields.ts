@@ -34,9 +34,19 @@ export function createQueryNumberSchema(
 // Lower-cased so that an id compares equal to the one PostgreSQL returns.
 export const idSchema = z.uuid().toLowerCase()
 export const idParamsSchema = z.object({ id: idSchema })
+
+// Judged in UTC, as it is stored, so that an offset cannot move a time out of the range.
+function hasSupportedYear(dateOrTimestamp: string): boolean {
+  const year = new Date(dateOrTimestamp).getUTCFullYear()
+  return year >= 1900 && year <= 2999
+}
+
+const YEAR_RANGE_MESSAGE = 'Expected a year from 1900 to 2999'
+export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine((timestamp) => timestamp >= '1900', 'Expected a year from 1900 onwards')
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
+
 export const localeSchema = z.enum(LOCALES)
 export const stateSchema = z.enum(STATE_NAMES)
 export const queryBooleanSchema = z.union([z.boolean(), z.stringbool()])

@@ -27,9 +27,7 @@ export const articleFieldsSchema = z.object({
   sourceUrl: optionalUrlSchema,
   imageUrl: optionalUrlSchema,
   photoId: idSchema.nullable().describe('An uploaded picture, which readers get as imageUrl'),
-  publishedAt: timestampSchema
-    .refine((timestamp) => timestamp < '3000', 'Expected a year before 3000')
-    .describe('The article is not public before this time'),
+  publishedAt: timestampSchema.describe('The article is not public before this time'),
   isPublished: z.boolean(),
 })
 export type ArticleFields = z.output<typeof articleFieldsSchema>

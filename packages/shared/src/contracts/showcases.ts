@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { LISTING_LIMITS } from '../rules/listing-lifecycle'
 import { defineEndpoint } from './endpoint'
-import { baseVersionSchema, createTextSchema, idParamsSchema, idSchema } from './fields'
+import { baseVersionSchema, createTextSchema, dateSchema, idParamsSchema, idSchema } from './fields'
 import { coloursSchema, genderSchema, speciesSchema } from './pets'
 import { createPhotoIdsSchema, photoSchema } from './photos'
 
@@ -12,10 +12,7 @@ export const showcaseFieldsSchema = z.object({
   breed: createTextSchema(0, LISTING_LIMITS.maxBreedLength),
   gender: genderSchema,
   colours: coloursSchema,
-  birthday: z.iso
-    .date()
-    .refine((date) => date >= '1900', 'Expected a year from 1900 onwards')
-    .nullable(),
+  birthday: dateSchema.nullable(),
   story: createTextSchema(0, LISTING_LIMITS.maxDescriptionLength),
   photoIds: createPhotoIdsSchema(0, LISTING_LIMITS.maxPhotoCount),
   isPublic: z.boolean(),

@@ -1,7 +1,7 @@
 import type { ListingStatus } from '@pulang/shared/rules/listing-lifecycle'
 import type { StoredListingFields } from '../listings/listing-record'
+import { formatEpochDay } from '../malaysia-date'
 import { writeCsv, type CsvCell } from '../tables/write-csv'
-import { MILLISECONDS_PER_DAY } from './parse-date'
 
 export interface ExportedListing extends StoredListingFields {
   id: string
@@ -14,12 +14,6 @@ function formatAnswer(answer: boolean | null): string {
   return answer ? 'yes' : 'no'
 }
 
-function formatEpochDay(epochDay: number | null): string | null {
-  return epochDay === null
-    ? null
-    : new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10)
-}
-
 const CELL_FORMATTERS: Record<string, (listing: ExportedListing) => CsvCell> = {
   // An import accepts the id of one of the lister's own listings in place of a code.
   Code: ({ code, id }) => code ?? id,
@@ -27,7 +21,8 @@ const CELL_FORMATTERS: Record<string, (listing: ExportedListing) => CsvCell> = {
   Species: ({ species }) => species,
   Breed: ({ breed }) => breed,
   // Unlike an age, a date stays true however long the file is kept.
-  'Date of birth (estimated)': ({ birthDay }) => formatEpochDay(birthDay),
+  'Date of birth (estimated)': ({ birthDay }) =>
+    birthDay === null ? null : formatEpochDay(birthDay),
   Gender: ({ gender }) => gender,
   Colours: ({ colours }) => colours.join(', '),
   Vaccinated: ({ vaccinated }) => formatAnswer(vaccinated),

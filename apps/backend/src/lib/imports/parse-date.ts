@@ -1,8 +1,7 @@
 import type { DateOrder } from '@pulang/shared/rules/imports'
+import { millisecondsInDay } from 'date-fns/constants'
 import { isExists } from 'date-fns/isExists'
 import type { CellResult } from './problems'
-
-export const MILLISECONDS_PER_DAY = 86_400_000
 
 // The spreadsheet serial number of 1970-01-01.
 const UNIX_EPOCH_SERIAL = 25_569
@@ -42,7 +41,7 @@ function toEpochDay([yearText, monthText, dayText]: DateParts): number | undefin
   const year = Number(yearText.padStart(4, '20'))
   const [monthIndex, day] = [toMonthNumber(monthText) - 1, Number(dayText)]
   return isExists(year, monthIndex, day)
-    ? Date.UTC(year, monthIndex, day) / MILLISECONDS_PER_DAY
+    ? Date.UTC(year, monthIndex, day) / millisecondsInDay
     : undefined
 }
 

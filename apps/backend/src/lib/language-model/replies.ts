@@ -14,13 +14,13 @@ export const summaryReplySchema = z.object({
 const CONTACT_DETAIL_PATTERN = /(?<=:\/\/|www\.|@)[\w-]+(?:\.[\w-]+)+|\d{9,}/g
 const DIGIT_SEPARATOR_PATTERN = /(?<=\d)[ -](?=\d)/g
 
-function normaliseContent(content: unknown): string {
+function normalizeContent(content: unknown): string {
   return JSON.stringify(content).toLowerCase().replace(DIGIT_SEPARATOR_PATTERN, '')
 }
 
 function hasInventedContactDetail(reply: unknown, input: object): boolean {
-  const inputText = normaliseContent(input)
-  const contactDetails = normaliseContent(reply).match(CONTACT_DETAIL_PATTERN) ?? []
+  const inputText = normalizeContent(input)
+  const contactDetails = normalizeContent(reply).match(CONTACT_DETAIL_PATTERN) ?? []
   return contactDetails.some((detail) => !inputText.includes(detail))
 }
 

@@ -20,7 +20,8 @@ export function resolveLocation(current: Location, changes: Partial<Location>): 
 
   const state = changes.state ?? current.state
   const city = changes.city ?? (state === current.state ? current.city : '')
-  if (state === null || (state === current.state && city === current.city)) {
+  const keepsPoint = changes.lat !== null && state === current.state && city === current.city
+  if (state === null || keepsPoint) {
     return { state, city, lat: current.lat, lng: current.lng }
   }
   const town = findTownOrCapital(state, city)

@@ -7,7 +7,7 @@ import { buildEntryLabel, buildSourceEntry, type SourceEntry } from './source-en
 const coordinatesSchema = z.object({ lat: z.number(), lon: z.number() })
 type Coordinates = z.output<typeof coordinatesSchema>
 
-// A malformed coordinate or tag costs one element, not the whole file.
+// A malformed coordinate or tag invalidates one element, not the whole file.
 const elementSchema = z.object({
   type: z.string(),
   id: z.number(),

@@ -1,16 +1,16 @@
-import { tz } from '@date-fns/tz'
 import type { Order } from '@pulang/shared/contracts/orders'
-import { MALAYSIA_TIME_ZONE, type Locale } from '@pulang/shared/rules/locale'
+import type { Locale } from '@pulang/shared/rules/locale'
 import { formatRinggit } from '@pulang/shared/rules/money'
 import { format } from 'date-fns/format'
 import type { Settings } from '../../config/settings'
 import { translateShop } from '../../i18n/shop'
-import { buildOrderPath } from './payment-links'
+import { buildOrderPath } from '../app-paths'
+import { IN_MALAYSIA } from '../malaysia-date'
 
 export type OrderEvent = 'paid' | 'paidWithoutStock' | 'shipped' | 'cancelled' | 'refunding'
 
 export function formatOrderTime(timestamp: string | null): string {
-  return timestamp ? format(timestamp, 'yyyy-MM-dd HH:mm', { in: tz(MALAYSIA_TIME_ZONE) }) : ''
+  return timestamp ? format(timestamp, 'yyyy-MM-dd HH:mm', IN_MALAYSIA) : ''
 }
 
 function buildTextValues(order: Order): Record<string, string | number> {

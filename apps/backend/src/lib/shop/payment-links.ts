@@ -1,15 +1,12 @@
 import type { Settings } from '../../config/settings'
 import { ApiError } from '../api-error'
+import { buildOrderPath } from '../app-paths'
 import { listRedirectUris } from '../links'
 
 export const PAYMENT_CALLBACK_PATH = '/payments/callback'
 
 /** Gateways accept only web addresses, so this path forwards the buyer to the app's scheme. */
 export const PAYMENT_RETURN_PATH = '/payments/return'
-
-export function buildOrderPath(orderId: string): string {
-  return `/orders/${orderId}`
-}
 
 export function requireAllowedReturnUri(settings: Settings, returnUri: unknown): string {
   const allowedUri = listRedirectUris(settings).find((uri) => uri === returnUri)

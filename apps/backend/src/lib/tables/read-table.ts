@@ -60,10 +60,10 @@ function scoreSheet(rows: TableRow[], options: ReadOptions): number {
 
 function readCsvSheet(content: Buffer, options: ReadOptions): Sheet {
   const text = decodeText(content).replace(/\r\r\n|\r\n?/g, '\n')
-  const opening = text.slice(0, HEADER_SEARCH_TEXT_LENGTH)
-  if (OTHER_FORMAT_PATTERN.test(opening)) throw new ApiError('TABLE_UNREADABLE')
+  const textPrefix = text.slice(0, HEADER_SEARCH_TEXT_LENGTH)
+  if (OTHER_FORMAT_PATTERN.test(textPrefix)) throw new ApiError('TABLE_UNREADABLE')
   const delimiter = findBest(CSV_DELIMITERS, (candidate) =>
-    scoreSheet(previewCsv(opening, candidate, HEADER_SEARCH_ROW_COUNT), options),
+    scoreSheet(previewCsv(textPrefix, candidate, HEADER_SEARCH_ROW_COUNT), options),
   )
   return { name: null, rows: parseCsv(text, delimiter ?? ',') }
 }

@@ -164,8 +164,10 @@ describe('photos', () => {
   }) => {
     const photoId = (await uploadPhoto(user)).id
     await sendMessage(user, { conversationId, photoId })
-    await server.database.execute(sql`DELETE FROM users WHERE id = ${stranger.id}`)
-    await server.runScheduledJob('detach_message_photos')
+    await server.database.execute(
+      sql`UPDATE users SET deletion_requested_at = '2020-01-01' WHERE id = ${stranger.id}`,
+    )
+    await server.runScheduledJob('erase_accounts')
     const query = sql`SELECT FROM photo_attachments WHERE photo_id = ${photoId}`
     expect(await server.database.queryRows(query)).toEqual([])
   })

@@ -43,3 +43,10 @@ test('a blocked lister no longer sees the card', async ({ user, adopter }) => {
   await adopter.call(blocksApi.blockUser, { body: { userId: user.id } })
   expect(await getShownCard(user, conversation)).toBeNull()
 })
+
+test('a blocked lister cannot regain the card by blocking back', async ({ user, adopter }) => {
+  const conversation = await createConversation(user, adopter)
+  await adopter.call(blocksApi.blockUser, { body: { userId: user.id } })
+  await user.call(blocksApi.blockUser, { body: { userId: adopter.id } })
+  expect(await getShownCard(user, conversation)).toBeNull()
+})

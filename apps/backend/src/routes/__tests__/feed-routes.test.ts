@@ -37,7 +37,7 @@ async function listArticles() {
 }
 
 function refreshFeeds() {
-  return server.runScheduledJob('refresh-feeds')
+  return server.runScheduledJob('refresh_feeds')
 }
 
 test('adding a feed imports its articles', async () => {

@@ -5,6 +5,8 @@ import { startIsolatedServer, test } from '../../../test/api-test'
 import { changeListingStatus, createDraft, publishListing } from '../../../test/builders/listings'
 import { uploadPhoto } from '../../../test/builders/photos'
 import { PETALING_JAYA, SINGAPORE } from '../../../test/builders/points'
+import { moveNorth } from '../../../test/builders/reports'
+import { TOWNS } from '../../lib/geo/malaysia'
 
 function getListing(client, id: string) {
   return client.call(listingsApi.getListing, { params: { id } })
@@ -138,4 +140,15 @@ test('own listings are paged, newest first', async ({ user }) => {
   const query = { limit: 2, cursor: first.nextCursor }
   const second = await user.call(listingsApi.listOwnListings, { query })
   expect([...first.data, ...second.data].map(({ name }) => name)).toEqual(['C', 'B', 'A'])
+})
+
+test("clearing the exact point moves a listing to its town's centre", async ({ user }) => {
+  const { id, state, city } = await createDraft(user, moveNorth(PETALING_JAYA, 0.2))
+
+  const listing = await user.call(listingsApi.updateListing, {
+    params: { id },
+    body: { state, city, lat: null, lng: null },
+  })
+
+  expect(TOWNS).toContainEqual({ state, city, lat: listing.lat, lng: listing.lng })
 })
