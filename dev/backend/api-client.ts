@@ -12,7 +12,10 @@ type CallInput<E extends Endpoint> = EndpointInput<E> & { file?: File }
 type CallArguments<E extends Endpoint> =
   object extends CallInput<E> ? [input?: CallInput<E>] : [input: CallInput<E>]
 
-function encodeBody({ body, file }: RequestParts & { file?: File }): FormData | string | undefined {
+export function encodeBody({
+  body,
+  file,
+}: RequestParts & { file?: File }): FormData | string | undefined {
   if (!file) return JSON.stringify(body)
   const form = new FormData()
   for (const [name, value] of Object.entries(body ?? {})) form.set(name, String(value))

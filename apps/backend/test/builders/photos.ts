@@ -16,10 +16,12 @@ export function createSolidImage(width = 64, height = 48) {
   return sharp({ create: { width, height, channels: 3, background: 'orange' } })
 }
 
+export async function createPhotoFile(content?: Buffer) {
+  const bytes = new Uint8Array(content ?? (await createSolidImage().jpeg().toBuffer()))
+  return new File([bytes], 'photo.jpg')
+}
+
 export async function uploadPhoto(client: ApiClient, content?: Buffer, body: { id?: string } = {}) {
-  const file = new File(
-    [new Uint8Array(content ?? (await createSolidImage().jpeg().toBuffer()))],
-    'photo.jpg',
-  )
+  const file = await createPhotoFile(content)
   return client.call(photosApi.uploadPhoto, { body, file })
 }

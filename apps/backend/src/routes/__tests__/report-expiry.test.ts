@@ -8,6 +8,8 @@ const WARNING = 'Your report closes in 3 days'
 const CLOSURE = 'Your report has closed'
 
 async function runExpiryAfter(server: TestServer, days: number) {
+  // The alert job locks a new report, and expiry leaves a locked report to its next run.
+  await server.waitForJobs()
   server.clock.advance({ days })
   await server.runScheduledJob('expire_reports')
 }

@@ -1,0 +1,77 @@
+import { ApiClient } from '@pulang/dev-backend/api-client'
+import type { Endpoint } from '@pulang/shared/contracts/endpoint'
+import type { z } from 'zod'
+import type { Fixtures } from './fixtures'
+import { createTransport } from './transports'
+
+/** The columns of the table. `owner` owns the records that a request names. */
+export const CALLER_NAMES = ['visitor', 'stranger', 'owner', 'moderator', 'admin'] as const
+export type CallerName = (typeof CALLER_NAMES)[number]
+
+export interface TableRequest {
+  params?: object
+  query?: object
+  body?: unknown
+  file?: File
+  /** Sent verbatim instead of `body` and `file`. */
+  rawBody?: string
+}
+
+type RequestBuilder = (fixtures: Fixtures) => TableRequest | Promise<TableRequest>
+
+export interface Transport {
+  /** For example "GET /api/v1/listings/:id" or "SOCKET ping". */
+  name: string
+  /** Absent for pages, files and callbacks, which have no shared contract. */
+  contract?: Partial<Record<'params' | 'query' | 'body', z.ZodType>>
+  /** Resolves to the HTTP status, or its equivalent for a socket event. */
+  sendRequest: (client: ApiClient, request: TableRequest) => Promise<number>
+}
+
+export interface Row extends Transport {
+  /** In the order of CALLER_NAMES. */
+  expectedStatuses: number[]
+  buildRequest: RequestBuilder
+  needsNewCaller?: true
+}
+
+/** `route` is an API endpoint, or a name such as "GET /privacy" or "SOCKET ping". */
+export function defineRow(
+  route: Endpoint | string,
+  expectedStatuses: number[],
+  buildRequest: RequestBuilder = () => ({}),
+): Row {
+  return { ...createTransport(route), expectedStatuses, buildRequest }
+}
+
+/** For a request that ends the caller's session or uses up a quota: each call has a new account. */
+export function defineIsolatedRow(...parameters: Parameters<typeof defineRow>): Row {
+  return { ...defineRow(...parameters), needsNewCaller: true }
+}
+
+async function prepareCall(fixtures: Fixtures, row: Row, callerName: CallerName) {
+  const caller =
+    row.needsNewCaller && callerName !== 'visitor'
+      ? await fixtures.server.createUser({ role: fixtures[callerName].account.role })
+      : fixtures[callerName]
+  const request = await row.buildRequest({ ...fixtures, [callerName]: caller })
+  return { callerName, caller, request }
+}
+
+/** Returns a function that sends the row's request, after `editRequest`, and gives the status. */
+export function createRowSender(fixtures: Fixtures, row: Row) {
+  // A refused request consumes nothing, so its records serve the next call.
+  let refusedCall: Awaited<ReturnType<typeof prepareCall>> | undefined
+
+  return async (callerName: CallerName, editRequest = (request: TableRequest) => request) => {
+    if (row.needsNewCaller && refusedCall?.callerName !== callerName) refusedCall = undefined
+    const call = refusedCall ?? (await prepareCall(fixtures, row, callerName))
+    const status = await row.sendRequest(call.caller, editRequest(call.request))
+    refusedCall = status >= 400 ? call : undefined
+    return status
+  }
+}
+
+export function toIdRequest({ id }: { id: string }, body?: object): TableRequest {
+  return { params: { id }, body }
+}
