@@ -1,6 +1,6 @@
 import { publishListing } from '@pulang/backend/test/builders/listings'
 import { accountApi } from '@pulang/shared/contracts/account'
-import { getButton, getVisibleText, signInThroughPopup } from './support/actions'
+import { fillSignInPopup, getButton, getVisibleText, signInThroughPopup } from './support/actions'
 import { expect, test } from './support/fixtures'
 
 test('sign-in returns to the action that asked for it', async ({
@@ -18,6 +18,19 @@ test('sign-in returns to the action that asked for it', async ({
 
   await expect(page).toHaveURL(`/pets/${id}`)
   await expect(getButton(page, 'Remove Milo from favourites')).toBeVisible()
+})
+
+test('sign-in finishes in the popup when its opener was reloaded', async ({
+  page,
+  server,
+  user,
+  openApp,
+}) => {
+  await openApp('/sign-in')
+  const popup = await fillSignInPopup(page, server, user.email)
+  await page.reload()
+  await getButton(popup, 'Sign in').click()
+  await expect(getButton(popup, /^Aina/)).toBeVisible()
 })
 
 test('a refused token leads to sign-in and back', async ({ page, server, user, openApp }) => {

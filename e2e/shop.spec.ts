@@ -71,6 +71,21 @@ test('a purchase empties the cart and adds to the total raised', async ({
   expect(await getStock(user, product)).toBe(4)
 })
 
+test('the payment popup shows the order when its opener was closed', async ({
+  page,
+  openApp,
+  user,
+  product,
+}) => {
+  await openApp(`/products/${product.id}`, { user })
+  await prepareCheckout(page)
+  const popup = await openPaymentPage(page)
+  await getButton(popup, 'Approve').waitFor()
+  await page.close()
+  await getButton(popup, 'Approve').click()
+  await expect(getVisibleText(popup, 'Thank you!')).toBeVisible()
+})
+
 test('check 12: a declined payment fails the order, keeps the cart and shows an error', async ({
   page,
   openApp,

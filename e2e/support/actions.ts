@@ -13,8 +13,8 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).and(foregroundElement).filter({ visible: true })
 }
 
-/** Completes the sign-in popup, starting on the Sign in screen. */
-export async function signInThroughPopup(page: Page, server: TestServer, email: string) {
+/** Opens the sign-in popup from the Sign in screen, and fills it in without submitting the code. */
+export async function fillSignInPopup(page: Page, server: TestServer, email: string) {
   const popupEvent = page.waitForEvent('popup')
   await getButton(page, 'Continue with email or mobile').click()
   const popup = await popupEvent
@@ -23,6 +23,12 @@ export async function signInThroughPopup(page: Page, server: TestServer, email: 
   await popup.getByLabel('Sign-in code').waitFor()
   const code = extractCode(server.outbox.listMessages(email).at(-1)?.text)
   await popup.getByLabel('Sign-in code').fill(code)
+  return popup
+}
+
+/** Completes the sign-in popup, starting on the Sign in screen. */
+export async function signInThroughPopup(page: Page, server: TestServer, email: string) {
+  const popup = await fillSignInPopup(page, server, email)
   await Promise.all([
     popup.waitForEvent('close'),
     getButton(popup, 'Sign in').click({ noWaitAfter: true }),

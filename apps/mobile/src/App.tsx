@@ -12,6 +12,8 @@ import { queryClient } from './services/query-client'
 import { restoreAppState } from './services/startup'
 import { darkTheme, lightTheme } from './theme/theme'
 
+const POPUP_CLOSE_TIMEOUT_MS = 3000
+
 void preventAutoHideAsync()
 
 export function App(gateways: Gateways): JSX.Element | null {
@@ -19,8 +21,13 @@ export function App(gateways: Gateways): JSX.Element | null {
   const [isRestored, setIsRestored] = useState(false)
 
   useEffect(() => {
-    // The popup is about to close, and must not write to the storage that its opener is using.
-    if (!isReturningPopup) void restoreAppState().then(() => setIsRestored(true))
+    const startApp = (): void => void restoreAppState().then(() => setIsRestored(true))
+    if (!isReturningPopup) return startApp()
+
+    // The popup must not write to the storage that its opener is using. The opener closes it at
+    // once, unless it was itself closed or reloaded; then the app continues in the popup.
+    const timer = setTimeout(startApp, POPUP_CLOSE_TIMEOUT_MS)
+    return () => clearTimeout(timer)
   }, [])
 
   if (!isRestored) return null
