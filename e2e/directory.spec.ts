@@ -73,7 +73,7 @@ test('"Nearest open vet" passes over a closer vet that is closed', async ({
 test('an admin adds, edits and deletes a place', async ({ page, admin, openApp }) => {
   await openApp('/manage', { user: admin })
   await getButton(page, /^Places/).click()
-  await getButton(page, 'Add a place').first().click()
+  await getButton(page, 'Add a place').click()
   await page.getByRole('textbox', { name: 'Name' }).fill('Klinik Kinta')
   await page.getByRole('textbox', { name: 'Coordinates' }).fill('4.5841, 101.0829')
   await page.getByRole('textbox', { name: 'Opening hours' }).fill('24/7')
@@ -99,7 +99,7 @@ test('an admin appoints a moderator but cannot resign as the last admin', async 
   await openApp('/manage/roles', { user: admin })
   await page.getByLabel('Email or mobile number').fill(user.email)
   await getButton(page, 'Add to team').click()
-  await expect(getButton(page, /^Aina Moderator/)).toBeVisible()
+  await expect(getButton(page, /^Aina · Moderator/)).toBeVisible()
 
   await getButton(page, /^Hafiz/).click()
   await getButton(page, 'Remove from team').click()

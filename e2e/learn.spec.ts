@@ -110,7 +110,7 @@ test("an admin adds a feed and saves its article over another admin's edit", asy
   const publisher = await startFeedServer(buildRss({ title: 'Fosters needed' }))
   await openApp('/manage/news', { user: admin })
   await page.getByRole('radio', { name: 'Feeds' }).click()
-  await getButton(page, 'Add a feed').first().click()
+  await getButton(page, 'Add a feed').click()
   await page.getByLabel('Feed address').fill(publisher.url)
   await page.getByLabel('Organisation').fill('Sample Paws')
   await getButton(page, 'Add and import').click()

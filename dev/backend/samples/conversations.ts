@@ -1,3 +1,4 @@
+import { accountApi } from '@pulang/shared/contracts/account'
 import { adopterCardApi, type AdopterCard } from '@pulang/shared/contracts/adopter-card'
 import { conversationsApi } from '@pulang/shared/contracts/conversations'
 import { listingsApi } from '@pulang/shared/contracts/listings'
@@ -12,9 +13,18 @@ interface SampleChat {
   petName: string
   /** The enquirer writes first, and the two then take turns. */
   texts: [string, ...string[]]
+  /** The owner then marks the pet as adopted by the enquirer. */
+  endsInAdoption?: boolean
 }
 
 const CHATS: SampleChat[] = [
+  {
+    owner: 'rescuer',
+    enquirer: 'adopter',
+    petName: 'Kopi',
+    texts: ['We loved meeting Kopi. May we take him home on Sunday?', 'He is all yours!'],
+    endsInAdoption: true,
+  },
   {
     owner: 'shelter',
     enquirer: 'adopter',
@@ -75,9 +85,11 @@ const SAVED_REPLIES = [
 
 async function loadSampleChat({ clients }: SampleContext, chat: SampleChat): Promise<void> {
   const [owner, enquirer] = [clients[chat.owner], clients[chat.enquirer]]
-  const { data: listings } = await owner.call(listingsApi.listOwnListings, { query: {} })
+  const { data: listings } = await owner.call(listingsApi.listOwnListings, {
+    query: { q: chat.petName },
+  })
   const listing = listings.find(({ name }) => name === chat.petName)
-  if (!listing) throw new Error(`${chat.owner} has no recent listing named ${chat.petName}`)
+  if (!listing) throw new Error(`${chat.owner} has no listing named ${chat.petName}`)
 
   const [enquiryText, ...replies] = chat.texts
   const { id: conversationId } = await enquirer.call(conversationsApi.startConversation, {
@@ -87,6 +99,13 @@ async function loadSampleChat({ clients }: SampleContext, chat: SampleChat): Pro
     const socket = await SocketClient.connect(index % 2 === 0 ? owner : enquirer)
     await socket.sendMessage({ conversationId, text })
     await socket.close()
+  }
+  if (chat.endsInAdoption) {
+    const { id: adopterId } = await enquirer.call(accountApi.getAccount)
+    await owner.call(listingsApi.changeListingStatus, {
+      params: { id: listing.id },
+      body: { status: 'adopted', adopterId },
+    })
   }
 }
 

@@ -8,7 +8,7 @@ import { Column, Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
 
 /** A rescuer or shelter is labelled self-declared until a moderator verifies it. */
-export function UserSummary({ user }: { readonly user: PublicUser }): JSX.Element {
+export function UserSummary({ user }: { readonly user: Omit<PublicUser, 'id'> }): JSX.Element {
   const { t } = useTranslation()
   const type = t(`account.listerTypes.${user.listerType}`)
   const isSelfDeclared = user.listerType !== 'individual' && !user.isVerified

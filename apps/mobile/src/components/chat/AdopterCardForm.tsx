@@ -4,6 +4,7 @@ import {
   HOME_TYPES,
   type AdopterCard,
 } from '@pulang/shared/contracts/adopter-card'
+import IdCard from 'lucide-react-native/icons/id-card'
 import type { JSX } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -16,6 +17,8 @@ import { FormChoiceField } from '../form/FormChoiceField'
 import { buildAnswerOptions } from '../form/common-options'
 import { buildSpeciesOptions } from '../listings/pet-options'
 import { Button } from '../ui/Button'
+import { Notice } from '../ui/Notice'
+import { ScrollScreen } from '../ui/Screen'
 import { buildOptions } from '../ui/option'
 
 interface AdopterCardFormProps {
@@ -39,8 +42,17 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
     if (isConfirmed) deleteCard.mutate({}, { onSuccess })
   }
 
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      loading={saveCard.isPending}
+      onPress={handleSubmit((body) => saveCard.mutate({ body }, { onSuccess }))}
+    />
+  )
+
   return (
-    <>
+    <ScrollScreen title={t('chat.card.ownTitle')} footer={saveButton}>
+      <Notice icon={IdCard} message={t('chat.card.intro')} />
       <FormChoiceField
         control={control}
         name="home"
@@ -72,11 +84,6 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
         label={t('chat.card.willNeuter')}
         options={buildAnswerOptions()}
       />
-      <Button
-        label={t('common.save')}
-        loading={saveCard.isPending}
-        onPress={handleSubmit((body) => saveCard.mutate({ body }, { onSuccess }))}
-      />
       {card && (
         <Button
           variant="text"
@@ -85,6 +92,6 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
           onPress={handleDelete}
         />
       )}
-    </>
+    </ScrollScreen>
   )
 }

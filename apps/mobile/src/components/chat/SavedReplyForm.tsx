@@ -1,5 +1,7 @@
 import { savedReplyFieldsSchema, type SavedReply } from '@pulang/shared/contracts/saved-replies'
+import { fillSavedReply } from '@pulang/shared/rules/chat'
 import { useState, type JSX } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import {
   useCreateSavedReply,
@@ -12,19 +14,26 @@ import { generateId } from '@/lib/id'
 import { confirmDeletion } from '@/store/overlay-store'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
+import { ScrollScreen } from '../ui/Screen'
+import { Section } from '../ui/Section'
+import { Bubble } from './Bubble'
+
+const PREVIEW_NAMES = { name: 'Siti', pet: 'Comel' }
 
 interface SavedReplyFormProps {
+  readonly title: string
   /** Omitted for a new reply. */
   readonly reply?: SavedReply
   readonly onDone: () => void
 }
 
-export function SavedReplyForm({ reply, onDone }: SavedReplyFormProps): JSX.Element {
+export function SavedReplyForm({ title, reply, onDone }: SavedReplyFormProps): JSX.Element {
   const { t } = useTranslation()
   const [id] = useState(() => reply?.id ?? generateId())
   const { control, handleSubmit, formState } = useZodForm(savedReplyFieldsSchema, {
     text: reply?.text ?? '',
   })
+  const previewText = useWatch({ control, name: 'text' }).trim() || t('chat.savedReplies.example')
   const leaveWithoutPrompt = useDiscardGuard(formState.isDirty)
   const createReply = useCreateSavedReply()
   const updateReply = useUpdateSavedReply()
@@ -47,8 +56,16 @@ export function SavedReplyForm({ reply, onDone }: SavedReplyFormProps): JSX.Elem
     if (isConfirmed) deleteReply.mutate({ params: { id } }, { onSuccess })
   }
 
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      loading={createReply.isPending || updateReply.isPending}
+      onPress={saveReply}
+    />
+  )
+
   return (
-    <>
+    <ScrollScreen title={title} footer={saveButton}>
       <FormTextField
         multiline
         control={control}
@@ -57,11 +74,9 @@ export function SavedReplyForm({ reply, onDone }: SavedReplyFormProps): JSX.Elem
         hint={t('chat.savedReplies.hint')}
         placeholder={t('chat.savedReplies.example')}
       />
-      <Button
-        label={t('common.save')}
-        loading={createReply.isPending || updateReply.isPending}
-        onPress={saveReply}
-      />
+      <Section title={t('chat.savedReplies.preview')}>
+        <Bubble isOwn text={fillSavedReply(previewText, PREVIEW_NAMES)} />
+      </Section>
       {reply && (
         <Button
           variant="text"
@@ -70,6 +85,6 @@ export function SavedReplyForm({ reply, onDone }: SavedReplyFormProps): JSX.Elem
           onPress={handleDelete}
         />
       )}
-    </>
+    </ScrollScreen>
   )
 }

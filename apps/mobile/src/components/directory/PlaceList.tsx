@@ -14,15 +14,21 @@ interface PlaceListProps {
   readonly empty: EmptyStateProps
   readonly scrollResetKey: string
   readonly header?: ReactNode
+  readonly footer?: ReactNode
   readonly renderItem?: (place: Place) => ReactNode
 }
 
-export function PlaceList(props: PlaceListProps): JSX.Element {
+export function PlaceList({ footer, ...props }: PlaceListProps): JSX.Element {
   return (
     <QueryList
       columnCount={useColumnCount(MIN_CARD_WIDTH)}
       renderItem={(place) => <PlaceCard place={place} />}
-      footer={Boolean(props.query.data?.length) && <OsmCredit />}
+      footer={
+        <>
+          {Boolean(props.query.data?.length) && <OsmCredit />}
+          {footer}
+        </>
+      }
       {...props}
     />
   )

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { usePlace, usePlacePins } from '@/hooks/api/use-places'
 import { spacing } from '@/theme/tokens'
+import { FLOATING_CONTROLS_INSET } from '../map/FloatingControls'
 import { PinMap } from '../map/PinMap'
 import { Badge } from '../ui/Badge'
 import { Carousel } from '../ui/Carousel'
@@ -78,6 +79,10 @@ export function PlaceMap({ query, nearestPlaces, fallback }: PlaceMapProps): Rea
 
 const styles = StyleSheet.create({
   credit: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '80%' },
-  // Clear of the map's own logo and attribution.
-  cards: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.xxxl },
+  cards: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: FLOATING_CONTROLS_INSET,
+  },
 })

@@ -3,8 +3,7 @@ import { computeDistanceKm } from '@pulang/shared/geo/distance'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { formatDistance, formatLocality } from '@/lib/format'
+import { formatDistance, formatLocality, joinFacts } from '@/lib/format'
 import { useUserLocation } from '@/store/preferences-store'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Layout'
@@ -15,7 +14,7 @@ const NEARBY_KM = 2
 
 interface ListingLocationProps {
   readonly listing: ListingCard
-  /** One line, without the state. */
+  /** Smaller, and without the state. */
   readonly compact?: boolean
 }
 
@@ -24,22 +23,14 @@ export function ListingLocation({ listing, compact }: ListingLocationProps): JSX
   const userLocation = useUserLocation()
   if (!listing.area) return null
   const distanceKm = Math.round(computeDistanceKm(userLocation, listing.area))
-  const variant = compact ? 'caption' : 'small'
+  const distance = distanceKm < NEARBY_KM ? t('listings.nearby') : formatDistance(distanceKm)
+  const locality = compact ? listing.city : formatLocality(listing)
   return (
     <Row gap="xs">
       <Icon source={MapPin} tone="secondary" size={compact ? 12 : 16} />
-      <Text variant={variant} tone="secondary" numberOfLines={compact ? 1 : undefined}>
-        {compact ? listing.city : formatLocality(listing)}
+      <Text variant={compact ? 'caption' : 'small'} tone="secondary">
+        {joinFacts([locality, userLocation.source !== 'default' && distance])}
       </Text>
-      {userLocation.source !== 'default' && (
-        <Text variant={variant} tone="secondary" style={styles.distance}>
-          · {distanceKm < NEARBY_KM ? t('listings.nearby') : formatDistance(distanceKm)}
-        </Text>
-      )}
     </Row>
   )
 }
-
-const styles = StyleSheet.create({
-  distance: { flexShrink: 0 },
-})

@@ -42,8 +42,9 @@ export function StaffRow({ member }: { readonly member: StaffMember }): JSX.Elem
     <>
       <ListRow
         leading={<Avatar name={member.displayName} size={40} />}
-        title={member.displayName}
-        subtitle={joinFacts([t(`manage.roles.names.${member.role}`), member.authId])}
+        title={joinFacts([member.displayName, t(`manage.roles.names.${member.role}`)])}
+        subtitle={member.authId}
+        truncatesSubtitle
         disabled={changeRole.isPending}
         onPress={() => setIsSheetOpen(true)}
       />

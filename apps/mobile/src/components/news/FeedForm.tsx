@@ -8,11 +8,17 @@ import { useZodForm } from '@/hooks/use-zod-form'
 import { translateError } from '@/lib/request-error'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
+import { ScrollScreen } from '../ui/Screen'
 import { Notice } from '../ui/Notice'
 import { UrlField } from './UrlField'
 
+interface FeedFormProps {
+  readonly title: string
+  readonly feed?: Feed
+}
+
 /** Adds a feed, or renames `feed`. */
-export function FeedForm({ feed }: { readonly feed?: Feed }): JSX.Element {
+export function FeedForm({ title, feed }: FeedFormProps): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const form = useZodForm(feedFieldsSchema, feed ?? { url: '', sourceOrg: '' })
@@ -29,8 +35,16 @@ export function FeedForm({ feed }: { readonly feed?: Feed }): JSX.Element {
     else createFeed.mutate({ body: { url, sourceOrg } }, { onSuccess })
   })
 
+  const saveButton = (
+    <Button
+      label={t(feed ? 'common.save' : 'learn.manage.feeds.submit')}
+      loading={createFeed.isPending || updateFeed.isPending}
+      onPress={saveFeed}
+    />
+  )
+
   return (
-    <>
+    <ScrollScreen title={title} footer={saveButton}>
       {!feed && (
         <>
           <Notice message={t('learn.manage.feeds.permission')} />
@@ -50,11 +64,6 @@ export function FeedForm({ feed }: { readonly feed?: Feed }): JSX.Element {
         hint={t('learn.manage.feeds.organisationHint')}
         autoCapitalize="words"
       />
-      <Button
-        label={t(feed ? 'common.save' : 'learn.manage.feeds.submit')}
-        loading={createFeed.isPending || updateFeed.isPending}
-        onPress={saveFeed}
-      />
-    </>
+    </ScrollScreen>
   )
 }

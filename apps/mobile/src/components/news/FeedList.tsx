@@ -1,14 +1,13 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFeeds } from '@/hooks/api/use-news'
-import type { ButtonProps } from '../ui/Button'
 import { QueryList } from '../ui/QueryList'
 import { useColumnCount } from '../ui/screen-layout'
 import { FeedCard } from './FeedCard'
 
 const MIN_COLUMN_WIDTH = 380
 
-export function FeedList({ addAction }: { readonly addAction: ButtonProps }): JSX.Element {
+export function FeedList(): JSX.Element {
   const { t } = useTranslation()
   return (
     <QueryList
@@ -18,7 +17,6 @@ export function FeedList({ addAction }: { readonly addAction: ButtonProps }): JS
         illustration: 'news',
         title: t('learn.manage.feeds.emptyTitle'),
         message: t('learn.manage.feeds.emptyBody'),
-        action: addAction,
       }}
       // The key keeps a recycled cell from showing another feed's pending request.
       renderItem={(feed) => <FeedCard key={feed.id} feed={feed} />}

@@ -7,7 +7,6 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useManagedArticles } from '@/hooks/api/use-news'
 import { Badge } from '../ui/Badge'
-import type { ButtonProps } from '../ui/Button'
 import { QueryList } from '../ui/QueryList'
 import { useColumnCount } from '../ui/screen-layout'
 import { ArticleRow } from './ArticleCards'
@@ -25,11 +24,7 @@ function VisibilityBadge({
   return <Badge tone="warning" icon={Clock} label={t('learn.manage.articles.scheduled')} />
 }
 
-export function ManagedArticleList({
-  addAction,
-}: {
-  readonly addAction: ButtonProps
-}): JSX.Element {
+export function ManagedArticleList(): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -40,7 +35,6 @@ export function ManagedArticleList({
         illustration: 'news',
         title: t('learn.manage.articles.emptyTitle'),
         message: t('learn.manage.articles.emptyBody'),
-        action: addAction,
       }}
       renderItem={(article) => (
         <ArticleRow

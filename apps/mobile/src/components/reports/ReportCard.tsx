@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native'
 import { memo, type JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useReportStatus } from '@/hooks/use-report-status'
-import { formatDistance } from '@/lib/format'
+import { formatDistance, joinFacts } from '@/lib/format'
 import { formatReportName, formatSeenAgo } from '@/lib/report-text'
 import { useUserLocation } from '@/store/preferences-store'
 import { spacing } from '@/theme/tokens'
 import { PhotoImage } from '../photos/PhotoImage'
 import { PressableCard } from '../ui/Card'
-import { Column, Row } from '../ui/Layout'
+import { Column } from '../ui/Layout'
 import { Text } from '../ui/Text'
 import { ReportBadge } from './ReportBadge'
 
@@ -46,17 +46,12 @@ export const ReportCard = memo(function ReportCard({
       )}
       <Column fill={!isGrid} style={styles.details}>
         {!isGrid && <ReportBadge kind={report.kind} status={status} />}
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {formatReportName(report)}
         </Text>
-        <Row gap="xs">
-          <Text variant={detailVariant} tone="secondary" numberOfLines={1}>
-            {report.placeLabel}
-          </Text>
-          <Text variant={detailVariant} tone="secondary" style={styles.distance}>
-            · {distance}
-          </Text>
-        </Row>
+        <Text variant={detailVariant} tone="secondary" numberOfLines={2}>
+          {joinFacts([distance, report.placeLabel])}
+        </Text>
         <Text variant={detailVariant} tone="secondary">
           {formatSeenAgo(report)}
         </Text>
@@ -71,5 +66,4 @@ const styles = StyleSheet.create({
   rowPhoto: { width: 112 },
   photoBadge: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
   details: { gap: 2, padding: spacing.md },
-  distance: { flexShrink: 0 },
 })

@@ -9,6 +9,7 @@ import { useUserLocation } from '@/store/preferences-store'
 import { spacing } from '@/theme/tokens'
 import { SPECIES_ICONS } from '../listings/pet-options'
 import type { MapPin } from '../map/MapMarkers'
+import { FLOATING_CONTROLS_INSET } from '../map/FloatingControls'
 import { PinMap } from '../map/PinMap'
 import { Badge } from '../ui/Badge'
 import { Carousel } from '../ui/Carousel'
@@ -23,8 +24,6 @@ const MAX_CARD_WIDTH = 400
 
 interface ReportMapProps {
   readonly filters: ReportFilters
-  /** The height at the bottom that other controls cover. */
-  readonly bottomInset: number
   readonly fallback: ReactNode
 }
 
@@ -34,7 +33,7 @@ export function toReportPin(report: Report): MapPin {
   return { id, lat, lng, label, tone: kind, icon: SPECIES_ICONS[species] }
 }
 
-export function ReportMap({ filters, bottomInset, fallback }: ReportMapProps): JSX.Element {
+export function ReportMap({ filters, fallback }: ReportMapProps): JSX.Element {
   const { t } = useTranslation()
   const center = useUserLocation()
   const { contentWidth } = useScreenLayout()
@@ -75,7 +74,7 @@ export function ReportMap({ filters, bottomInset, fallback }: ReportMapProps): J
         )}
       </View>
       {selectedReports.length > 0 && (
-        <View style={[styles.selection, { bottom: bottomInset }]}>
+        <View style={styles.selection}>
           <Carousel>
             {selectedReports.map((report) => (
               <View key={report.id} style={{ width: cardWidth }}>
@@ -91,5 +90,10 @@ export function ReportMap({ filters, bottomInset, fallback }: ReportMapProps): J
 
 const styles = StyleSheet.create({
   status: { position: 'absolute', top: spacing.sm, left: spacing.lg, maxWidth: '75%' },
-  selection: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  selection: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: FLOATING_CONTROLS_INSET,
+  },
 })

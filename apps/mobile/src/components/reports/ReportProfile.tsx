@@ -45,19 +45,23 @@ function ReportFacts({ report }: Pick<ReportProfileProps, 'report'>): JSX.Elemen
         />
         {colours !== '' && <Fact icon={Palette} label={t('pets.fields.colours')} value={colours} />}
         <Fact
+          isWide
           icon={Clock}
           label={t(`reports.detail.time.${report.kind}`)}
           value={formatDateTime(report.lastSeenAt)}
         />
         {custody && (
           <Fact
+            isWide
             icon={custody === 'roaming' ? Footprints : House}
             tone={custody === 'roaming' ? 'warning' : 'success'}
             label={t('reports.detail.custody')}
             value={t(`reports.custody.${custody}`)}
           />
         )}
-        {microchip && <Fact icon={Cpu} label={t('reports.detail.microchip')} value={microchip} />}
+        {microchip && (
+          <Fact isWide icon={Cpu} label={t('reports.detail.microchip')} value={microchip} />
+        )}
       </Row>
     </Card>
   )

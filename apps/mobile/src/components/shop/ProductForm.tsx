@@ -12,6 +12,7 @@ import { showToast } from '@/store/overlay-store'
 import { FormSwitchField } from '../form/FormSwitchField'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
+import { ScrollScreen } from '../ui/Screen'
 import {
   productFormSchema,
   toProductFormValues,
@@ -55,8 +56,20 @@ export function ProductForm({ product, onSaved }: ProductFormProps): JSX.Element
     mutate({ ...fields, photoId: photo.id }, { onSuccess: handleSaved }),
   )
 
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      disabled={isUploading}
+      loading={isPending}
+      onPress={saveProduct}
+    />
+  )
+
   return (
-    <>
+    <ScrollScreen
+      title={t(product ? 'shop.manageProducts.edit' : 'shop.manageProducts.add')}
+      footer={saveButton}
+    >
       <Controller
         control={control}
         name="photo"
@@ -108,12 +121,6 @@ export function ProductForm({ product, onSaved }: ProductFormProps): JSX.Element
         label={t('shop.manageProducts.listed')}
         hint={t('shop.manageProducts.listedHint')}
       />
-      <Button
-        label={t('common.save')}
-        disabled={isUploading}
-        loading={isPending}
-        onPress={saveProduct}
-      />
-    </>
+    </ScrollScreen>
   )
 }

@@ -11,12 +11,14 @@ interface FactProps {
   readonly tone?: Tone
   readonly label: string
   readonly value: string
+  /** Takes a whole row, for a long value. */
+  readonly isWide?: boolean
 }
 
 /** A labelled value. In a wrapping `Row`, facts form two columns. */
-export function Fact({ label, value, icon, tone = 'neutral' }: FactProps): JSX.Element {
+export function Fact({ label, value, icon, tone = 'neutral', isWide }: FactProps): JSX.Element {
   return (
-    <Row accessible style={styles.fact}>
+    <Row accessible style={[styles.fact, isWide && styles.wide]}>
       <IconTile icon={icon} tone={tone} size={36} />
       <Column gap="none" fill>
         <Text variant="caption" tone="secondary">
@@ -30,4 +32,5 @@ export function Fact({ label, value, icon, tone = 'neutral' }: FactProps): JSX.E
 
 const styles = StyleSheet.create({
   fact: { flexGrow: 1, flexBasis: '40%' },
+  wide: { flexBasis: '100%' },
 })

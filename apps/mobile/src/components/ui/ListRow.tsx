@@ -13,6 +13,8 @@ import { Touchable, type TouchableProps } from './Touchable'
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   readonly title: string
   readonly subtitle?: string
+  /** For an address, which cannot wrap between words. */
+  readonly truncatesSubtitle?: boolean
   readonly icon?: LucideIcon
   readonly iconTone?: Tone
   /** Replaces the icon, for example with a photo. */
@@ -24,6 +26,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
+  truncatesSubtitle,
   icon,
   iconTone,
   leading,
@@ -37,7 +40,7 @@ export function ListRow({
       <Column gap="none" fill>
         <Text>{title}</Text>
         {Boolean(subtitle) && (
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="secondary" numberOfLines={truncatesSubtitle ? 1 : undefined}>
             {subtitle}
           </Text>
         )}

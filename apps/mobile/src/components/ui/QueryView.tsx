@@ -5,6 +5,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { getErrorCode, translateError } from '@/lib/request-error'
 import { EmptyState } from './EmptyState'
+import { NotFoundState } from './NotFoundState'
 import { Notice } from './Notice'
 import { DetailSkeleton } from './Skeleton'
 
@@ -30,20 +31,12 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
-  if (getErrorCode(query.error) === 'NOT_FOUND') {
-    return (
-      <EmptyState
-        illustration="search"
-        title={t('common.notFoundTitle')}
-        message={t('common.notFoundBody')}
-      />
-    )
-  }
+  if (getErrorCode(query.error) === 'NOT_FOUND') return <NotFoundState />
   if (!isOnline) {
     return (
       <EmptyState
         illustration="offline"
-        title={t('common.notSavedTitle')}
+        title={t('common.offlineTitle')}
         message={t('common.offlineBody')}
       />
     )

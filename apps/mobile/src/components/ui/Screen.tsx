@@ -45,14 +45,17 @@ export function Screen({
   // Inside a tab, the tab bar already covers the bottom inset.
   const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom
   const minGutter = spacing.lg + Math.max(insets.left, insets.right)
-  const gutter = Math.max(minGutter, Math.floor((screenWidth - maxWidths[width]) / 2))
+  const computeGutter = (contentWidth: ContentWidth): number =>
+    Math.max(minGutter, Math.floor((screenWidth - maxWidths[contentWidth]) / 2))
+  const gutter = computeGutter(width)
   const bottomPadding = spacing.xl + (footer ? 0 : bottomInset)
   const layout = useMemo(
     () => ({ gutter, bottomPadding, contentWidth: screenWidth - 2 * gutter }),
     [gutter, bottomPadding, screenWidth],
   )
   const footerStyle = {
-    paddingHorizontal: gutter,
+    // A grid may fill a wide window, but a button should not.
+    paddingHorizontal: computeGutter(width === 'wide' ? 'regular' : width),
     paddingBottom: spacing.md + bottomInset,
     backgroundColor: colors.card,
     borderColor: colors.hairline,
@@ -89,6 +92,8 @@ export function ScrollContent({ scrollRef, children }: ScrollContentProps): JSX.
   return (
     <ScrollView
       ref={scrollRef}
+      // Lets a keyboard scroll content that has no control of its own.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -53,7 +53,7 @@ export function ScreenHeader({ title, isRoot, leading, actions }: ScreenHeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56 },
+  header: { minHeight: 56, paddingVertical: spacing.xs },
   title: { paddingHorizontal: spacing.xs },
   rootTitle: { paddingLeft: spacing.md },
 })

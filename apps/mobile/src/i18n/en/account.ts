@@ -17,6 +17,7 @@ export const account = {
   },
   staffOnly: 'This page is for the Pulang team',
   profile: 'Profile',
+  preview: 'How others see you',
   displayName: 'Your name',
   displayNameHint: 'Shown on your listings and in chats.',
   listerType: 'I am',

@@ -85,6 +85,7 @@ export const chat = {
     edit: 'Edit saved reply',
     label: 'Reply',
     hint: "Write {name} for the person's name and {pet} for the pet's.",
+    preview: 'How it will look',
     example: 'Hi {name}, {pet} is still looking for a home. When would you like to visit?',
     emptyTitle: 'Write it once',
     emptyBody: 'Save the answers you give most, then add them to any chat with a tap.',

@@ -1,7 +1,5 @@
 export const directory = {
   search: 'Search vets and pet stores',
-  showMap: 'Map',
-  showList: 'List',
   call: 'Call',
   directions: 'Directions',
   nearestTo: 'Nearest to',

@@ -52,7 +52,7 @@ export const listings = {
     emptyBody: 'Tap the heart on a pet to keep it here.',
   },
   lister: {
-    title: 'Lister',
+    title: 'Listed by',
     seePets: 'See all their pets',
     available: 'For adoption',
     adopted: 'Rehomed',

@@ -51,7 +51,6 @@ export const reports = {
     radius: 'Distance',
   },
   list: {
-    title: 'List',
     emptyTitle: 'No reports within {{radius}}',
     emptyBody: 'A frightened pet can travel far, and new reports arrive all day.',
     widen: 'Show all within {{radius}}',

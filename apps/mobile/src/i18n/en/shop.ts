@@ -101,7 +101,7 @@ export const shop = {
     copied: 'Copied',
     cancel: 'Cancel order',
     cancelTitle: 'Cancel this order?',
-    cancelBody: 'Its items will go back on sale.',
+    cancelBody: 'Its items will return to the shop.',
     cancelPaidBody:
       'The buyer will be told to expect {{amount}} back. Refund it through the payment provider.',
     keep: 'Keep order',
@@ -159,7 +159,7 @@ export const shop = {
     emptyTitle: 'No products yet',
     emptyBody: 'Add the first one to open the shop.',
     inStock: '{{stock}} in stock',
-    unlisted: 'Not on sale',
+    unlisted: 'Not for sale',
     photo: 'Photo',
     choosePhoto: 'Choose a photo',
     name: 'Name',
@@ -172,7 +172,7 @@ export const shop = {
     stock: 'Stock',
     stockHint: 'Leave out units that are already ordered.',
     stockInvalid: 'Enter a whole number up to {{limit}}',
-    listed: 'On sale',
+    listed: 'For sale',
     listedHint: 'Turn this off to take it out of the shop.',
   },
 }

@@ -2,7 +2,7 @@ export const chat = {
   enquire: 'Tanya',
   suggestedEnquiry:
     'Hai! Saya berminat untuk mengambil {{name}} sebagai peliharaan. Boleh kita atur masa untuk berjumpa?',
-  title: 'Sembang',
+  title: 'Perbualan',
   photo: 'Foto',
   you: 'Anda',
   ownPreview: 'Anda: {{text}}',
@@ -12,7 +12,7 @@ export const chat = {
   connecting: 'Menyambung semula…',
   unnamedPet: 'Haiwan tanpa nama',
   removedPet: 'Siaran yang dibuang',
-  notListed: 'Tidak lagi disiarkan',
+  notListed: 'Tidak lagi disenaraikan',
   inbox: {
     title: 'Peti masuk',
     layout: 'Susunan peti masuk',
@@ -87,6 +87,7 @@ export const chat = {
     edit: 'Sunting balasan',
     label: 'Balasan',
     hint: 'Tulis {name} untuk nama orang itu dan {pet} untuk nama haiwan.',
+    preview: 'Pratonton',
     example: 'Hai {name}, {pet} masih mencari rumah. Bila anda mahu datang melawat?',
     emptyTitle: 'Tulis sekali sahaja',
     emptyBody:

@@ -1,7 +1,5 @@
 export const directory = {
   search: 'Cari klinik atau kedai',
-  showMap: 'Peta',
-  showList: 'Senarai',
   call: 'Telefon',
   directions: 'Arah',
   nearestTo: 'Terdekat dengan',

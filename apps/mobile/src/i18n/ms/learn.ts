@@ -7,7 +7,7 @@ export const learn = {
     categories: {
       first_aid: 'Pertolongan Cemas',
       rescue_rehome: 'Selamatkan & Cari Rumah',
-      adoption: 'Ambil Angkat',
+      adoption: 'Adopsi',
       care: 'Penjagaan Haiwan',
     },
     alwaysOffline: 'Boleh dibaca luar talian',

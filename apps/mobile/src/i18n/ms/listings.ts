@@ -52,7 +52,7 @@ export const listings = {
     emptyBody: 'Ketik ikon hati pada haiwan untuk menyimpannya di sini.',
   },
   lister: {
-    title: 'Penyenarai',
+    title: 'Disenaraikan oleh',
     seePets: 'Lihat semua haiwannya',
     available: 'Untuk adopsi',
     adopted: 'Sudah diadopsi',

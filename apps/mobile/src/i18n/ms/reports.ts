@@ -52,7 +52,6 @@ export const reports = {
     radius: 'Jarak',
   },
   list: {
-    title: 'Senarai',
     emptyTitle: 'Tiada laporan dalam {{radius}}',
     emptyBody: 'Haiwan yang takut boleh pergi jauh, dan laporan baharu masuk sepanjang hari.',
     widen: 'Lihat semua dalam {{radius}}',
@@ -188,7 +187,7 @@ export const reports = {
     send: 'Hantar maklumat',
     sent: 'Terima kasih. Maklumat anda sudah dihantar.',
     anonymous: 'Orang awam',
-    directions: 'Panduan arah',
+    directions: 'Arah',
     emptyTitle: 'Belum ada maklumat',
     emptyBody:
       'Sesiapa yang mengimbas poster anda boleh memberitahu di mana mereka ternampak haiwan itu.',

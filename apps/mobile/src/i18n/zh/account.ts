@@ -17,6 +17,7 @@ export const account = {
   },
   staffOnly: '此页面仅限 Pulang 团队使用',
   profile: '个人资料',
+  preview: '别人看到的你',
   displayName: '你的名字',
   displayNameHint: '会显示在你的发布和聊天中。',
   listerType: '我是',

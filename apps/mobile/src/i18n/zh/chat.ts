@@ -84,6 +84,7 @@ export const chat = {
     edit: '编辑常用回复',
     label: '回复内容',
     hint: '用 {name} 代表对方的名字，用 {pet} 代表宠物的名字。',
+    preview: '效果预览',
     example: '{name}你好，{pet}还在找家。你想什么时候来看看？',
     emptyTitle: '写一次就好',
     emptyBody: '保存最常用的回答，轻点一下就能放进任何对话。',

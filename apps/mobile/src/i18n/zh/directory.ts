@@ -1,7 +1,5 @@
 export const directory = {
   search: '搜索兽医或宠物店',
-  showMap: '地图',
-  showList: '列表',
   call: '拨打电话',
   directions: '导航',
   nearestTo: '距离起点',

@@ -51,7 +51,6 @@ export const reports = {
     radius: '距离',
   },
   list: {
-    title: '列表',
     emptyTitle: '{{radius}}内没有启事',
     emptyBody: '受惊的宠物可能跑得很远，新启事也会随时出现。',
     widen: '查看 {{radius}}内的全部启事',

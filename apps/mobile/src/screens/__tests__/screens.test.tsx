@@ -108,7 +108,7 @@ const SCREENS = [
   ['/manage', 'admin', 'Admins and moderators'],
   ['/manage/places', 'admin', 'Example 24-Hour Animal Hospital'],
   ['/manage/places/edit/:place', 'admin', 'Coordinates'],
-  ['/manage/roles', 'admin', 'Moderator · moderator@pulang.example'],
+  ['/manage/roles', 'admin', 'Mei Ling · Moderator'],
   ['/manage/guides', 'admin', 'Heatstroke'],
   ['/manage/guides/edit', 'admin', 'Summary'],
   ['/manage/news', 'admin', 'Where your donations went last year'],

@@ -45,6 +45,7 @@ export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account
             leading={<Avatar name={user.displayName} size={56} />}
             title={user.displayName}
             subtitle={user.authId}
+            truncatesSubtitle
             accessibilityHint={t('account.profile')}
             onPress={() => navigate('Profile')}
           />

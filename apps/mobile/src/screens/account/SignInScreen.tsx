@@ -36,13 +36,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): JSX.Element
   if (needsProfile) {
     const state = location.source === 'default' ? null : location.state
     return (
-      <ScrollScreen width="narrow" title={t('account.signIn.profileTitle')}>
-        <ProfileForm
-          initialProfile={{ displayName: '', listerType: 'individual', state }}
-          submitLabel={t('common.continue')}
-          onSaved={finishSignIn}
-        />
-      </ScrollScreen>
+      <ProfileForm
+        title={t('account.signIn.profileTitle')}
+        initialProfile={{ displayName: '', listerType: 'individual', state }}
+        submitLabel={t('common.continue')}
+        onSaved={finishSignIn}
+      />
     )
   }
 

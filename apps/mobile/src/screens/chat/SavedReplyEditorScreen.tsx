@@ -1,8 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SavedReplyForm } from '@/components/chat/SavedReplyForm'
-import { QueryView } from '@/components/ui/QueryView'
-import { ScrollScreen } from '@/components/ui/Screen'
+import { EditorLoader } from '@/components/form/EditorLoader'
 import { useSavedReplies } from '@/hooks/api/use-saved-replies'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -13,16 +12,16 @@ export function SavedReplyEditorScreen({
   const { t } = useTranslation()
   const query = useSavedReplies()
   const replyId = route.params?.id
+  const title = t(replyId ? 'chat.savedReplies.edit' : 'chat.savedReplies.add')
   return (
-    <ScrollScreen title={t(replyId ? 'chat.savedReplies.edit' : 'chat.savedReplies.add')}>
-      <QueryView query={query}>
-        {(replies) => (
-          <SavedReplyForm
-            reply={replies.find(({ id }) => id === replyId)}
-            onDone={navigation.goBack}
-          />
-        )}
-      </QueryView>
-    </ScrollScreen>
+    <EditorLoader allowsCached title={title} query={query}>
+      {(replies) => (
+        <SavedReplyForm
+          title={title}
+          reply={replies.find(({ id }) => id === replyId)}
+          onDone={navigation.goBack}
+        />
+      )}
+    </EditorLoader>
   )
 }

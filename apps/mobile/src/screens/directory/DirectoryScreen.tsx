@@ -1,14 +1,11 @@
 import type { PlaceFilters } from '@pulang/shared/contracts/places'
-import List from 'lucide-react-native/icons/list'
-import MapIcon from 'lucide-react-native/icons/map'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { PlaceFilterChips } from '@/components/directory/PlaceFilterChips'
 import { PlaceList } from '@/components/directory/PlaceList'
 import { PlaceMap } from '@/components/directory/PlaceMap'
 import { LocationChip } from '@/components/location/LocationChip'
-import { Button } from '@/components/ui/Button'
+import { FloatingControls, FloatingControlsSpacer } from '@/components/map/FloatingControls'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
 import { Row } from '@/components/ui/Layout'
 import { Screen } from '@/components/ui/Screen'
@@ -19,13 +16,12 @@ import { usePlaces } from '@/hooks/api/use-places'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { useUserLocation } from '@/store/preferences-store'
-import { spacing } from '@/theme/tokens'
 
 export function DirectoryScreen(): JSX.Element {
   const { t } = useTranslation()
   const { lat, lng, source } = useUserLocation()
   const isOnline = useIsOnline()
-  const isMapAvailable = useGateways().map !== undefined && isOnline
+  const hasMap = useGateways().map !== undefined
   const [prefersMap, setPrefersMap] = useState(source === 'gps')
   const [filters, setFilters] = useState<PlaceFilters>({})
   const changeFilters = (changes: PlaceFilters): void => setFilters({ ...filters, ...changes })
@@ -34,7 +30,8 @@ export function DirectoryScreen(): JSX.Element {
   const query = { ...filters, q, lat, lng }
   const places = usePlaces(query)
   // The list explains an error or an empty result; a bare map would not.
-  const showsMap = isMapAvailable && prefersMap && !places.isError && places.data?.length !== 0
+  const isMapAvailable = hasMap && isOnline && !places.isError && places.data?.length !== 0
+  const showsMap = isMapAvailable && prefersMap
 
   const emptyState: EmptyStateProps = Object.values({ ...filters, q }).some(Boolean)
     ? {
@@ -60,6 +57,7 @@ export function DirectoryScreen(): JSX.Element {
     <PlaceList
       query={places}
       header={listHeader}
+      footer={isMapAvailable && <FloatingControlsSpacer />}
       empty={emptyState}
       scrollResetKey={JSON.stringify(query)}
     />
@@ -75,33 +73,19 @@ export function DirectoryScreen(): JSX.Element {
       <PlaceFilterChips filters={filters} onChange={changeFilters} />
     </>
   )
-  const viewToggle = isMapAvailable && (
-    <Button
-      variant="text"
-      icon={prefersMap ? List : MapIcon}
-      label={t(prefersMap ? 'directory.showList' : 'directory.showMap')}
-      onPress={() => setPrefersMap(!prefersMap)}
-      style={styles.viewToggle}
-    />
-  )
 
   return (
-    <Screen
-      isRoot
-      width="wide"
-      title={t('common.tabs.directory')}
-      actions={viewToggle}
-      toolbar={toolbar}
-    >
+    <Screen isRoot width="wide" title={t('common.tabs.directory')} toolbar={toolbar}>
       {showsMap ? (
         <PlaceMap query={query} nearestPlaces={places.data ?? []} fallback={list} />
       ) : (
         list
       )}
+      <FloatingControls
+        isMapAvailable={isMapAvailable}
+        showsMap={showsMap}
+        onToggleMap={() => setPrefersMap(!prefersMap)}
+      />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  viewToggle: { marginRight: spacing.sm },
-})

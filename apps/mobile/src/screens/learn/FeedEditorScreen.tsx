@@ -1,9 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EditorLoader } from '@/components/form/EditorLoader'
 import { FeedForm } from '@/components/news/FeedForm'
-import { QueryView } from '@/components/ui/QueryView'
-import { ScrollScreen } from '@/components/ui/Screen'
-import { RowsSkeleton } from '@/components/ui/Skeleton'
 import { useFeeds } from '@/hooks/api/use-news'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -11,11 +9,10 @@ export function FeedEditorScreen({ route }: ScreenProps<'FeedEditor'>): JSX.Elem
   const { t } = useTranslation()
   const query = useFeeds()
   const feed = query.data?.find(({ id }) => id === route.params?.id)
+  const title = t(feed ? 'learn.manage.feeds.rename' : 'learn.manage.feeds.new')
   return (
-    <ScrollScreen title={t(feed ? 'learn.manage.feeds.rename' : 'learn.manage.feeds.new')}>
-      <QueryView query={query} skeleton={<RowsSkeleton />}>
-        {() => <FeedForm key={feed?.id} feed={feed} />}
-      </QueryView>
-    </ScrollScreen>
+    <EditorLoader allowsCached title={title} query={query}>
+      {() => <FeedForm key={feed?.id} title={title} feed={feed} />}
+    </EditorLoader>
   )
 }

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ManagedGuideRow } from '@/components/guides/ManagedGuideRow'
-import { IconButton } from '@/components/ui/IconButton'
+import { Button } from '@/components/ui/Button'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { useColumnCount } from '@/components/ui/screen-layout'
@@ -30,14 +30,14 @@ function ManagedGuideList(): JSX.Element {
 export function ManageGuidesScreen({ navigation }: ScreenProps<'ManageGuides'>): JSX.Element {
   const { t } = useTranslation()
   const addButton = (
-    <IconButton
+    <Button
       icon={Plus}
       label={t('learn.manage.guides.new')}
       onPress={() => navigation.navigate('GuideEditor')}
     />
   )
   return (
-    <Screen width="wide" title={t('learn.guides.title')} actions={addButton}>
+    <Screen width="wide" title={t('learn.guides.title')} footer={addButton}>
       <ManagedGuideList />
     </Screen>
   )

@@ -3,7 +3,7 @@ import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FeedList } from '@/components/news/FeedList'
 import { ManagedArticleList } from '@/components/news/ManagedArticleList'
-import { IconButton } from '@/components/ui/IconButton'
+import { Button } from '@/components/ui/Button'
 import { buildOptions } from '@/components/ui/option'
 import { Screen } from '@/components/ui/Screen'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
@@ -16,16 +16,18 @@ export function ManageNewsScreen({ navigation }: ScreenProps<'ManageNews'>): JSX
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('articles')
   const title = t('learn.news.title')
   const sectionOptions = buildOptions(SECTIONS, (name) => t(`learn.manage.${name}.title`))
-  const addAction = {
-    label: t(`learn.manage.${section}.new`),
-    icon: Plus,
-    onPress: (): void => navigation.navigate(section === 'feeds' ? 'FeedEditor' : 'ArticleEditor'),
-  }
+  const addButton = (
+    <Button
+      icon={Plus}
+      label={t(`learn.manage.${section}.new`)}
+      onPress={() => navigation.navigate(section === 'feeds' ? 'FeedEditor' : 'ArticleEditor')}
+    />
+  )
   return (
     <Screen
       width="wide"
       title={title}
-      actions={<IconButton {...addAction} />}
+      footer={addButton}
       toolbar={
         <SegmentedControl
           label={title}
@@ -35,11 +37,7 @@ export function ManageNewsScreen({ navigation }: ScreenProps<'ManageNews'>): JSX
         />
       }
     >
-      {section === 'feeds' ? (
-        <FeedList addAction={addAction} />
-      ) : (
-        <ManagedArticleList addAction={addAction} />
-      )}
+      {section === 'feeds' ? <FeedList /> : <ManagedArticleList />}
     </Screen>
   )
 }

@@ -3,8 +3,8 @@ import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PlaceList } from '@/components/directory/PlaceList'
 import { PlaceSummary } from '@/components/directory/PlaceSummary'
+import { Button } from '@/components/ui/Button'
 import { PressableCard } from '@/components/ui/Card'
-import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
 import { usePlaces } from '@/hooks/api/use-places'
@@ -16,17 +16,19 @@ export function ManagePlacesScreen({ navigation }: ScreenProps<'ManagePlaces'>):
   const [searchText, setSearchText] = useState('')
   const q = useDebouncedValue(searchText.trim())
   const places = usePlaces({ q })
-  const addAction = {
-    icon: Plus,
-    label: t('manage.places.add'),
-    onPress: () => navigation.navigate('PlaceEditor'),
-  }
+  const addButton = (
+    <Button
+      icon={Plus}
+      label={t('manage.places.add')}
+      onPress={() => navigation.navigate('PlaceEditor')}
+    />
+  )
 
   return (
     <Screen
       width="wide"
       title={t('manage.places.title')}
-      actions={<IconButton {...addAction} />}
+      footer={addButton}
       toolbar={
         <SearchField label={t('directory.search')} value={searchText} onChange={setSearchText} />
       }
@@ -43,7 +45,6 @@ export function ManagePlacesScreen({ navigation }: ScreenProps<'ManagePlaces'>):
           illustration: 'directory',
           title: t(q ? 'directory.noMatchTitle' : 'directory.emptyTitle'),
           message: t('manage.places.emptyBody'),
-          action: addAction,
         }}
       />
     </Screen>

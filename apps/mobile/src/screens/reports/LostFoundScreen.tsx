@@ -1,12 +1,10 @@
 import { DEFAULT_RADIUS_KM, REPORT_KINDS } from '@pulang/shared/rules/reports'
 import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
-import LayoutGrid from 'lucide-react-native/icons/layout-grid'
-import MapIcon from 'lucide-react-native/icons/map'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { FloatingControls, FloatingControlsSpacer } from '@/components/map/FloatingControls'
 import { AlertsPrompt } from '@/components/reports/AlertsPrompt'
 import { KIND_ICONS } from '@/components/reports/report-options'
 import { ReportFilterBar, type ReportFilters } from '@/components/reports/ReportFilterBar'
@@ -14,18 +12,11 @@ import { ReportList } from '@/components/reports/ReportList'
 import { ReportMap } from '@/components/reports/ReportMap'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { ActionSheet } from '@/components/ui/ActionSheet'
-import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
-import { Row } from '@/components/ui/Layout'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { useGateways } from '@/gateways/gateways'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
-import { CARD_SHADOW, radii, spacing, TOUCH_TARGET } from '@/theme/tokens'
-
-// Leaves the map's logo and attribution uncovered.
-const BUTTONS_OFFSET = spacing.xxl
-const BUTTONS_INSET = BUTTONS_OFFSET + TOUCH_TARGET + spacing.sm
 
 export function LostFoundScreen(): JSX.Element {
   const { t } = useTranslation()
@@ -47,7 +38,7 @@ export function LostFoundScreen(): JSX.Element {
           <AlertsPrompt />
         </>
       }
-      footer={<View style={styles.spacer} />}
+      footer={<FloatingControlsSpacer />}
     />
   )
 
@@ -65,28 +56,17 @@ export function LostFoundScreen(): JSX.Element {
         />
       }
     >
-      {showsMap ? (
-        <ReportMap filters={filters} bottomInset={BUTTONS_INSET} fallback={list} />
-      ) : (
-        list
-      )}
-      <Row justify="center" style={styles.buttons}>
-        {hasMap && (
-          <Button
-            variant="tonal"
-            icon={showsMap ? LayoutGrid : MapIcon}
-            label={t(showsMap ? 'reports.list.title' : 'reports.map.title')}
-            onPress={() => setShowsMap(!showsMap)}
-            style={styles.button}
-          />
-        )}
-        <Button
-          icon={Plus}
-          label={t('reports.start.action')}
-          onPress={() => setIsKindSheetOpen(true)}
-          style={styles.button}
-        />
-      </Row>
+      {showsMap ? <ReportMap filters={filters} fallback={list} /> : list}
+      <FloatingControls
+        isMapAvailable={hasMap}
+        showsMap={showsMap}
+        onToggleMap={() => setShowsMap(!showsMap)}
+        action={{
+          icon: Plus,
+          label: t('reports.start.action'),
+          onPress: () => setIsKindSheetOpen(true),
+        }}
+      />
       <ActionSheet
         visible={isKindSheetOpen}
         title={t('reports.start.title')}
@@ -100,15 +80,3 @@ export function LostFoundScreen(): JSX.Element {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  spacer: { height: BUTTONS_INSET - spacing.xl },
-  buttons: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: BUTTONS_OFFSET,
-    pointerEvents: 'box-none',
-  },
-  button: { borderRadius: radii.round, boxShadow: CARD_SHADOW },
-})

@@ -32,7 +32,7 @@ export function ManageOrdersScreen(): JSX.Element {
 
   function getViewLabel(option: OrderView): string {
     const label = t(`shop.manageOrders.views.${option}`)
-    return counts?.[option] ? `${label} (${counts[option]})` : label
+    return counts?.[option] ? `${label} ${counts[option]}` : label
   }
 
   function exportOrders(): void {

@@ -1,9 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EditorLoader } from '@/components/form/EditorLoader'
 import { ProductForm } from '@/components/shop/ProductForm'
-import { QueryView } from '@/components/ui/QueryView'
-import { ScrollScreen } from '@/components/ui/Screen'
-import { RowsSkeleton } from '@/components/ui/Skeleton'
 import { useProduct } from '@/hooks/api/use-products'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -13,11 +11,12 @@ interface ExistingProductFormProps {
 }
 
 function ExistingProductForm({ productId, onSaved }: ExistingProductFormProps): JSX.Element {
+  const { t } = useTranslation()
   const query = useProduct(productId)
   return (
-    <QueryView query={query} skeleton={<RowsSkeleton />}>
+    <EditorLoader allowsCached title={t('shop.manageProducts.edit')} query={query}>
       {(product) => <ProductForm product={product} onSaved={onSaved} />}
-    </QueryView>
+    </EditorLoader>
   )
 }
 
@@ -25,16 +24,8 @@ export function ProductEditorScreen({
   route,
   navigation,
 }: ScreenProps<'ProductEditor'>): JSX.Element {
-  const { t } = useTranslation()
   const productId = route.params?.id
   const closeEditor = (): void => navigation.popTo('ManageProducts')
-  return (
-    <ScrollScreen title={t(productId ? 'shop.manageProducts.edit' : 'shop.manageProducts.add')}>
-      {productId ? (
-        <ExistingProductForm productId={productId} onSaved={closeEditor} />
-      ) : (
-        <ProductForm onSaved={closeEditor} />
-      )}
-    </ScrollScreen>
-  )
+  if (productId) return <ExistingProductForm productId={productId} onSaved={closeEditor} />
+  return <ProductForm onSaved={closeEditor} />
 }
