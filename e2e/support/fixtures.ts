@@ -1,25 +1,13 @@
 import { test as baseTest, expect, type Page } from '@playwright/test'
-import { PETALING_JAYA } from '@pulang/backend/test/builders/points'
 import {
   startTestServer,
   type TestServer,
   type TestServerOptions,
   type TestUser,
 } from '@pulang/backend/test/test-server'
+import { loadApp, recordConsoleProblems, WEB_DIR, type AppState } from './app'
 
 export { expect }
-
-const ONBOARDED_PREFERENCES = {
-  locale: 'en',
-  location: { ...PETALING_JAYA, state: 'Selangor', city: 'Petaling Jaya', source: 'town' },
-}
-
-interface AppState {
-  /** Starts signed in as this user. */
-  user?: TestUser
-  /** Overrides stored preferences; `null` is a fresh install. */
-  preferences?: object | null
-}
 
 interface Fixtures {
   serverOptions: TestServerOptions
@@ -35,39 +23,10 @@ interface Fixtures {
   openSecondDevice: (path: string, state?: AppState) => Promise<Page>
 }
 
-function recordConsoleProblems(page: Page, problems: string[]) {
-  page.on('pageerror', (error) => problems.push(String(error.stack)))
-  page.on('console', (message) => {
-    // Chromium itself logs failed requests and software-rendering notices.
-    const isBrowserNotice = /^Failed to load resource|^WebSocket|GL Driver|WebGL/.test(
-      message.text(),
-    )
-    const isProblem = message.type() === 'error' || message.type() === 'warning'
-    if (isProblem && !isBrowserNotice) problems.push(message.text())
-  })
-}
-
-async function loadApp(page: Page, serverUrl: string, path: string, state: AppState = {}) {
-  const { user, preferences } = state
-  const serializeStore = (storeState: object) => JSON.stringify({ state: storeState, version: 1 })
-  const storage = {
-    ...(preferences !== null && {
-      'pulang.preferences': serializeStore({ ...ONBOARDED_PREFERENCES, ...preferences }),
-    }),
-    ...(user && {
-      'pulang.token': user.token,
-      'pulang.account': serializeStore({ user: user.account }),
-    }),
-  }
-  await page.goto(`${serverUrl}/healthz`)
-  await page.evaluate((entries) => void Object.assign(localStorage, entries), storage)
-  await page.goto(`${serverUrl}${path}`)
-}
-
 export const test = baseTest.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
   server: async ({ serverOptions }, use) => {
-    const environment = { WEB_DIR: 'dev/mobile/dist', ...serverOptions.environment }
+    const environment = { WEB_DIR, ...serverOptions.environment }
     const server = await startTestServer({ ...serverOptions, environment })
     await use(server)
     await server.stop()
