@@ -19,17 +19,18 @@ async function registerDevice(push: PushGateway): Promise<void> {
 export function usePushRegistration(): void {
   const { push } = useGateways()
   const sessionToken = useSessionStore((session) => session.token)
-  const isOptedIn = useCurrentUser()?.pushOptIn
+  const user = useCurrentUser()
+  const acceptsPush = user?.pushOptIn && !user.deletionRequestedAt
   // An open socket shows that the server is reachable, so each reconnect retries a failure.
   const isSocketOpen = useChatActivityStore((activity) => activity.isSocketOpen)
   const registeredSessionToken = useRef<string>(null)
 
   useEffect(() => {
-    if (!push || !sessionToken || !isOptedIn || !isSocketOpen) return
+    if (!push || !sessionToken || !acceptsPush || !isSocketOpen) return
     if (registeredSessionToken.current === sessionToken) return
     registeredSessionToken.current = sessionToken
     registerDevice(push).catch(() => (registeredSessionToken.current = null))
-  }, [push, sessionToken, isOptedIn, isSocketOpen])
+  }, [push, sessionToken, acceptsPush, isSocketOpen])
 
   useEffect(
     () =>
