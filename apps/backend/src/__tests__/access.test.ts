@@ -1,8 +1,8 @@
 import type { Router } from 'express'
-import { expect } from 'vitest'
-import { test } from '../../test/route-table/fixtures'
+import { describe, expect } from 'vitest'
+import { test, type Fixtures } from '../../test/route-table/fixtures'
 import { ROUTE_TABLE } from '../../test/route-table/route-table'
-import { CALLER_NAMES, createRowSender } from '../../test/route-table/row'
+import { CALLER_NAMES, prepareCall, type CallerName } from '../../test/route-table/row'
 import { createTransport } from '../../test/route-table/transports'
 import type { TestServer } from '../../test/test-server'
 import type { Feature } from '../assembly/feature'
@@ -52,10 +52,37 @@ test('every static directory has a row', ({ fixtures }) => {
 test.for(ROUTE_TABLE.map((row) => [row.name, row.expectedStatuses.join(' '), row] as const))(
   '%s answers %s',
   async ([, , row], { fixtures }) => {
-    const sendRequest = createRowSender(fixtures, row)
     const statuses: number[] = []
-    for (const callerName of CALLER_NAMES) statuses.push(await sendRequest(callerName))
+    for (const callerName of CALLER_NAMES) {
+      const { caller, request } = await prepareCall(fixtures, row, callerName)
+      statuses.push((await row.sendRequest(caller, request)).status)
+    }
 
     expect(statuses).toEqual(row.expectedStatuses)
   },
 )
+
+describe("a user's exact point, microchip number and email address", () => {
+  async function listRevealedValues(fixtures: Fixtures, callerName: CallerName) {
+    const { report, owner } = fixtures
+    let responseText = ''
+    for (const row of ROUTE_TABLE.filter(({ name }) => name.startsWith('GET'))) {
+      const { caller, request } = await prepareCall(fixtures, row, callerName)
+      responseText += (await row.sendRequest(caller, request)).text
+    }
+    return [report.lat, report.lng, report.microchip, owner.email].filter((value) =>
+      responseText.includes(String(value)),
+    )
+  }
+
+  test('are returned to that user', async ({ fixtures }) => {
+    expect(await listRevealedValues(fixtures, 'owner')).toHaveLength(4)
+  })
+
+  test.for(['visitor', 'stranger', 'admin'] as const)(
+    'are in no read of the %s',
+    async (callerName, { fixtures }) => {
+      expect(await listRevealedValues(fixtures, callerName)).toEqual([])
+    },
+  )
+})

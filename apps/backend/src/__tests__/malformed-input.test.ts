@@ -3,12 +3,7 @@ import { listExtremeValues, listInvalidValues } from '../../test/route-table/fie
 import { listFields, listPageFields, setField } from '../../test/route-table/fields'
 import { test } from '../../test/route-table/fixtures'
 import { ROUTE_TABLE } from '../../test/route-table/route-table'
-import {
-  CALLER_NAMES,
-  createRowSender,
-  type CallerName,
-  type Row,
-} from '../../test/route-table/row'
+import { CALLER_NAMES, prepareCall, type CallerName, type Row } from '../../test/route-table/row'
 
 const MALFORMED_BODIES = {
   truncated: '{"type":"ping","name":',
@@ -31,31 +26,24 @@ describe.for(ROUTE_TABLE.map((row) => [row.name, row] as const))('%s', ([, row])
   const callerName = selectCallerName(row)
 
   test('refuses an invalid value in any field', async ({ fixtures }) => {
-    const sendRequest = createRowSender(fixtures, row)
+    const { caller, request } = await prepareCall(fixtures, row, callerName)
 
-    const fields = row.contract
-      ? listFields(row.contract)
-      : listPageFields(await row.buildRequest(fixtures))
+    const fields = row.contract ? listFields(row.contract) : listPageFields(request)
     for (const field of fields) {
       const isJson =
         field.path[0] === 'body' && Boolean(row.contract) && !('upload' in row.contract)
       for (const [label, value] of Object.entries(listInvalidValues(field, isJson))) {
-        const status = await sendRequest(callerName, (request) =>
-          setField(request, field.path, value),
-        )
+        const { status } = await row.sendRequest(caller, setField(request, field.path, value))
         expect.soft(status, `${field.path.join('.')}: ${label}`).toSatisfy(isClientError)
       }
     }
   })
 
   test('has no internal error for an extreme value in any field', async ({ fixtures }) => {
-    const sendRequest = createRowSender(fixtures, row)
-
     for (const field of listFields(row.contract ?? {})) {
       for (const [label, value] of Object.entries(listExtremeValues(field))) {
-        const status = await sendRequest(callerName, (request) =>
-          setField(request, field.path, value),
-        )
+        const { caller, request } = await prepareCall(fixtures, row, callerName)
+        const { status } = await row.sendRequest(caller, setField(request, field.path, value))
         expect.soft(status, `${field.path.join('.')}: ${label}`).not.toBe(500)
       }
     }
@@ -69,13 +57,10 @@ const ROWS_WITH_BODY = ROUTE_TABLE.filter(({ name, contract }) =>
 test.for(ROWS_WITH_BODY.map((row) => [row.name, row] as const))(
   '%s refuses a malformed body',
   async ([, row], { fixtures }) => {
-    const sendRequest = createRowSender(fixtures, row)
+    const { caller, request } = await prepareCall(fixtures, row, selectCallerName(row))
 
     for (const [label, rawBody] of Object.entries(MALFORMED_BODIES)) {
-      const status = await sendRequest(selectCallerName(row), (request) => ({
-        ...request,
-        rawBody,
-      }))
+      const { status } = await row.sendRequest(caller, { ...request, rawBody })
       expect.soft(status, label).toSatisfy(isClientError)
     }
   },

@@ -22,7 +22,9 @@ const test = apiTest.extend<{ limitedServer: TestServer }>({
 })
 
 async function isRateLimited({ url }: TestServer, { token }: ApiClient, route: Endpoint | string) {
-  const status = await createTransport(route).sendRequest(new ApiClient(url, token), { params: {} })
+  const { status } = await createTransport(route).sendRequest(new ApiClient(url, token), {
+    params: {},
+  })
   return status === 429
 }
 

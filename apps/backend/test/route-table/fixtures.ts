@@ -11,6 +11,8 @@ import { startTestServer, type TestServer } from '../test-server'
 
 export type Fixtures = Awaited<ReturnType<typeof createFixtures>>
 
+const HOME_POINT = { lat: 3.1098765, lng: 101.6043217 }
+
 /** The records that rows share. A row that deletes or closes a record creates its own. */
 async function createFixtures(server: TestServer, feedUrl: string) {
   const [stranger, owner, enquirer, moderator, admin] = await Promise.all([
@@ -21,7 +23,7 @@ async function createFixtures(server: TestServer, feedUrl: string) {
     server.createUser({ role: 'admin' }),
   ])
   const photo = await uploadPhoto(owner)
-  const listing = await publishListing(owner)
+  const listing = await publishListing(owner, HOME_POINT)
   const product = await createProduct(admin, { stock: 1000 })
   return {
     server,
@@ -37,7 +39,7 @@ async function createFixtures(server: TestServer, feedUrl: string) {
     product,
     draft: await createDraft(owner),
     conversation: await startConversation(enquirer, listing),
-    report: await createReport(owner),
+    report: await createReport(owner, { ...HOME_POINT, microchip: '458098500123456' }),
     reunitedReport: await changeReportStatus(owner, (await createReport(owner)).id, 'reunited'),
     closedReport: await changeReportStatus(owner, (await createReport(owner)).id, 'closed'),
     showcase: await createShowcase(owner, { isPublic: true }),

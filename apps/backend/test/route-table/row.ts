@@ -24,8 +24,11 @@ export interface Transport {
   name: string
   /** Absent for pages, files and callbacks, which have no shared contract. */
   contract?: Partial<Record<'params' | 'query' | 'body', z.ZodType>>
-  /** Resolves to the HTTP status, or its equivalent for a socket event. */
-  sendRequest: (client: ApiClient, request: TableRequest) => Promise<number>
+  /** For a socket event, `status` is the HTTP status of its error code, or else 200. */
+  sendRequest: (
+    client: ApiClient,
+    request: TableRequest,
+  ) => Promise<{ status: number; text?: string }>
 }
 
 export interface Row extends Transport {
@@ -49,27 +52,14 @@ export function defineIsolatedRow(...parameters: Parameters<typeof defineRow>): 
   return { ...defineRow(...parameters), needsNewCaller: true }
 }
 
-async function prepareCall(fixtures: Fixtures, row: Row, callerName: CallerName) {
+/** Returns the caller's client and a valid request, creating the records that it consumes. */
+export async function prepareCall(fixtures: Fixtures, row: Row, callerName: CallerName) {
   const caller =
     row.needsNewCaller && callerName !== 'visitor'
       ? await fixtures.server.createUser({ role: fixtures[callerName].account.role })
       : fixtures[callerName]
   const request = await row.buildRequest({ ...fixtures, [callerName]: caller })
-  return { callerName, caller, request }
-}
-
-/** Returns a function that sends the row's request, after `editRequest`, and gives the status. */
-export function createRowSender(fixtures: Fixtures, row: Row) {
-  // A refused request consumes nothing, so its records serve the next call.
-  let refusedCall: Awaited<ReturnType<typeof prepareCall>> | undefined
-
-  return async (callerName: CallerName, editRequest = (request: TableRequest) => request) => {
-    if (row.needsNewCaller && refusedCall?.callerName !== callerName) refusedCall = undefined
-    const call = refusedCall ?? (await prepareCall(fixtures, row, callerName))
-    const status = await row.sendRequest(call.caller, editRequest(call.request))
-    refusedCall = status >= 400 ? call : undefined
-    return status
-  }
+  return { caller, request }
 }
 
 export function toIdRequest({ id }: { id: string }, body?: object): TableRequest {

@@ -33,8 +33,7 @@ function createHttpTransport(
         body: request.rawBody ?? encodeRequestBody(request),
         redirect: 'manual',
       })
-      await response.arrayBuffer()
-      return response.status
+      return { status: response.status, text: await response.text() }
     },
   }
 }
@@ -45,9 +44,9 @@ async function sendFrame(socket: SocketClient, frame: string) {
     const reply = await socket.waitForEvent(({ type }) =>
       ['message.new', 'pong', 'error'].includes(type),
     )
-    return reply.type === 'error' ? ERRORS[reply.code].status : 200
+    return { status: reply.type === 'error' ? ERRORS[reply.code].status : 200 }
   } catch (error) {
-    if ((await socket.closed) === CLOSE_CODE_MESSAGE_TOO_BIG) return 413
+    if ((await socket.closed) === CLOSE_CODE_MESSAGE_TOO_BIG) return { status: 413 }
     throw error
   } finally {
     await socket.close()
@@ -61,7 +60,9 @@ function createSocketTransport(type: string): Transport {
     sendRequest: (client, { body, rawBody }) =>
       SocketClient.connect(client).then(
         (socket) => sendFrame(socket, rawBody ?? JSON.stringify({ type, ...(body as object) })),
-        (refusal: Error) => Number(refusal.message.replace('Unexpected server response: ', '')),
+        (refusal: Error) => ({
+          status: Number(refusal.message.replace('Unexpected server response: ', '')),
+        }),
       ),
   }
 }
