@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { EventEmitter } from 'node:events'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
+import pLimit from 'p-limit'
 import type pg from 'pg'
 import type { Logger } from 'pino'
 import { createClient } from './database'
@@ -10,7 +11,7 @@ interface BusEvents {
   userEvent: [userId: string, event: ServerEvent]
   /** A user's sessions, role or account state changed; cached authentication is stale. */
   sessionsChanged: [userId: string]
-  /** A process restored its connection; events to it, or from it, may have been missed. */
+  /** A process restored its connection, or died; events to it, or from it, may have been missed. */
   reconnected: []
 }
 
@@ -19,6 +20,9 @@ type BusMessage = { [Name in keyof BusEvents]: [Name, ...BusEvents[Name]] }[keyo
 const CHANNEL = 'pulang_events'
 const MAX_CHUNK_LENGTH = 7900 // NOTIFY payloads end at 8,000 bytes.
 const RECONNECT_DELAY_MS = 500
+const PEER_CHECK_INTERVAL_MS = 2000
+// Tells the other processes that this one has sent all of its events.
+const CLOSE_PAYLOAD = 'close'
 
 /**
  * Broadcasts events to every server process through LISTEN/NOTIFY. Delivery is at most once.
@@ -26,11 +30,16 @@ const RECONNECT_DELAY_MS = 500
  */
 export class EventBus extends EventEmitter<BusEvents> {
   private readonly processId = randomUUID()
+  // pg deprecates overlapping queries on one client.
+  private readonly runSerially = pLimit(1)
   private client: pg.Client | undefined
   private pendingMessages: BusMessage[] = []
   private receivedChunks: string[] = []
   private activeFlush: Promise<void> | undefined
   private reconnectTimer: NodeJS.Timeout | undefined
+  private peerCheckTimer: NodeJS.Timeout | undefined
+  /** The PostgreSQL backend pids of the other processes that have sent events. */
+  private readonly peerPids = new Set<number>()
   private isClosed = false
 
   constructor(
@@ -46,12 +55,20 @@ export class EventBus extends EventEmitter<BusEvents> {
 
   async connect(): Promise<void> {
     const client = createClient(this.databaseUrl, 'pulang_event_bus', this.logger)
-    client.on('notification', ({ payload = '' }) => this.receiveChunk(payload))
+    client.on('notification', ({ payload = '', processId: peerPid }) => {
+      if (payload === CLOSE_PAYLOAD) this.peerPids.delete(peerPid)
+      else this.receiveChunk(payload, peerPid)
+    })
     client.once('end', () => this.scheduleReconnect())
     await client.connect()
     await client.query(`SET synchronous_commit = off; LISTEN ${CHANNEL}`)
     if (this.isClosed) return client.end()
     this.client = client
+    this.peerCheckTimer = setInterval(() => {
+      this.detectLostPeers(client).catch((error: unknown) =>
+        this.logger.warn({ error }, 'peer check failed'),
+      )
+    }, PEER_CHECK_INTERVAL_MS)
     this.startFlush()
   }
 
@@ -67,7 +84,11 @@ export class EventBus extends EventEmitter<BusEvents> {
   async close(): Promise<void> {
     this.isClosed = true
     clearTimeout(this.reconnectTimer)
+    clearInterval(this.peerCheckTimer)
     while (this.activeFlush) await this.activeFlush
+    await this.runSerially(() => this.client?.query(`NOTIFY ${CHANNEL}, '${CLOSE_PAYLOAD}'`)).catch(
+      (error: unknown) => this.logger.warn({ error }, 'close notification dropped'),
+    )
     await this.client?.end()
   }
 
@@ -78,6 +99,8 @@ export class EventBus extends EventEmitter<BusEvents> {
   private scheduleReconnect(): void {
     this.client = undefined
     this.receivedChunks = []
+    this.peerPids.clear()
+    clearInterval(this.peerCheckTimer)
     if (this.isClosed) return
     clearTimeout(this.reconnectTimer)
     this.reconnectTimer = setTimeout(() => {
@@ -86,6 +109,19 @@ export class EventBus extends EventEmitter<BusEvents> {
         () => this.scheduleReconnect(),
       )
     }, RECONNECT_DELAY_MS)
+  }
+
+  // A killed process may have acknowledged writes whose events it had not yet sent.
+  private async detectLostPeers(client: pg.Client): Promise<void> {
+    if (this.peerPids.size === 0) return
+    const { rows } = await this.runSerially(() =>
+      client.query<{ pid: number }>(
+        'SELECT unnest($1::int[]) AS pid EXCEPT SELECT pid FROM pg_stat_activity',
+        [[...this.peerPids]],
+      ),
+    )
+    for (const { pid } of rows) this.peerPids.delete(pid)
+    if (rows.length > 0) this.deliverMessage(['reconnected'])
   }
 
   private startFlush(): void {
@@ -106,12 +142,15 @@ export class EventBus extends EventEmitter<BusEvents> {
       const chunk = text.slice(index * MAX_CHUNK_LENGTH, (index + 1) * MAX_CHUNK_LENGTH)
       return `${this.processId} ${chunkCount - index - 1} ${chunk}`
     })
-    await client.query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads])
+    await this.runSerially(() =>
+      client.query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads]),
+    )
   }
 
-  private receiveChunk(payload: string): void {
+  private receiveChunk(payload: string, peerPid: number): void {
     const [senderId, remainingCount, chunk = ''] = payload.split(' ')
     if (senderId === this.processId) return
+    this.peerPids.add(peerPid)
     this.receivedChunks.push(chunk)
     if (remainingCount !== '0') return
     const json = Buffer.from(this.receivedChunks.splice(0).join(''), 'base64').toString()

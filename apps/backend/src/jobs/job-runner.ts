@@ -50,10 +50,12 @@ async function runWorkerGroups(
   const lease = new WorkerLease(settings.DATABASE_URL, logger)
   const runners: Runner[] = []
   const workerPoolIds: string[] = []
-  let hasGroupStopped = false
+  let hasGroupFailed = false
   const events: WorkerEvents = new EventEmitter()
   events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id))
-  events.on('pool:gracefulShutdown', () => (hasGroupStopped = true))
+  events.on('pool:gracefulShutdown', () => (hasGroupFailed = true))
+  // The query may have locked a job before its connection was lost.
+  events.on('worker:getJob:error', () => (hasGroupFailed = true))
   const sharedOptions = {
     pgPool: pool,
     preset: PRESET,
@@ -70,7 +72,7 @@ async function runWorkerGroups(
     }
     await lease.acquire(workerPoolIds)
     while (!signal.aborted) {
-      if (hasGroupStopped) throw new Error('A worker group stopped unexpectedly')
+      if (hasGroupFailed) throw new Error('A worker group failed to update the job queue')
       await lease.unlockOrphanedJobs()
       await waitUnlessAborted(RECOVERY_INTERVAL_MS, signal)
     }

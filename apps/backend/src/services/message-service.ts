@@ -63,7 +63,7 @@ export class MessageService {
       if (!earlierRow) throw new ApiError(restriction ? 'RECIPIENT_UNAVAILABLE' : 'ID_CONFLICT')
       return transaction.runAfterCommit(() => {
         this.publishMessage(senderId, earlierRow)
-        // The first attempt's server may have died between the commit and the broadcast.
+        // The first attempt was not broadcast if its connection failed during the commit.
         if (!restriction)
           this.context.eventBus.publish('userEvent', recipientId, { type: 'sync.required' })
       })
