@@ -3,6 +3,10 @@ const { version } = require('./package.json')
 
 const BUNDLE_ID = 'my.pulang.app'
 
+// Declared by the template or by libraries. The system picker needs no storage permission, but the
+// camera needs WRITE_EXTERNAL_STORAGE before Android 10.
+const UNUSED_PERMISSIONS = ['ACCESS_WIFI_STATE', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']
+
 // Share links open the app only on the https host that serves its association files.
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL
 const linkHosts = serverUrl?.startsWith('https:') ? [new URL(serverUrl).host] : []
@@ -49,7 +53,7 @@ module.exports = ({ projectRoot }) => {
         foregroundImage: resolveAsset('adaptive-icon.png'),
         backgroundColor: '#FF715B',
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
       intentFilters: linkHosts.map((host) => ({
         action: 'VIEW',
         autoVerify: true,
