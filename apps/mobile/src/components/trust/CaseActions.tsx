@@ -46,7 +46,7 @@ export function CaseActions({ item }: { readonly item: ModerationCase }): JSX.El
       <HideSheet
         visible={isHideSheetOpen}
         initialReason={countReasons(item.reasons)[0]?.reason}
-        mutation={decideCase}
+        isSubmitting={decideCase.isPending}
         onSubmit={(reason) => submitDecision({ action: 'hide', reason })}
         onClose={() => setIsHideSheetOpen(false)}
       />

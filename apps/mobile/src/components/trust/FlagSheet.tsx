@@ -34,7 +34,7 @@ export function FlagSheet({ visible, onClose, ...target }: FlagSheetProps): JSX.
       <ReasonForm
         introduction={t(isConversation ? 'trust.flag.conversationIntro' : 'trust.flag.intro')}
         submitLabel={t('trust.flag.send')}
-        mutation={createFlag}
+        isSubmitting={createFlag.isPending}
         onSubmit={sendFlag}
       >
         <TextField

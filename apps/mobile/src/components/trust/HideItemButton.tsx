@@ -11,7 +11,7 @@ import { HideSheet } from './HideSheet'
 export function HideItemButton(target: Readonly<Omit<HideRequest, 'reason'>>): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const hideItem = useModerationAction(moderationApi.hideItem, { isInSheet: true })
+  const hideItem = useModerationAction(moderationApi.hideItem)
   const [isOpen, setIsOpen] = useState(false)
 
   function openCase({ id }: { id: string }): void {
@@ -29,7 +29,7 @@ export function HideItemButton(target: Readonly<Omit<HideRequest, 'reason'>>): J
       />
       <HideSheet
         visible={isOpen}
-        mutation={hideItem}
+        isSubmitting={hideItem.isPending}
         onSubmit={(reason) =>
           hideItem.mutate({ body: { ...target, reason } }, { onSuccess: openCase })
         }

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { Sheet } from '../ui/Sheet'
 import { ReasonForm } from './ReasonForm'
 
-type FormProps = Pick<ComponentProps<typeof ReasonForm>, 'initialReason' | 'mutation' | 'onSubmit'>
+type FormProps = Pick<
+  ComponentProps<typeof ReasonForm>,
+  'initialReason' | 'isSubmitting' | 'onSubmit'
+>
 
 interface HideSheetProps extends FormProps {
   readonly visible: boolean

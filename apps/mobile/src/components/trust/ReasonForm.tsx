@@ -1,10 +1,8 @@
 import { FLAG_REASONS, type FlagReason } from '@pulang/shared/rules/moderation'
 import { useState, type JSX, type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
-import { translateError } from '@/lib/request-error'
 import { ChoiceField } from '../form/ChoiceField'
 import { Button } from '../ui/Button'
-import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { REASON_ICONS } from './reason-icons'
 
@@ -13,7 +11,7 @@ interface ReasonFormProps extends PropsWithChildren {
   readonly submitLabel: string
   readonly initialReason?: FlagReason
   readonly isDestructive?: boolean
-  readonly mutation: { readonly isPending: boolean; readonly error: Error | null }
+  readonly isSubmitting: boolean
   readonly onSubmit: (reason: FlagReason) => void
 }
 
@@ -23,7 +21,7 @@ export function ReasonForm({
   submitLabel,
   initialReason,
   isDestructive,
-  mutation,
+  isSubmitting,
   onSubmit,
   children,
 }: ReasonFormProps): JSX.Element {
@@ -47,11 +45,10 @@ export function ReasonForm({
         onChange={setReason}
       />
       {children}
-      {mutation.error && <Notice tone="danger" message={translateError(mutation.error)} />}
       <Button
         variant={isDestructive ? 'danger' : 'filled'}
         label={submitLabel}
-        loading={mutation.isPending}
+        loading={isSubmitting}
         onPress={() => (reason ? onSubmit(reason) : setIsReasonMissing(true))}
       />
     </>

@@ -10,7 +10,7 @@ import { ReasonForm } from './ReasonForm'
 
 export function SuspensionButton({ account }: { readonly account: AccountStanding }): JSX.Element {
   const { t } = useTranslation()
-  const suspendAccount = useModerationAction(moderationApi.suspendAccount, { isInSheet: true })
+  const suspendAccount = useModerationAction(moderationApi.suspendAccount)
   const liftSuspension = useModerationAction(moderationApi.liftSuspension)
   const [isOpen, setIsOpen] = useState(false)
   const params = { id: account.id }
@@ -40,7 +40,7 @@ export function SuspensionButton({ account }: { readonly account: AccountStandin
           isDestructive
           introduction={t('trust.standing.suspendIntro', { name: account.displayName })}
           submitLabel={t('trust.standing.suspendConfirm')}
-          mutation={suspendAccount}
+          isSubmitting={suspendAccount.isPending}
           onSubmit={(reason) =>
             suspendAccount.mutate({ params, body: { reason } }, { onSuccess: closeSheet })
           }

@@ -114,9 +114,6 @@ interface MutationOptions<E extends Endpoint> {
   onError?: (error: Error) => void
 }
 
-/** An `onError` for errors that are shown inside a sheet, which would cover the toast. */
-export function skipErrorToast(): void {}
-
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   { invalidates = [], onSuccess, onError = showErrorToast }: MutationOptions<E> = {},

@@ -10,7 +10,6 @@ import {
 import { reportsApi } from '@pulang/shared/contracts/reports'
 import type { FlagStatus } from '@pulang/shared/rules/moderation'
 import {
-  skipErrorToast,
   useApiMutation,
   useApiPages,
   useApiQuery,
@@ -56,7 +55,6 @@ export function useAuditLog(userId?: string): PagedQuery<AuditEntry> {
 /** A moderator's write. Each can change what any list shows, so all are refreshed. */
 export function useModerationAction<E extends (typeof moderationApi)[keyof typeof moderationApi]>(
   endpoint: E,
-  { isInSheet = false } = {},
 ): ApiMutation<E> {
-  return useApiMutation(endpoint, { invalidates, onError: isInSheet ? skipErrorToast : undefined })
+  return useApiMutation(endpoint, { invalidates })
 }
