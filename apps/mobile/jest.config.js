@@ -1,6 +1,8 @@
 // Packages that ship untranspiled ES modules or React Native source.
 const TRANSFORMED_PACKAGES = [
-  '(jest-)?react-native',
+  'react-native/(?!Libraries/Renderer/implementations)',
+  'react-native-(reanimated|worklets)',
+  'react-native-safe-area-context/jest',
   '@react-native',
   '@react-navigation',
   '@?expo',

@@ -22,13 +22,6 @@ export function signInAs(accountName: string) {
 
 /** Cold-starts the whole app from a link: a full URL, or a path of the app's own scheme. */
 export function renderApp(link: string, gateways: Gateways = {}) {
-  setUserLocation({
-    lat: 3.1412,
-    lng: 101.68653,
-    state: 'Kuala Lumpur',
-    city: 'Kuala Lumpur',
-    source: 'town',
-  })
   jest.mocked(Linking.getInitialURL).mockResolvedValue(link.replace(/^\//, 'pulang://'))
   render(<App {...gateways} />)
 }
@@ -47,6 +40,13 @@ beforeEach(async () => {
   await endSession({ hasExpired: false })
   await erasePrivateData()
   await AsyncStorage.clear()
+  setUserLocation({
+    lat: 3.1412,
+    lng: 101.68653,
+    state: 'Kuala Lumpur',
+    city: 'Kuala Lumpur',
+    source: 'town',
+  })
 })
 
 // Real responses arrive at any time, so React is not told to expect every update inside act().

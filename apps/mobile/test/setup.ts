@@ -64,6 +64,10 @@ globalThis.WebSocket = class extends jest.requireActual('ws') {
   }
 }
 
+// Timers that outlive the app, such as the query cache's, must not keep Jest's process running.
+const startTimer = globalThis.setTimeout
+globalThis.setTimeout = (...parameters) => startTimer(...parameters).unref()
+
 // React and the libraries report misuse on the console, so any such output fails the test.
 const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')]
 afterEach(() => {

@@ -124,7 +124,6 @@ export const reports = {
     photosHint: 'Up to {{limit}}. The first goes on the poster, so show the whole body.',
     photosError: 'Add at least one photo',
     speciesError: 'Choose the kind of animal',
-    colours: 'Colours (up to {{limit}})',
     name: {
       lost: 'Name (optional)',
       found: 'Name on its tag (optional)',

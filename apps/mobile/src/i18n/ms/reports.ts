@@ -125,7 +125,6 @@ export const reports = {
     photosHint: 'Hingga {{limit}} foto. Yang pertama untuk poster, jadi tunjukkan seluruh badan.',
     photosError: 'Tambah sekurang-kurangnya satu foto',
     speciesError: 'Pilih jenis haiwan',
-    colours: 'Warna (hingga {{limit}})',
     name: {
       lost: 'Nama (pilihan)',
       found: 'Nama pada tag (pilihan)',

@@ -123,7 +123,6 @@ export const reports = {
     photosHint: '最多 {{limit}} 张。第一张会用在海报上，最好能看到全身。',
     photosError: '请至少添加一张照片',
     speciesError: '请选择动物种类',
-    colours: '毛色（最多 {{limit}} 种）',
     name: {
       lost: '名字（选填）',
       found: '名牌上的名字（选填）',

@@ -10,6 +10,7 @@ import { showcasesApi } from '@pulang/shared/contracts/showcases'
 import { findFocusedRoute } from '@react-navigation/native'
 import { screen } from '@testing-library/react-native'
 import { createLinkingOptions } from '@/navigation/linking'
+import { STACK_ROUTES } from '@/navigation/stack-routes'
 import { callApi } from '@/services/api-client'
 import { setUserLocation, usePreferencesStore } from '@/store/preferences-store'
 import { pressText, renderApp, signInAs } from '../../../test/render-app'
@@ -120,6 +121,8 @@ const SCREENS = [
   ['/manage/orders/:paidOrder', 'admin', 'Ship order'],
 ] as const
 
+const linking = createLinkingOptions()
+
 async function fillPlaceholder(path: string) {
   const [placeholder, sampleName] = /:(\w+)/.exec(path) ?? []
   if (!placeholder) return path
@@ -141,22 +144,31 @@ function listStringsOutsideText(node): string[] {
   return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(listStringsOutsideText)
 }
 
+function findScreenName(path: string) {
+  return findFocusedRoute(linking.getStateFromPath(path, linking.config)).name
+}
+
+function resetOnboarding() {
+  setUserLocation(usePreferencesStore.getInitialState().location)
+}
+
 test('the table has a row for every registered screen', () => {
-  const { config, getStateFromPath } = createLinkingOptions()
-  const testedNames = SCREENS.map(([path]) => findFocusedRoute(getStateFromPath(path, config)).name)
-  expect(listScreenNames(config).filter((name) => !testedNames.includes(name))).toEqual([])
+  const testedNames = SCREENS.map(([path]) => findScreenName(path))
+  expect(listScreenNames(linking.config).filter((name) => !testedNames.includes(name))).toEqual([])
 })
 
 test.each(SCREENS)('%s renders for the %s', async (path, accountName, expectedText) => {
   if (accountName !== 'visitor') await signInAs(accountName)
+  // On a first launch, onboarding lies beneath a linked screen. It renders far faster than Home.
+  if (STACK_ROUTES.some(([name]) => name === findScreenName(path))) resetOnboarding()
   renderApp(await fillPlaceholder(path))
   expect(await screen.findAllByText(expectedText)).not.toHaveLength(0)
   expect(listStringsOutsideText(screen.toJSON())).toEqual([])
 })
 
 test('onboarding replaces the tabs until a location is chosen', async () => {
+  resetOnboarding()
   renderApp('/')
-  setUserLocation(usePreferencesStore.getInitialState().location)
   await pressText('Choose a state or town')
   await pressText('Selangor')
   expect(await screen.findByText("Who's coming home with you?")).toBeOnTheScreen()
