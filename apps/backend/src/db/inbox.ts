@@ -27,8 +27,9 @@ function buildNeedsReply(adoptedAt: Sql): Sql {
 const NEEDS_REPLY = buildNeedsReply(sql`subject.adopted_at`)
 
 // A subquery rather than a join, so that only unanswered conversations read their listing.
-const NEEDS_REPLY_COUNT = sql`count(*) FILTER (
-  WHERE ${buildNeedsReply(sql`(SELECT adopted_at FROM listings WHERE id = subject_id)`)})`
+const ADOPTED_AT = sql`(
+  SELECT adopted_at FROM listings WHERE subject_type = 'listing' AND id = subject_id)`
+const NEEDS_REPLY_COUNT = sql`count(*) FILTER (WHERE ${buildNeedsReply(ADOPTED_AT)})`
 
 const CONVERSATION_QUERY = sql`
   SELECT entries.id, ${SUBJECT_COLUMNS}, ${PUBLIC_USER_JSON} AS peer,

@@ -68,6 +68,18 @@ async function planBatch(run: ImportRun, rows: ParsedRow[]): Promise<PlannedRow[
   })
 }
 
+function toListingCode({ row, listingId, problems }: PlannedRow): ListingCode {
+  const { importKey, code, photoFileNames } = row
+  // With its hash stored, a refused description would read as "edited in the app" next time.
+  const isDescriptionRefused = problems.some(
+    (problem) => problem.code === 'too_short_to_stay_published',
+  )
+  const valueHashes = isDescriptionRefused
+    ? { ...row.valueHashes, description: undefined }
+    : row.valueHashes
+  return { importKey, code, valueHashes, photoFileNames, listingId }
+}
+
 async function saveBatch(
   { transaction, ownerId, now }: ImportRun,
   plans: PlannedRow[],
@@ -85,13 +97,7 @@ async function saveBatch(
       ({ action, existing, listingId }) =>
         action !== 'skipped' && existing?.importKey !== listingId,
     )
-    .map(({ row: { importKey, code, valueHashes, photoFileNames }, listingId }): ListingCode => ({
-      importKey,
-      code,
-      valueHashes,
-      photoFileNames,
-      listingId,
-    }))
+    .map(toListingCode)
 
   await insertListings(transaction, ownerId, buildRecords('created'), now)
   await updateListings(transaction, buildRecords('updated'), now)

@@ -174,7 +174,7 @@ export const ordersApi = {
   }),
   listManagedOrders: defineEndpoint({
     method: 'get',
-    path: '/manage/orders',
+    path: '/admin/orders',
     summary: "List every buyer's orders, newest first",
     access: 'admin',
     query: orderFilterSchema.extend(pageQuerySchema.shape),
@@ -182,14 +182,14 @@ export const ordersApi = {
   }),
   countManagedOrders: defineEndpoint({
     method: 'get',
-    path: '/manage/orders/counts',
+    path: '/admin/orders/counts',
     summary: 'Count the orders that await shipping or need attention',
     access: 'admin',
     data: z.partialRecord(z.enum(ORDER_VIEWS), z.int()),
   }),
   exportOrders: defineEndpoint({
     method: 'get',
-    path: '/manage/orders.csv',
+    path: '/admin/orders.csv',
     summary: 'Export orders as CSV',
     access: 'admin',
     query: orderFilterSchema,

@@ -71,7 +71,7 @@ export const productsApi = {
   }),
   listManagedProducts: defineEndpoint({
     method: 'get',
-    path: '/manage/products',
+    path: '/admin/products',
     summary: 'List all products, including unlisted ones',
     access: 'admin',
     query: pageQuerySchema,

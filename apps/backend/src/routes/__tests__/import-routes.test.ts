@@ -11,7 +11,7 @@ import {
   LISTING_DESCRIPTION,
   publishListing,
 } from '../../../test/builders/listings'
-import { createSolidImage } from '../../../test/builders/photos'
+import { createPhotoFile, createSolidImage } from '../../../test/builders/photos'
 import type { TestUser } from '../../../test/test-server'
 
 function getListing(user: TestUser, id: string) {
@@ -261,4 +261,15 @@ describe('photos', () => {
     const { listing } = await importPet(stranger)
     await expect(addPhoto(user, listing.id)).rejects.toMatchObject({ status: 404 })
   })
+})
+
+test('a description that is too short gives the same problem on each import', async ({ user }) => {
+  const { id } = (await importPet(user)).listing
+  await user.call(importsApi.addPhoto, { params: { id }, file: await createPhotoFile() })
+  await changeListingStatus(user, id, 'available')
+  await importPet(user, { description: 'Shy.' })
+
+  const { problems } = await importPet(user, { description: 'Shy.' })
+
+  expect(problems).toMatchObject([{ code: 'too_short_to_stay_published' }])
 })
