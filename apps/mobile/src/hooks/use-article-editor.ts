@@ -46,7 +46,7 @@ export function useArticleEditor(article: ManagedArticle | undefined): ArticleEd
   const params = { id: editor.recordId }
 
   function saveArticle({ photos, ...values }: ArticleValues): void {
-    editor.save(async (baseVersion) => {
+    editor.saveRecord(async (baseVersion) => {
       const [photo] = await Promise.all(photos.map(ensurePhotoUploaded))
       const fields = { ...values, photoId: photo?.id ?? null }
       return article

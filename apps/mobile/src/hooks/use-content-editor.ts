@@ -22,7 +22,7 @@ interface ContentEditorOptions {
 interface ContentEditor {
   recordId: string
   isSaving: boolean
-  save: (sendChanges: (baseVersion?: number) => Promise<unknown>) => void
+  saveRecord: (sendChanges: (baseVersion?: number) => Promise<unknown>) => void
   sendIfConfirmed: (confirmation: Confirmation, request: Request) => Promise<void>
 }
 
@@ -50,7 +50,7 @@ export function useContentEditor({
     if (isConfirmed) write.mutate(request, { onError: showErrorToast })
   }
 
-  function save(sendChanges: (baseVersion?: number) => Promise<unknown>): void {
+  function saveRecord(sendChanges: (baseVersion?: number) => Promise<unknown>): void {
     const overwriteConfirmation = {
       title: t('learn.manage.conflictTitle'),
       message: t('learn.manage.conflictBody'),
@@ -64,5 +64,5 @@ export function useContentEditor({
     })
   }
 
-  return { recordId: base.id, isSaving: write.isPending, save, sendIfConfirmed }
+  return { recordId: base.id, isSaving: write.isPending, saveRecord, sendIfConfirmed }
 }

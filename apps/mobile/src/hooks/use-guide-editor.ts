@@ -35,7 +35,7 @@ export function useGuideEditor(guide: ManagedGuide | undefined): GuideEditor {
   const params = { id: editor.recordId }
 
   function saveGuide(fields: GuideFields): void {
-    editor.save((baseVersion) =>
+    editor.saveRecord((baseVersion) =>
       guide
         ? callApi(guidesApi.updateGuide, { params, body: { ...fields, baseVersion } })
         : callApi(guidesApi.createGuide, { body: { ...fields, ...params } }),

@@ -27,7 +27,8 @@ export function BackgroundTasks(): null {
 
   useEffect(() => {
     resumeSignIn().then((session) => {
-      if (session?.isNewUser) navigation.navigate('Profile')
+      if (session?.user.deletionRequestedAt) navigation.navigate('PendingDeletion')
+      else if (session?.isNewUser) navigation.navigate('Profile')
     }, showErrorToast)
   }, [navigation])
 

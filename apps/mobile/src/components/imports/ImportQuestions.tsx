@@ -14,7 +14,7 @@ interface ImportQuestionsProps {
   readonly onChange: (changes: ImportSettings) => void
 }
 
-/** Asks once for each thing that the file leaves open. */
+/** Asks once for each setting that the file does not determine. */
 export function ImportQuestions({ preview, onChange }: ImportQuestionsProps): JSX.Element | null {
   const { t } = useTranslation()
   const { settings } = preview

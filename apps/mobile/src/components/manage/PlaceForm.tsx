@@ -1,15 +1,10 @@
 import type { Place } from '@pulang/shared/contracts/places'
 import { KNOWN_SERVICES, PLACE_LIMITS, PLACE_TYPES } from '@pulang/shared/rules/places'
-import { StackActions, useNavigation } from '@react-navigation/native'
 import Trash2 from 'lucide-react-native/icons/trash-2'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { useCreatePlace, useDeletePlace, useUpdatePlace } from '@/hooks/api/use-places'
-import { useDiscardGuard } from '@/hooks/use-discard-guard'
-import { usePlaceForm } from '@/hooks/use-place-form'
-import { generateId } from '@/lib/id'
-import { confirmDeletion, showToast } from '@/store/overlay-store'
+import { usePlaceEditor } from '@/hooks/use-place-editor'
 import { formatService } from '../directory/place-appearance'
 import { MultiChoiceField } from '../form/ChoiceField'
 import { FormChoiceField } from '../form/FormChoiceField'
@@ -23,40 +18,10 @@ import { PlaceLocationFields } from './PlaceLocationFields'
 /** Edits `place`, or adds a place when it is absent. */
 export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const [id] = useState(() => place?.id ?? generateId())
-  const [baseVersion] = useState(place?.version)
-  const form = usePlaceForm(place)
+  const { form, isSaving, savePlace, deletePlace } = usePlaceEditor(place)
   const { control } = form
-  const leaveWithoutPrompt = useDiscardGuard(form.formState.isDirty)
-  const createPlace = useCreatePlace()
-  const updatePlace = useUpdatePlace()
-  const deletePlace = useDeletePlace()
   const services = [...new Set([...KNOWN_SERVICES, ...(place?.services ?? [])])]
 
-  const savePlace = form.handleSubmit(({ coordinates, ...otherFields }) => {
-    const fields = { ...otherFields, ...coordinates }
-    const onSuccess = (): void => {
-      showToast(t('common.saved'))
-      leaveWithoutPrompt(navigation.goBack)
-    }
-    if (place)
-      updatePlace.mutate({ params: { id }, body: { ...fields, baseVersion } }, { onSuccess })
-    else createPlace.mutate({ body: { ...fields, id } }, { onSuccess })
-  })
-
-  async function handleDelete(): Promise<void> {
-    const isConfirmed = await confirmDeletion(
-      t('manage.places.deleteTitle'),
-      t('manage.places.deleteBody'),
-    )
-    const returnToList = (): void => navigation.dispatch(StackActions.popTo('ManagePlaces'))
-    if (isConfirmed) {
-      deletePlace.mutate({ params: { id } }, { onSuccess: () => leaveWithoutPrompt(returnToList) })
-    }
-  }
-
-  const isSaving = createPlace.isPending || updatePlace.isPending
   return (
     <ScrollScreen
       title={t(place ? 'manage.places.edit' : 'manage.places.add')}
@@ -101,8 +66,7 @@ export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
           variant="danger"
           icon={Trash2}
           label={t('manage.places.delete')}
-          loading={deletePlace.isPending}
-          onPress={handleDelete}
+          onPress={deletePlace}
         />
       )}
     </ScrollScreen>

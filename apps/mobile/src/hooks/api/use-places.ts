@@ -3,16 +3,13 @@ import { placesApi, type Place, type PlacePinsQuery } from '@pulang/shared/contr
 import type { StateName } from '@pulang/shared/geo/states'
 import { useNavigation } from '@react-navigation/native'
 import { buildQueryKey, queryClient } from '@/services/query-client'
-import {
-  useApiMutation,
-  useApiPages,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-  type PagedQuery,
-} from './use-api'
+import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from './use-api'
 
-const PLACE_LIST_ENDPOINTS = [placesApi.listPlaces, placesApi.listPlacePins]
+export const PLACE_READ_ENDPOINTS = [
+  placesApi.listPlaces,
+  placesApi.listPlacePins,
+  placesApi.getPlace,
+]
 
 export function usePlaces(
   query: EndpointInput<typeof placesApi.listPlaces>['query'],
@@ -53,19 +50,4 @@ export function useHoursPreview(
 ): ApiQuery<typeof placesApi.previewHours> {
   const options = { enabled: hours !== '', keepsPreviousData: true }
   return useApiQuery(placesApi.previewHours, { query: { hours, state } }, options)
-}
-
-export function useCreatePlace(): ApiMutation<typeof placesApi.createPlace> {
-  return useApiMutation(placesApi.createPlace, { invalidates: PLACE_LIST_ENDPOINTS })
-}
-
-export function useUpdatePlace(): ApiMutation<typeof placesApi.updatePlace> {
-  return useApiMutation(placesApi.updatePlace, {
-    invalidates: PLACE_LIST_ENDPOINTS,
-    onSuccess: cachePlace,
-  })
-}
-
-export function useDeletePlace(): ApiMutation<typeof placesApi.deletePlace> {
-  return useApiMutation(placesApi.deletePlace, { invalidates: PLACE_LIST_ENDPOINTS })
 }

@@ -15,7 +15,7 @@ import { ScrollScreen } from '@/components/ui/Screen'
 import { useRequestDeletion } from '@/hooks/api/use-privacy'
 import { formatErasureDate } from '@/lib/erasure-date'
 import type { ScreenProps } from '@/lib/navigation'
-import { requestConfirmation, showToast } from '@/store/overlay-store'
+import { confirmDeletion, showToast } from '@/store/overlay-store'
 
 const CONSEQUENCES = [
   { name: 'hiding', icon: EyeOff, tone: 'warning' },
@@ -32,13 +32,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     showToast(t('trust.deletion.requested', schedule))
   })
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('trust.deletion.confirmTitle'),
-      message: t('trust.deletion.confirmBody', schedule),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    })
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('trust.deletion.confirmTitle'),
+      t('trust.deletion.confirmBody', schedule),
+    )
     if (isConfirmed) requestDeletion.mutate()
   }
 
@@ -50,7 +48,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           variant="danger"
           label={t('trust.deletion.action')}
           loading={requestDeletion.isPending}
-          onPress={confirmDeletion}
+          onPress={handleDelete}
         />
       }
     >

@@ -12,12 +12,12 @@ import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { Section } from '@/components/ui/Section'
+import { useCreateOrder } from '@/hooks/api/use-create-order'
 import { useOwnOrders } from '@/hooks/api/use-orders'
 import { useCart } from '@/hooks/use-cart'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { usePaymentPage } from '@/hooks/use-payment-page'
-import { usePlaceOrder } from '@/hooks/use-place-order'
 import { useZodForm } from '@/hooks/use-zod-form'
 import type { ScreenProps } from '@/lib/navigation'
 import { translateError } from '@/lib/request-error'
@@ -37,7 +37,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): JSX.Ele
   const { t } = useTranslation()
   const cart = useCart()
   const isOnline = useIsOnline()
-  const placeOrder = usePlaceOrder()
+  const createOrder = useCreateOrder()
   const { openPaymentPage } = usePaymentPage()
   const { control, handleSubmit, formState, reset } = useZodForm(checkoutSchema, EMPTY_VALUES)
   const { isDirty } = formState
@@ -60,11 +60,11 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): JSX.Ele
       expectedTotalSen: cart.totalSen,
       receiptEmail: receiptEmail || undefined,
     }
-    placeOrder.mutate(request, { onSuccess: startPayment })
+    createOrder.mutate(request, { onSuccess: startPayment })
   })
 
   // An error about an earlier total no longer applies once the buyer has accepted the changes.
-  const error = placeOrder.variables?.expectedTotalSen === cart.totalSen && placeOrder.error
+  const error = createOrder.variables?.expectedTotalSen === cart.totalSen && createOrder.error
   const footer = !cart.isEmpty && (
     <CheckoutGate cart={cart}>
       {!isOnline && <Notice message={t('shop.checkout.offline')} />}
@@ -73,7 +73,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): JSX.Ele
         icon={Lock}
         label={t('shop.checkout.pay', { amount: formatRinggit(cart.totalSen) })}
         disabled={!isOnline}
-        loading={placeOrder.isPending}
+        loading={createOrder.isPending}
         onPress={submitOrder}
       />
     </CheckoutGate>

@@ -7,10 +7,10 @@ import { getErrorCode } from '@/lib/request-error'
 import { callApi } from '@/services/api-client'
 import { getBrowserReturnUri } from '@/services/browser-return'
 import { trackOrder } from '@/store/cart-store'
-import { invalidateShop, storeOrder } from './api/use-orders'
+import { invalidateShop, storeOrder } from './use-orders'
 
 /** An identical request reuses its order id, so a retry or a double tap places one order. */
-export function usePlaceOrder(): UseMutationResult<Order, Error, OrderRequest> {
+export function useCreateOrder(): UseMutationResult<Order, Error, OrderRequest> {
   const orderIdsByRequest = useRef(new Map<string, string>())
   // While this screen is covered, the buyer may pay or cancel the order whose response was lost.
   useFocusEffect(useCallback(() => orderIdsByRequest.current.clear(), []))
