@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { text as readText } from 'node:stream/consumers'
 import { parseEnv, promisify } from 'node:util'
+import { chromium } from '@playwright/test'
 import { publishListing } from '@pulang/backend/test/builders/listings'
 import { readFixture, uploadPhoto } from '@pulang/backend/test/builders/photos'
 import { createReport } from '@pulang/backend/test/builders/reports'
@@ -19,7 +20,8 @@ import { capabilitiesApi } from '@pulang/shared/contracts/capabilities'
 import { importsApi } from '@pulang/shared/contracts/imports'
 import getPort from 'get-port'
 import { SMTPServer } from 'smtp-server'
-import { beforeAll, expect, test, vi } from 'vitest'
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest'
+import { findChromium } from '../../scripts/chromium'
 import { buildRelease } from './build-release'
 
 const START_TIMEOUT_MS = 120_000
@@ -147,6 +149,17 @@ test('a deep link serves the web app and its scripts', async () => {
     const { headers } = await fetch(`${serverUrl}${scriptPath}`, { method: 'HEAD' })
     expect(headers.get('Content-Type')).toContain('javascript')
   }
+})
+
+test('the web app starts in Chromium', async () => {
+  const browser = await chromium.launch({ executablePath: findChromium() })
+  onTestFinished(() => browser.close())
+  const page = await browser.newPage({ locale: 'en' })
+
+  await page.goto(serverUrl)
+  await page.getByRole('heading', { name: 'Help them come home' }).waitFor()
+
+  expect(await page.pageErrors()).toEqual([])
 })
 
 test('the development outbox is not served', async () => {

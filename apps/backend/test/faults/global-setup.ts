@@ -1,1 +1,1 @@
-export { buildServer as setup } from '../../bundler'
+export { buildServer as default } from '../../bundler'

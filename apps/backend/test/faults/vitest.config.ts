@@ -2,8 +2,8 @@ import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
   test: {
-    include: ['apps/backend/test/faults/*.test.ts'],
-    globalSetup: 'apps/backend/test/faults/global-setup.ts',
+    root: import.meta.dirname,
+    globalSetup: './global-setup.ts',
     maxWorkers: 2,
     testTimeout: 90_000,
     hookTimeout: 90_000,

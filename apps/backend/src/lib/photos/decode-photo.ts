@@ -1,4 +1,5 @@
 import { MAX_PHOTO_EDGE } from '@pulang/shared/rules/photos'
+import pLimit from 'p-limit'
 import { Piscina } from 'piscina'
 import sharp, { type Sharp } from 'sharp'
 import { resolveWorkerPath } from '../../paths'
@@ -18,21 +19,31 @@ const heicPool = new Piscina<Uint8Array, RgbaImage>({
   idleTimeout: 2000,
 })
 
-async function openImage(content: Buffer): Promise<Sharp> {
+// HEIC and progressive files cannot be streamed: each takes up to 800 MB while it is decoded.
+const decodeSerially = pLimit(1)
+
+async function readAcceptedHeader(
+  content: Buffer,
+): Promise<{ isHeic: boolean; isProgressive: boolean }> {
   const header = await sharp(content, { limitInputPixels: false }).metadata()
   const isHeic = header.format === 'heif' && header.compression === 'hevc'
   if (!isHeic && header.format !== 'jpeg' && header.format !== 'png') {
     throw new ApiError('PHOTO_UNREADABLE')
   }
-  if (header.width * header.height > MAX_INPUT_PIXELS) throw new ApiError('PHOTO_TOO_MANY_PIXELS')
-  // Some phone cameras write JPEGs that raise decoder warnings but display correctly.
-  if (!isHeic) return sharp(content, { autoOrient: true, failOn: 'truncated' })
-
-  if (header.width * header.height > MAX_HEIC_PIXELS) {
+  const pixelCount = header.width * header.height
+  if (pixelCount > MAX_INPUT_PIXELS) throw new ApiError('PHOTO_TOO_MANY_PIXELS')
+  if (isHeic && pixelCount > MAX_HEIC_PIXELS) {
     throw new ApiError('PHOTO_TOO_MANY_PIXELS', {
       message: 'The HEIC photo exceeds 25 megapixels.',
     })
   }
+  return { isHeic, isProgressive: header.isProgressive }
+}
+
+async function openImage(content: Buffer, isHeic: boolean): Promise<Sharp> {
+  // Some phone cameras write JPEGs that raise decoder warnings but display correctly.
+  if (!isHeic) return sharp(content, { autoOrient: true, failOn: 'truncated' })
+
   const { data, width, height } = await heicPool.run(content)
   return sharp(data, { raw: { width, height, channels: 4 } })
 }
@@ -50,9 +61,13 @@ export async function shrinkToPixels(image: Sharp, maxEdge: number): Promise<Sha
 /** Returns upright, opaque sRGB pixels with no metadata. The format is judged by content. */
 export async function decodePhoto(content: Buffer): Promise<Sharp> {
   try {
-    const image = await openImage(content)
-    const opaqueImage = image.flatten({ background: 'white' }).toColourspace('srgb')
-    return await shrinkToPixels(opaqueImage, MAX_PHOTO_EDGE)
+    const { isHeic, isProgressive } = await readAcceptedHeader(content)
+    const decodePixels = async (): Promise<Sharp> => {
+      const image = await openImage(content, isHeic)
+      const opaqueImage = image.flatten({ background: 'white' }).toColourspace('srgb')
+      return shrinkToPixels(opaqueImage, MAX_PHOTO_EDGE)
+    }
+    return await (isHeic || isProgressive ? decodeSerially(decodePixels) : decodePixels())
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError('PHOTO_UNREADABLE')
   }
