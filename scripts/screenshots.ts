@@ -14,9 +14,9 @@ const VIEWPORT = { width: 390, height: 820 }
 const SCALE = 1.5
 const CORNER_RADIUS = 36
 
-// Evaluated in the page. Images outside the viewport are lazy and may never load.
+// Evaluated in the page. Images are lazy, so one that is not on screen may never load.
 const DECODE_VISIBLE_IMAGES = `Promise.all([...document.images]
-  .filter((image) => image.x < innerWidth && image.y < innerHeight)
+  .filter((image) => image.checkVisibility() && image.x < innerWidth && image.y < innerHeight)
   .map((image) => image.decode()))`
 
 const LOCATION = {

@@ -22,7 +22,7 @@ export const translateDeletion = createTranslator({
   ms: {
     title: 'Padam akaun Pulang anda',
     hiding:
-      'Senarai, laporan dan profil pameran anda disembunyikan serta-merta, dan anda dilog keluar pada semua peranti.',
+      'Iklan, laporan dan profil pameran anda disembunyikan serta-merta, dan anda dilog keluar pada semua peranti.',
     erasure:
       'Selepas {{deletionWaitDays}} hari, kami memadam akaun, foto, perbualan dan pemberitahuan anda secara kekal.',
     orders:

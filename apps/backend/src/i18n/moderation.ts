@@ -29,7 +29,7 @@ export const translateModeration = createTranslator({
     'reason.abuse': 'Sebab: penderaan atau kekejaman.',
     'reason.outside_malaysia': 'Sebab: haiwan tidak berada di Malaysia.',
     'reason.other': 'Sebab: pelanggaran lain terhadap terma kami.',
-    namedListing: 'Senarai anda untuk {{name}}',
+    namedListing: 'Iklan anda untuk {{name}}',
     report: 'Laporan hilang dan jumpa anda',
     autoHideTitle: '{{item}} disembunyikan untuk semakan',
     autoHideBody: 'Beberapa orang telah membuat aduan. {{reason}} Moderator akan menyemaknya.',
@@ -43,7 +43,7 @@ export const translateModeration = createTranslator({
     unverifyBody: 'Jika ini satu kesilapan, hubungi {{contactEmail}}.',
     queueTitle: 'Ada yang perlu anda semak',
     queueBody: 'Item baharu sedang menunggu dalam Senarai Semakan.',
-    queueHiddenBody: 'Satu senarai disembunyikan secara automatik sehingga ia disemak.',
+    queueHiddenBody: 'Satu iklan disembunyikan secara automatik sehingga ia disemak.',
   },
   zh: {
     'reason.scam': '原因：诈骗。',

@@ -59,7 +59,7 @@ export const listingEditor = {
   saveChanges: 'Simpan perubahan',
   publish: 'Terbitkan',
   notOwner: {
-    title: 'Ini bukan senarai anda',
+    title: 'Ini bukan iklan anda',
     body: 'Log masuk dengan akaun yang menyenaraikan haiwan ini untuk menyuntingnya.',
   },
 }

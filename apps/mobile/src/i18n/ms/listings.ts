@@ -42,7 +42,7 @@ export const listings = {
     listed: 'Disenaraikan {{timeAgo}}',
     safety: 'Jumpa haiwan itu dahulu sebelum membayar apa-apa.',
     shareMessage: 'Kenali {{name}} di Pulang',
-    edit: 'Sunting senarai',
+    edit: 'Sunting iklan',
   },
   favourites: {
     title: 'Kegemaran',

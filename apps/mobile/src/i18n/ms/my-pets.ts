@@ -34,7 +34,7 @@ export const myPets = {
   },
   hiddenShort: 'Disembunyikan untuk semakan. Hanya anda boleh melihatnya.',
   hiddenLong:
-    'Senarai ini telah dilaporkan dan disembunyikan. Hanya anda boleh melihatnya, dan ia tidak boleh diubah melainkan moderator memulihkannya.',
+    'Iklan ini telah dilaporkan dan disembunyikan. Hanya anda boleh melihatnya, dan ia tidak boleh diubah melainkan moderator memulihkannya.',
   actions: {
     open: 'Urus {{name}}',
     manage: 'Urus',
@@ -56,9 +56,9 @@ export const myPets = {
   notReady: '{{name}} belum sedia diterbitkan',
   archiveTitle: 'Arkibkan {{name}}?',
   archiveBody:
-    'Senarai yang diarkibkan tidak dapat dilihat oleh orang lain. Untuk mengembalikannya, pilih Senaraikan semula untuk membuat draf baharu.',
+    'Iklan yang diarkibkan tidak dapat dilihat oleh orang lain. Untuk mengembalikannya, pilih Senaraikan semula untuk membuat draf baharu.',
   deleteTitle: 'Padam {{name}}?',
-  deleteBody: 'Senarai ini dan fotonya akan dipadam selama-lamanya. Perbualan anda kekal.',
+  deleteBody: 'Iklan ini dan fotonya akan dipadam selama-lamanya. Perbualan anda kekal.',
   adopter: {
     title: 'Siapa yang mengadopsi {{name}}?',
     body: 'Kami akan berterima kasih kepada semua yang lain yang bertanya, dan memaklumkan bahawa {{name}} sudah ada keluarga.',
@@ -108,6 +108,6 @@ export const myPets = {
   },
   pendingStatus: 'Status baharu: {{status}}',
   queued: 'Disimpan. Ia akan dihantar apabila ada sambungan.',
-  deleted: 'Senarai dipadam',
+  deleted: 'Iklan dipadam',
   requirementList: '{{list}}, {{item}}',
 }

@@ -5,7 +5,7 @@ export const sync = {
     refused: 'Perlu perhatian',
   },
   kinds: {
-    listing: 'Senarai adopsi',
+    listing: 'Iklan adopsi',
     report: 'Laporan hilang atau jumpa',
     showcase: 'Profil haiwan',
     favourite: 'Kegemaran',

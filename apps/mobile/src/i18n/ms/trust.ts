@@ -8,12 +8,12 @@ export const trust = {
   },
   reason: 'Sebab',
   targets: {
-    listing: 'Senarai',
+    listing: 'Iklan',
     report: 'Laporan hilang dan jumpa',
     conversation: 'Perbualan',
   },
   flag: {
-    listing: 'Adukan senarai',
+    listing: 'Adukan iklan',
     report: 'Adukan siaran ini',
     conversation: 'Adukan perbualan',
     intro: 'Moderator akan menyemaknya. Identiti anda tidak didedahkan kepada penyiarnya.',
@@ -40,7 +40,7 @@ export const trust = {
     hidden: 'Disembunyikan',
     autoHidden: 'Disembunyikan secara automatik sehingga anda membuat keputusan.',
     hiddenByModerator: 'Disembunyikan oleh moderator. Hanya pemilik dan pasukan boleh melihatnya.',
-    deleted: 'Pemiliknya telah memadam senarai ini.',
+    deleted: 'Pemiliknya telah memadam iklan ini.',
     flaggedDescription: 'Keterangan semasa diadukan',
     fee: 'Bayaran: {{amount}}',
     flags: 'Sebab aduan',
@@ -71,7 +71,7 @@ export const trust = {
     search: 'Cari mengikut nama',
     hint: 'Penyelamat, pusat perlindungan dan akaun yang digantung. Cari untuk akaun lain.',
     emptyTitle: 'Tiada akaun ditemui',
-    emptyBody: 'Cuba sebahagian nama seperti yang tertera pada senarai mereka.',
+    emptyBody: 'Cuba sebahagian nama seperti yang tertera pada iklan mereka.',
   },
   standing: {
     title: 'Sejarah akaun',
@@ -125,7 +125,7 @@ export const trust = {
     },
     report: {
       title: 'Adukan atau sekat',
-      body: 'Anda boleh mengadukan mana-mana senarai atau perbualan. Mereka tidak akan diberitahu siapa pengadunya.',
+      body: 'Anda boleh mengadukan mana-mana iklan atau perbualan. Mereka tidak akan diberitahu siapa pengadunya.',
     },
   },
   privacy: {
@@ -140,7 +140,7 @@ export const trust = {
     intro:
       'Fail ini mengandungi perbualan, alamat dan titik peta tepat anda. Simpan di tempat yang selamat.',
     records: 'Akaun dan aktiviti',
-    recordsHint: 'Senarai, laporan, perbualan, pesanan dan tetapan, dalam fail JSON',
+    recordsHint: 'Iklan, laporan, perbualan, pesanan dan tetapan, dalam fail JSON',
     photos: 'Foto',
     photoPart: 'Foto, bahagian {{part}} daripada {{partCount}}',
     photosHint: 'Saiz penuh, dalam fail ZIP',
@@ -148,7 +148,7 @@ export const trust = {
   deletion: {
     hiding: {
       title: 'Disembunyikan serta-merta',
-      body: 'Senarai, laporan dan profil pameran anda tidak lagi dipaparkan, dan anda dilog keluar pada semua peranti.',
+      body: 'Iklan, laporan dan profil pameran anda tidak lagi dipaparkan, dan anda dilog keluar pada semua peranti.',
     },
     wait: {
       title: '{{days}} hari untuk berubah fikiran',
