@@ -21,6 +21,17 @@ export function openDirections({ name, lat, lng }: Pick<Place, 'name' | 'lat' | 
   )
 }
 
+export function openMapSearch(searchText: string): void {
+  const query = encodeURIComponent(searchText)
+  openLink(
+    Platform.select({
+      ios: `https://maps.apple.com/?q=${query}`,
+      android: `geo:0,0?q=${query}`,
+      default: `https://www.google.com/maps/search/?api=1&query=${query}`,
+    }),
+  )
+}
+
 export function openOsmCopyright(): void {
   openLink(`${OPENSTREETMAP_URL}/copyright`)
 }

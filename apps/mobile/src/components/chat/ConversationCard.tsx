@@ -64,13 +64,13 @@ export function ConversationCard({
     >
       {(showsSubject || needsReply) && (
         <Text variant="small" numberOfLines={1}>
-          {showsSubject && formatSubjectName(subject)}
-          {showsSubject && needsReply && ' · '}
           {needsReply && (
             <Text variant="small" tone="warning">
               {t('chat.inbox.needsReply')}
             </Text>
           )}
+          {showsSubject && needsReply && ' · '}
+          {showsSubject && formatSubjectName(subject)}
         </Text>
       )}
       <MessagePreview conversation={conversation} />

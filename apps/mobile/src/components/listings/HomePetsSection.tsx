@@ -36,6 +36,7 @@ export function HomePetsSection(): JSX.Element {
       action={{ label: t('listings.browse.all'), onPress: openBrowse }}
     >
       <QueryView
+        isInline
         query={query}
         skeleton={<PetGridSkeleton rowCount={1} columnCount={columnCount} />}
       >

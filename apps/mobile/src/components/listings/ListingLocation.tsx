@@ -11,6 +11,7 @@ import { Text } from '../ui/Text'
 
 // A listing's point is the centre of a 2 km cell, so smaller distances carry no information.
 const NEARBY_KM = 2
+const NO_BREAK_SPACE = '\u00A0'
 
 interface ListingLocationProps {
   readonly listing: ListingCard
@@ -29,7 +30,10 @@ export function ListingLocation({ listing, compact }: ListingLocationProps): JSX
     <Row gap="xs">
       <Icon source={MapPin} tone="secondary" size={compact ? 12 : 16} />
       <Text variant={compact ? 'caption' : 'small'} tone="secondary">
-        {joinFacts([locality, userLocation.source !== 'default' && distance])}
+        {joinFacts([
+          locality,
+          userLocation.source !== 'default' && distance.replace(' ', NO_BREAK_SPACE),
+        ])}
       </Text>
     </Row>
   )

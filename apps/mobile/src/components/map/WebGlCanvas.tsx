@@ -3,6 +3,7 @@ import type { Feature, FeatureCollection } from 'geojson'
 import { useEffect, useEffectEvent, useRef, useState, type JSX } from 'react'
 import { createPortal } from 'react-dom'
 import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import type { MapCanvasProps, MapMarker } from '@/gateways/map'
 import { useColors } from '@/theme/theme'
 import { AREA_FILL_OPACITY, AREA_LINE_WIDTH } from './map-geometry'
@@ -131,6 +132,13 @@ export function WebGlCanvas<Map extends WebGlMap>(props: WebGlCanvasProps<Map>):
   return (
     <>
       <div ref={containerRef} aria-busy={!loadedMap} style={{ flex: 1 }} />
+      {!loadedMap && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={areaColor}
+          style={styles.spinner}
+        />
+      )}
       {loadedMap &&
         markers.map((marker) => (
           <MarkerPortal key={marker.id} map={loadedMap} Marker={Marker} {...marker} />
@@ -138,3 +146,7 @@ export function WebGlCanvas<Map extends WebGlMap>(props: WebGlCanvasProps<Map>):
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+})

@@ -42,6 +42,7 @@ export function HomeReportsSection(): JSX.Element {
       action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('LostFound') }}
     >
       <QueryView
+        isInline
         query={query}
         skeleton={<PetGridSkeleton rowCount={1} columnCount={columnCount} />}
       >

@@ -52,6 +52,21 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
   )
 }
 
+/** `QueryFallback` for one section of a screen, where a picture would push the others away. */
+function InlineFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+  const { t } = useTranslation()
+  const isOnline = useIsOnline()
+  if (!isOnline) return <Notice message={t('common.offlineBody')} />
+  if (!query.error) return skeleton
+  return (
+    <Notice
+      tone="warning"
+      message={translateError(query.error)}
+      action={{ label: t('common.retry'), onPress: query.refetch }}
+    />
+  )
+}
+
 /** Shown above cached data when refreshing it fails or is slow. */
 export function StaleDataNotice({ query }: { readonly query: QueryState }): JSX.Element | null {
   const { t } = useTranslation()
@@ -71,16 +86,19 @@ export function StaleDataNotice({ query }: { readonly query: QueryState }): JSX.
 interface QueryViewProps<Data> {
   readonly query: QueryState<Data>
   readonly skeleton?: ReactNode
+  readonly isInline?: boolean
   readonly children: (data: Data) => ReactNode
 }
 
 export function QueryView<Data>({
   query,
   skeleton = <DetailSkeleton />,
+  isInline,
   children,
 }: QueryViewProps<Data>): JSX.Element {
   const data = getVisibleData(query)
-  if (data === undefined) return <QueryFallback query={query} skeleton={skeleton} />
+  const Fallback = isInline ? InlineFallback : QueryFallback
+  if (data === undefined) return <Fallback query={query} skeleton={skeleton} />
   return (
     <>
       <StaleDataNotice query={query} />

@@ -39,6 +39,7 @@ export const directory = {
   },
   nearestVet: {
     title: 'Nearest open vet',
+    searchMaps: 'Search in your maps app',
     callAhead: 'Call as you leave, so they can get ready.',
     noneOpen:
       'We know of no vet that is open right now. Call the nearest ones: some answer after hours.',

@@ -5,7 +5,7 @@ export const reports = {
     zoomOut: 'Zoom out',
     cluster: '{{total}} pins here',
     near: 'Near {{place}}',
-    tapHint: 'Tap the map to move the pin',
+    tapHint: 'Tap the map to set the pin',
     locating: 'Finding you…',
     chooseTown: 'Choose a town',
   },

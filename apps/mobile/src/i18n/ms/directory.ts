@@ -40,6 +40,7 @@ export const directory = {
   },
   nearestVet: {
     title: 'Klinik buka terdekat',
+    searchMaps: 'Cari dalam aplikasi peta',
     callAhead: 'Telefon sebelum bertolak supaya mereka boleh bersedia.',
     noneOpen:
       'Tiada klinik yang diketahui buka sekarang. Telefon yang terdekat: ada yang menjawab di luar waktu operasi.',

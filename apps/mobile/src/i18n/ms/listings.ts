@@ -9,7 +9,7 @@ export const listings = {
   browse: {
     title: 'Adopsi',
     all: 'Lihat semua',
-    search: 'Cari nama, baka atau bandar',
+    search: 'Cari nama, baka, bandar',
     filters: 'Penapis',
     clearFilters: 'Kosongkan penapis',
     showPets: 'Tunjukkan haiwan',

@@ -5,7 +5,7 @@ export const reports = {
     zoomOut: 'Zum keluar',
     cluster: '{{total}} pin di sini',
     near: 'Berhampiran {{place}}',
-    tapHint: 'Ketik peta untuk alih pin',
+    tapHint: 'Ketik peta untuk letak pin',
     locating: 'Mencari lokasi…',
     chooseTown: 'Pilih bandar',
   },

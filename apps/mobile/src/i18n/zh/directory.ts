@@ -39,6 +39,7 @@ export const directory = {
   },
   nearestVet: {
     title: '最近营业的兽医',
+    searchMaps: '在地图应用中搜索',
     callAhead: '出发时先致电，让诊所做好准备。',
     noneOpen: '目前没有已知在营业的兽医。请致电最近的几家，有些在非营业时间也会接听。',
     possiblyOpen: '就在附近，可能有营业',

@@ -5,7 +5,7 @@ export const reports = {
     zoomOut: '缩小',
     cluster: '这里有 {{total}} 个标记',
     near: '{{place}} 附近',
-    tapHint: '点按地图可移动标记',
+    tapHint: '点按地图以放置标记',
     locating: '正在定位…',
     chooseTown: '选择城镇',
   },
