@@ -57,7 +57,7 @@ async function expectNoSeriousViolations(page: Page, pageName: string) {
 
 test('every registered screen has a path to audit', async () => {
   const auditedScreens = Object.values(SCREEN_PATHS).flatMap((paths) => Object.keys(paths))
-  expect(auditedScreens.sort()).toEqual((await listRegisteredScreens()).sort())
+  expect(auditedScreens.sort()).toEqual([...(await listRegisteredScreens()), 'NotFound'].sort())
 })
 
 for (const viewer of Object.keys(SCREEN_PATHS) as Viewer[]) {
