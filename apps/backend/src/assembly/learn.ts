@@ -13,7 +13,7 @@ import { StickerService } from '../services/sticker-service'
 import type { Core, Feature } from './feature'
 
 // A browser shows a cached picture offline only while it is fresh.
-const PICTURE_CACHING = { maxAge: '90d' }
+const PICTURE_OPTIONS = { maxAge: '90d', fallthrough: false }
 
 export function assembleLearn({ context, photos }: Core): Feature {
   const guides = new GuideService(context)
@@ -26,8 +26,8 @@ export function assembleLearn({ context, photos }: Core): Feature {
     ],
     routers: [
       Router()
-        .use(GUIDE_PICTURES_PATH, express.static(GUIDE_PICTURES_DIRECTORY, PICTURE_CACHING))
-        .use(STICKERS_PATH, express.static(STICKERS_DIRECTORY, PICTURE_CACHING)),
+        .use(GUIDE_PICTURES_PATH, express.static(GUIDE_PICTURES_DIRECTORY, PICTURE_OPTIONS))
+        .use(STICKERS_PATH, express.static(STICKERS_DIRECTORY, PICTURE_OPTIONS)),
     ],
     jobs: [defineScheduledJob('refresh_feeds', '17 * * * *', () => feeds.refreshEnabledFeeds())],
     start: () => guides.loadBundledGuides(),

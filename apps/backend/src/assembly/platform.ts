@@ -17,7 +17,10 @@ export function assemblePlatform({ context, photos }: Core): Feature {
     routers: [
       createMediaRouter(photos),
       createAppLinksRouter(context.settings),
-      Router().use('/brand', express.static(resolveContentPath('brand'), { maxAge: '1h' })),
+      Router().use(
+        '/brand',
+        express.static(resolveContentPath('brand'), { maxAge: '1h', fallthrough: false }),
+      ),
     ],
   }
 }

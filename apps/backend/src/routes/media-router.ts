@@ -7,8 +7,8 @@ import type { PhotoService } from '../services/photo-service'
 
 const FILE_NAMES: string[] = [...Object.values(PHOTO_FILE_NAMES), LINK_PREVIEW.fileName]
 
-// Shared caches revalidate hourly, so a hidden photo leaves them; devices keep their copy.
-const PUBLIC_CACHE_CONTROL = 'public, max-age=31536000, s-maxage=3600, immutable'
+// Shared caches revalidate on every request, so hiding takes effect at once; devices keep their copy.
+const PUBLIC_CACHE_CONTROL = 'public, max-age=31536000, s-maxage=0, immutable'
 const PRIVATE_CACHE_CONTROL = 'private, max-age=31536000, immutable'
 
 export function createMediaRouter(photos: PhotoService): Router {

@@ -61,5 +61,7 @@ export const account = {
     orders: 'Orders',
     account: 'Account and safety',
   },
+  dataCredits:
+    'Data from GeoNames (CC BY 4.0), © OpenStreetMap contributors (ODbL) and date-holidays (CC BY-SA 4.0).',
   signOut: 'Sign out',
 }

@@ -61,5 +61,7 @@ export const account = {
     orders: 'Pesanan',
     account: 'Akaun dan keselamatan',
   },
+  dataCredits:
+    'Data daripada GeoNames (CC BY 4.0), © penyumbang OpenStreetMap (ODbL) dan date-holidays (CC BY-SA 4.0).',
   signOut: 'Log keluar',
 }

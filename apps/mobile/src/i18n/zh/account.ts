@@ -60,5 +60,7 @@ export const account = {
     orders: '订单',
     account: '账户与安全',
   },
+  dataCredits:
+    '数据来源：GeoNames（CC BY 4.0）、© OpenStreetMap 贡献者（ODbL）及 date-holidays（CC BY-SA 4.0）。',
   signOut: '退出登录',
 }

@@ -180,6 +180,9 @@ export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account
           onPress={signOut.mutate}
         />
       )}
+      <Text variant="caption" tone="secondary" centered>
+        {t('account.dataCredits')}
+      </Text>
     </ScrollScreen>
   )
 }
