@@ -69,7 +69,7 @@ describe('browser sessions', () => {
       url: await completeSignInPage(url),
     }))
     await startSignIn()
-    expect(await screen.findByText('Your name')).toBeOnTheScreen()
+    expect(await screen.findByLabelText('Your name')).toBeOnTheScreen()
   })
 
   test('a sign-in completes although the app was killed meanwhile', async () => {
@@ -83,7 +83,7 @@ describe('browser sessions', () => {
     screen.unmount()
 
     renderApp(await completeSignInPage(pageUrl))
-    expect(await screen.findByText('Your name')).toBeOnTheScreen()
+    expect(await screen.findByLabelText('Your name')).toBeOnTheScreen()
     close({ type: 'dismiss' })
   })
 
