@@ -44,5 +44,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/global-setup.js',
   globalTeardown: '<rootDir>/test/global-teardown.js',
   maxWorkers: 2,
+  // Restarts a worker with a large heap, which may miss the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 120_000,
 }
