@@ -17,8 +17,14 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ]
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$'
+
 function defineProject(platform, extensions) {
   const preset = require(`jest-expo/${platform}/jest-preset`)
+  const [, babelOptions] = preset.transform[SCRIPT_PATTERN]
+  // Metro handles import() itself, whereas Jest needs it rewritten to require().
+  const plugins = [require.resolve('@babel/plugin-transform-dynamic-import')]
+  const transformer = ['babel-jest', { ...babelOptions, plugins }]
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -28,7 +34,7 @@ function defineProject(platform, extensions) {
       '<rootDir>/test/setup.ts',
       '<rootDir>/../../packages/shared/test/seed-properties.ts',
     ],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPT_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
