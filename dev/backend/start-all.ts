@@ -21,9 +21,11 @@ async function waitUntilReachable(url: string): Promise<void> {
 const publicHost = environment.DEV_HOST || findLanAddress()
 const server = await startDevServer(publicHost).catch(exitWithError)
 
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli')
+const appDirectory = path.join(import.meta.dirname, '../mobile')
+const requireFromApp = createRequire(path.join(appDirectory, 'package.json'))
+const expoCli = requireFromApp.resolve('expo/bin/cli')
 const expo = spawn(process.execPath, [expoCli, 'start', '--port', APP_PORT], {
-  cwd: path.join(import.meta.dirname, '../mobile'),
+  cwd: appDirectory,
   stdio: 'inherit',
   env: {
     // The development server needs no Expo account or hosted service.
