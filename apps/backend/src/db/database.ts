@@ -47,14 +47,8 @@ export class Queryable {
     private readonly preparedConnection = connection,
   ) {}
 
-  async queryRows<Row>(query: Sql, { prepared }: QueryOptions = {}): Promise<Row[]> {
-    const { text, values } = query
-    const name = prepared ? getStatementName(text) : undefined
-    const connection = prepared ? this.preparedConnection : this.connection
-    const result = await connection
-      .query<unknown[]>({ name, text, values, rowMode: 'array' })
-      .catch(rethrowDriverError)
-    return buildRows<Row>(result)
+  async queryRows<Row>(query: Sql, options?: QueryOptions): Promise<Row[]> {
+    return buildRows<Row>(await this.sendQuery(query, options))
   }
 
   async queryOptional<Row>(query: Sql, options?: QueryOptions): Promise<Row | undefined> {
@@ -69,9 +63,20 @@ export class Queryable {
   }
 
   /** Returns the number of affected rows. */
-  async execute({ text, values }: Sql): Promise<number> {
-    const result = await this.connection.query(text, values).catch(rethrowDriverError)
-    return result.rowCount ?? 0
+  async execute(query: Sql, options?: QueryOptions): Promise<number> {
+    const { rowCount } = await this.sendQuery(query, options)
+    return rowCount ?? 0
+  }
+
+  private sendQuery(
+    { text, values }: Sql,
+    { prepared }: QueryOptions = {},
+  ): Promise<pg.QueryArrayResult<unknown[]>> {
+    const name = prepared ? getStatementName(text) : undefined
+    const connection = prepared ? this.preparedConnection : this.connection
+    return connection
+      .query<unknown[]>({ name, text, values, rowMode: 'array' })
+      .catch(rethrowDriverError)
   }
 }
 

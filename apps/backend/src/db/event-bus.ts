@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { EventEmitter } from 'node:events'
+import { setTimeout as waitForTimeout } from 'node:timers/promises'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
 import pLimit from 'p-limit'
 import type pg from 'pg'
@@ -19,6 +20,8 @@ type BusMessage = { [Name in keyof BusEvents]: [Name, ...BusEvents[Name]] }[keyo
 
 const CHANNEL = 'pulang_events'
 const MAX_CHUNK_LENGTH = 7900 // NOTIFY payloads end at 8,000 bytes.
+// Each NOTIFY wakes every listening connection, so under load events wait to share one.
+const BATCH_INTERVAL_MS = 8
 const RECONNECT_DELAY_MS = 500
 const PEER_CHECK_INTERVAL_MS = 2000
 // Tells the other processes that this one has sent all of its events.
@@ -128,6 +131,7 @@ export class EventBus extends EventEmitter<BusEvents> {
     if (this.activeFlush || !this.client || this.pendingMessages.length === 0) return
     this.activeFlush = this.sendBatch(this.client, this.pendingMessages.splice(0))
       .catch((error: unknown) => this.logger.warn({ error }, 'event batch dropped'))
+      .then(() => waitForTimeout(BATCH_INTERVAL_MS))
       .finally(() => {
         this.activeFlush = undefined
         this.startFlush()

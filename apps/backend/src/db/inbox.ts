@@ -107,12 +107,15 @@ export function listConversationGroups(
 
 export function countUnreadMessages(
   database: Queryable,
-  userId: string,
-): Promise<{ count: number }> {
-  return database.queryOne(
+  userIds: string[],
+): Promise<{ userId: string; count: number }[]> {
+  return database.queryRows(
     sql`
-      SELECT coalesce(sum(unread_count), 0) AS count FROM inbox_entries
-      WHERE user_id = ${userId} AND unread_count > 0`,
+      SELECT reader_id AS user_id, (
+        SELECT coalesce(sum(unread_count), 0) FROM inbox_entries
+        WHERE user_id = reader_id AND unread_count > 0
+      ) AS count
+      FROM unnest(${userIds}::uuid[]) AS reader_id`,
     { prepared: true },
   )
 }

@@ -24,6 +24,7 @@ export function insertNotifications(
   texts: { locale: string; title: string; body: string }[],
   now: Date,
 ): Promise<(Notification & { userId: string })[]> {
+  // The subquery hides the array's length, which would make PostgreSQL plan each execution again.
   const query = sql`
     INSERT INTO notifications
       (user_id, source_user_id, category, collapse_key, title, body, path, created_at)
@@ -32,7 +33,7 @@ export function insertNotifications(
     FROM users
     JOIN json_to_recordset(${JSON.stringify(texts)}) AS texts (locale text, title text, body text)
       USING (locale)
-    WHERE users.id = ANY(${target.userIds}::uuid[]) AND users.is_active
+    WHERE users.id = ANY((SELECT ${target.userIds}::uuid[])::uuid[]) AND users.is_active
     ON CONFLICT (user_id, collapse_key) DO UPDATE SET
       source_user_id = excluded.source_user_id, title = excluded.title, body = excluded.body,
       path = excluded.path, created_at = excluded.created_at, is_read = false
@@ -79,9 +80,12 @@ export async function markCollapsedNotificationRead(
   userId: string,
   collapseKey: string,
 ): Promise<void> {
-  await database.execute(sql`
+  await database.execute(
+    sql`
     UPDATE notifications SET is_read = true
-    WHERE user_id = ${userId} AND collapse_key = ${collapseKey} AND NOT is_read`)
+    WHERE user_id = ${userId} AND collapse_key = ${collapseKey} AND NOT is_read`,
+    { prepared: true },
+  )
 }
 
 export async function deleteMessageNotifications(

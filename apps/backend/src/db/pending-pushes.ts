@@ -7,6 +7,7 @@ export async function insertPendingPushes(
 ): Promise<void> {
   await transaction.execute(
     sql`INSERT INTO pending_pushes SELECT unnest(${notificationIds}::uuid[])`,
+    { prepared: true },
   )
 }
 

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises'
 import type {
   Conversation,
   ConversationGroup,
@@ -18,10 +19,12 @@ import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
 import type { Actor, Context } from './context'
 import { toConversation, toConversationGroup } from './conversation-views'
 
+const COUNT_BATCH_INTERVAL_MS = 50
+
 /** A user's list of conversations, and what is unread or unanswered in it. */
 export class InboxService {
-  /** The users whose count is being queried, and whether it has changed since the query began. */
-  private readonly activeCounts = new Map<string, { isStale: boolean }>()
+  private readonly staleCountUserIds = new Set<string>()
+  private isPublishingCounts = false
 
   constructor(private readonly context: Context) {}
 
@@ -45,8 +48,9 @@ export class InboxService {
     return mapPage(page, toConversationGroup)
   }
 
-  countUnread(actor: Actor): Promise<{ count: number }> {
-    return countUnreadMessages(this.context.database, actor.id)
+  async countUnread(actor: Actor): Promise<{ count: number }> {
+    const [row] = await countUnreadMessages(this.context.database, [actor.id])
+    return { count: row?.count ?? 0 }
   }
 
   markRead(actor: Actor, conversationId: string, sequence: number): Promise<void> {
@@ -67,26 +71,28 @@ export class InboxService {
     await clearReplyExpectation(database, actor.id, conversationId)
   }
 
-  /**
-   * Sends `unread.count` in the background. One query runs per user at a time, so that a burst of
-   * messages costs few queries and an older count cannot follow a newer one.
-   */
+  /** Sends `unread.count` in the background. */
   publishUnreadCount(userId: string): void {
-    const activeCount = this.activeCounts.get(userId)
-    if (activeCount) {
-      activeCount.isStale = true
-      return
-    }
+    this.staleCountUserIds.add(userId)
+    if (!this.isPublishingCounts) void this.publishStaleCounts()
+  }
 
+  // One query runs at a time, so an older count cannot follow a newer one.
+  private async publishStaleCounts(): Promise<void> {
     const { database, eventBus, logger } = this.context
-    const state = { isStale: false }
-    this.activeCounts.set(userId, state)
-    void countUnreadMessages(database, userId)
-      .then(({ count }) => eventBus.publish('userEvent', userId, { type: 'unread.count', count }))
-      .catch((error: unknown) => logger.warn({ error }, 'unread count not published'))
-      .finally(() => {
-        this.activeCounts.delete(userId)
-        if (state.isStale) this.publishUnreadCount(userId)
-      })
+    this.isPublishingCounts = true
+    while (this.staleCountUserIds.size > 0) {
+      const userIds = [...this.staleCountUserIds]
+      this.staleCountUserIds.clear()
+      try {
+        for (const { userId, count } of await countUnreadMessages(database, userIds)) {
+          eventBus.publish('userEvent', userId, { type: 'unread.count', count })
+        }
+      } catch (error) {
+        logger.warn({ error }, 'unread counts not published')
+      }
+      await setTimeout(COUNT_BATCH_INTERVAL_MS)
+    }
+    this.isPublishingCounts = false
   }
 }
