@@ -59,7 +59,7 @@ export function listListingCandidates(
   const { x, y } = projectToMercator(report)
   return database.queryRows(sql`
     ${AVAILABLE_LISTINGS} AND species = ${report.species} AND owner_id <> ${report.ownerId}
-      AND published_at >= ${publishedSince}
+      AND published_at >= ${publishedSince} AND sort_point IS NOT NULL
     ORDER BY sort_point <-> point(${x}, ${y}) LIMIT ${rowCount}`)
 }
 
