@@ -1,13 +1,12 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
-import { useEffect, useState, type JSX } from 'react'
+import { useState, type JSX } from 'react'
 import { OverlayHost } from '@/components/shell/OverlayHost'
 import { ScreenBoundary } from '@/components/shell/ScreenBoundary'
 import type { StackParamList } from '@/lib/navigation'
 import { BackgroundTasks } from '@/providers/BackgroundTasks'
 import { createLinkingOptions } from './linking'
-import { preloadScreensOnFirstInput } from './preload-screens'
 import { STACK_ROUTES } from './stack-routes'
 import { TabNavigator } from './TabNavigator'
 
@@ -20,7 +19,6 @@ function getRecordId({ params }: { params?: object }): string | undefined {
 
 export function RootNavigator({ theme }: { readonly theme: Theme }): JSX.Element {
   const [linking] = useState(createLinkingOptions)
-  useEffect(() => preloadScreensOnFirstInput(), [])
   return (
     <NavigationContainer
       theme={theme}
