@@ -1,11 +1,11 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
-import { projectToMercator, type Point } from '@pulang/shared/geo/distance'
+import type { Point } from '@pulang/shared/geo/distance'
 import { computeBirthDayRange } from '@pulang/shared/rules/age'
 import sql, { type Sql } from 'sql-template-tag'
 import { buildSearchQuery } from '../lib/listings/search-text'
 import type { DistanceCursor, TimeCursor } from '../lib/pagination'
 import type { Queryable } from './database'
-import { buildOlderThanCondition, joinConditions } from './fragments'
+import { buildDistanceFrom, buildOlderThanCondition, joinConditions } from './fragments'
 import { CARD_COLUMNS, type SortedCardRow } from './listing-cards'
 
 const MAX_SEARCH_WALK_ROW_COUNT = 1000
@@ -53,8 +53,7 @@ export async function listNearestCards(
   origin: Point,
   cursor: DistanceCursor | undefined,
 ): Promise<SortedCardRow[]> {
-  const { x, y } = projectToMercator(origin)
-  const distance = sql`sort_point <-> point(${x}, ${y})`
+  const distance = buildDistanceFrom(origin)
   const matchesFilters = buildFilterCondition(filters, now)
   const followsCursor = joinConditions([
     sql`sort_point IS NOT NULL`,

@@ -1,9 +1,9 @@
-import { projectToMercator } from '@pulang/shared/geo/distance'
 import type { Species } from '@pulang/shared/rules/pets'
 import sql from 'sql-template-tag'
 import type { MatchProfile } from '../lib/reports/match-ranking'
 import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
+import { buildDistanceFrom } from './fragments'
 
 export interface MatchRow extends MatchProfile {
   ownerId: string
@@ -56,11 +56,10 @@ export function listListingCandidates(
   publishedSince: Date,
   rowCount: number,
 ): Promise<MatchRow[]> {
-  const { x, y } = projectToMercator(report)
   return database.queryRows(sql`
     ${AVAILABLE_LISTINGS} AND species = ${report.species} AND owner_id <> ${report.ownerId}
       AND published_at >= ${publishedSince} AND sort_point IS NOT NULL
-    ORDER BY sort_point <-> point(${x}, ${y}) LIMIT ${rowCount}`)
+    ORDER BY ${buildDistanceFrom(report)} LIMIT ${rowCount}`)
 }
 
 export function countAnnouncedMatches(

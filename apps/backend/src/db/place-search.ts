@@ -1,10 +1,10 @@
 import type { PlaceFilters, PlacePin } from '@pulang/shared/contracts/places'
-import { projectToMercator, type Point } from '@pulang/shared/geo/distance'
+import type { Point } from '@pulang/shared/geo/distance'
 import { MINUTES_PER_WEEK } from '@pulang/shared/rules/weekly-schedule'
 import sql, { type Sql } from 'sql-template-tag'
 import type { PageRange } from '../lib/pagination'
 import type { Queryable } from './database'
-import { joinConditions } from './fragments'
+import { buildDistanceFrom, joinConditions } from './fragments'
 import { PLACE_COLUMNS, type PlaceRow } from './places'
 
 export interface SearchTerm {
@@ -46,8 +46,7 @@ function buildCondition({ type, state, terms, openAtMinute }: Partial<PlaceCrite
 function buildSortKey(origin: Point | undefined): Sql {
   // A prefix of the name keeps the cursor short.
   if (!origin) return sql`left(lower(name), 40)`
-  const { x, y } = projectToMercator(origin)
-  return sql`sort_point <-> point(${x}, ${y})`
+  return buildDistanceFrom(origin)
 }
 
 export async function hasPlaceMatching(database: Queryable, term: SearchTerm): Promise<boolean> {
