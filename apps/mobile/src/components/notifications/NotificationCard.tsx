@@ -1,28 +1,14 @@
-import type { Notification, NotificationCategory } from '@pulang/shared/contracts/notifications'
+import type { Notification } from '@pulang/shared/contracts/notifications'
 import { useLinkTo } from '@react-navigation/native'
-import type { LucideIcon } from 'lucide-react-native'
-import MapPinned from 'lucide-react-native/icons/map-pinned'
-import MessageCircle from 'lucide-react-native/icons/message-circle'
-import PawPrint from 'lucide-react-native/icons/paw-print'
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatTimeAgo } from '@/lib/format'
-import type { Tone } from '@/theme/colors'
 import { Badge } from '../ui/Badge'
 import { PressableCard } from '../ui/Card'
 import { IconTile } from '../ui/IconTile'
 import { Column, Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
-
-const CATEGORY_STYLES: Record<NotificationCategory, { icon: LucideIcon; tone: Tone }> = {
-  messages: { icon: MessageCircle, tone: 'found' },
-  lostFound: { icon: MapPinned, tone: 'lost' },
-  adoption: { icon: PawPrint, tone: 'success' },
-  orders: { icon: ShoppingBag, tone: 'warning' },
-  account: { icon: ShieldCheck, tone: 'neutral' },
-}
+import { CATEGORY_STYLES } from './category-styles'
 
 export function NotificationCard({
   notification,
