@@ -2,20 +2,17 @@ import type { Place, PlacePinsQuery } from '@pulang/shared/contracts/places'
 import { computeDistanceKm, type Point } from '@pulang/shared/geo/distance'
 import { useMemo, useState, type JSX, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { usePlace, usePlacePins } from '@/hooks/api/use-places'
 import { spacing } from '@/theme/tokens'
-import { FLOATING_CONTROLS_INSET } from '../map/FloatingControls'
+import { MapCards } from '../map/MapCards'
 import { PinMap } from '../map/PinMap'
 import { Badge } from '../ui/Badge'
-import { Carousel } from '../ui/Carousel'
-import { useScreenLayout } from '../ui/screen-layout'
 import { PLACE_APPEARANCES } from './place-appearance'
 import { PlaceCard } from './PlaceCard'
 
 const FRAMED_RADIUS_KM = 5
 const MAX_CARD_COUNT = 8
-const MAX_CARD_WIDTH = 340
 
 interface PlaceMapProps {
   readonly query: PlacePinsQuery & Point
@@ -24,19 +21,9 @@ interface PlaceMapProps {
   readonly fallback: ReactNode
 }
 
-function MapCard({ place }: { readonly place: Place }): JSX.Element {
-  // Slightly narrower than the screen, so that the next card shows.
-  const width = Math.min(MAX_CARD_WIDTH, useScreenLayout().contentWidth - spacing.lg)
-  return (
-    <View style={{ width }}>
-      <PlaceCard place={place} />
-    </View>
-  )
-}
-
 function SelectedPlaceCard({ id }: { readonly id: string }): ReactNode {
   const { data: place } = usePlace(id)
-  return place && <MapCard place={place} />
+  return place && <PlaceCard place={place} />
 }
 
 export function PlaceMap({ query, nearestPlaces, fallback }: PlaceMapProps): ReactNode {
@@ -57,7 +44,7 @@ export function PlaceMap({ query, nearestPlaces, fallback }: PlaceMapProps): Rea
   const cards =
     selectedIds.length > 0
       ? selectedIds.map((id) => <SelectedPlaceCard key={id} id={id} />)
-      : nearestPlaces.map((place) => <MapCard key={place.id} place={place} />)
+      : nearestPlaces.map((place) => <PlaceCard key={place.id} place={place} />)
 
   return (
     <PinMap
@@ -70,19 +57,11 @@ export function PlaceMap({ query, nearestPlaces, fallback }: PlaceMapProps): Rea
       fallback={fallback}
     >
       <Badge label={t('directory.osmCredit')} style={styles.credit} />
-      <View style={styles.cards}>
-        <Carousel key={cards[0]?.key}>{cards.slice(0, MAX_CARD_COUNT)}</Carousel>
-      </View>
+      <MapCards key={cards[0]?.key}>{cards.slice(0, MAX_CARD_COUNT)}</MapCards>
     </PinMap>
   )
 }
 
 const styles = StyleSheet.create({
   credit: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '80%' },
-  cards: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: FLOATING_CONTROLS_INSET,
-  },
 })

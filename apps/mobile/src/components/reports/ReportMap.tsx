@@ -8,19 +8,16 @@ import { formatReportHeadline } from '@/lib/report-text'
 import { useUserLocation } from '@/store/preferences-store'
 import { spacing } from '@/theme/tokens'
 import { SPECIES_ICONS } from '../listings/pet-options'
+import { MapCards } from '../map/MapCards'
 import type { MapPin } from '../map/MapMarkers'
-import { FLOATING_CONTROLS_INSET } from '../map/FloatingControls'
 import { PinMap } from '../map/PinMap'
 import { Badge } from '../ui/Badge'
-import { Carousel } from '../ui/Carousel'
 import { Chip } from '../ui/Chip'
 import { getVisibleData, QueryFallback } from '../ui/QueryView'
-import { useScreenLayout } from '../ui/screen-layout'
 import { ReportCard } from './ReportCard'
 import type { ReportFilters } from './ReportFilterBar'
 
 const PAGE_SIZE = 100
-const MAX_CARD_WIDTH = 400
 
 interface ReportMapProps {
   readonly filters: ReportFilters
@@ -36,15 +33,11 @@ export function toReportPin(report: Report): MapPin {
 export function ReportMap({ filters, fallback }: ReportMapProps): JSX.Element {
   const { t } = useTranslation()
   const center = useUserLocation()
-  const { contentWidth } = useScreenLayout()
   const query = useNearbyReports({ ...filters, limit: PAGE_SIZE })
   const reports = getVisibleData(query)
   const pins = useMemo(() => reports?.map(toReportPin) ?? [], [reports])
   const [selectedIds, setSelectedIds] = useState<string[]>([])
   const selectedReports = reports?.filter(({ id }) => selectedIds.includes(id)) ?? []
-  // With several cards, the edge of the next one shows that they scroll.
-  const cardWidth =
-    Math.min(MAX_CARD_WIDTH, contentWidth) - (selectedReports.length > 1 ? spacing.xl : 0)
 
   // A map without pins would wrongly say that nothing has been reported.
   if (!reports && !query.isFetching) return <QueryFallback query={query} skeleton={null} />
@@ -73,27 +66,15 @@ export function ReportMap({ filters, fallback }: ReportMapProps): JSX.Element {
           />
         )}
       </View>
-      {selectedReports.length > 0 && (
-        <View style={styles.selection}>
-          <Carousel>
-            {selectedReports.map((report) => (
-              <View key={report.id} style={{ width: cardWidth }}>
-                <ReportCard report={report} layout="row" />
-              </View>
-            ))}
-          </Carousel>
-        </View>
-      )}
+      <MapCards>
+        {selectedReports.map((report) => (
+          <ReportCard key={report.id} report={report} layout="row" />
+        ))}
+      </MapCards>
     </PinMap>
   )
 }
 
 const styles = StyleSheet.create({
   status: { position: 'absolute', top: spacing.sm, left: spacing.lg, maxWidth: '75%' },
-  selection: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: FLOATING_CONTROLS_INSET,
-  },
 })
