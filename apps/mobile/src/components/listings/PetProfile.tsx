@@ -1,14 +1,8 @@
 import type { PublicListing } from '@pulang/shared/contracts/listings'
-import { isPublicStatus } from '@pulang/shared/rules/listing-lifecycle'
-import { useNavigation } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatTimeAgo, joinFacts } from '@/lib/format'
-import { UserSummary } from '../account/UserSummary'
-import { PhotoCarousel } from '../photos/PhotoCarousel'
-import { PressableCard } from '../ui/Card'
 import { Icon } from '../ui/Icon'
 import { Column, Row } from '../ui/Layout'
 import { Section } from '../ui/Section'
@@ -17,29 +11,12 @@ import { ListingLocation } from './ListingLocation'
 import { ListingStatusBadge } from './ListingStatusBadge'
 import { PetFacts } from './PetFacts'
 
-function ListerLink({ lister }: Pick<PublicListing, 'lister'>): JSX.Element {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  return (
-    <PressableCard onPress={() => navigation.navigate('Lister', { id: lister.id })}>
-      <UserSummary user={lister} />
-      <Row justify="space-between">
-        <Text variant="label" tone="action">
-          {t('listings.lister.seePets')}
-        </Text>
-        <Icon source={ChevronRight} tone="action" />
-      </Row>
-    </PressableCard>
-  )
-}
-
 export function PetProfile({ listing }: { readonly listing: PublicListing }): JSX.Element {
   const { t } = useTranslation()
   const { species, groupSize, summaryPoints, publishedAt } = listing
   const name = listing.name || t('listings.unnamed')
   return (
     <>
-      {listing.status !== 'hidden' && <PhotoCarousel photos={listing.photos} />}
       <Column gap="xs">
         {listing.status !== 'available' && <ListingStatusBadge status={listing.status} />}
         <Text variant="display" role="heading" aria-level={2}>
@@ -75,7 +52,6 @@ export function PetProfile({ listing }: { readonly listing: PublicListing }): JS
           {t('listings.detail.listed', { timeAgo: formatTimeAgo(publishedAt) })}
         </Text>
       )}
-      {isPublicStatus(listing.status) && <ListerLink lister={listing.lister} />}
     </>
   )
 }

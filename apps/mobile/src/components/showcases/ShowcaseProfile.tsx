@@ -9,7 +9,6 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatDate, joinFacts } from '@/lib/format'
 import { formatBreedAndAge } from '@/lib/showcase-facts'
-import { PhotoCarousel } from '../photos/PhotoCarousel'
 import { Badge } from '../ui/Badge'
 import { Column, Row } from '../ui/Layout'
 import { Notice } from '../ui/Notice'
@@ -23,8 +22,6 @@ export function ShowcaseProfile({ showcase }: { readonly showcase: Showcase }): 
   const isBirthdayToday = birthday?.endsWith(format(new Date(), '-MM-dd'))
   return (
     <>
-      {showcase.isHidden && <Notice tone="warning" message={t('errors.ITEM_HIDDEN')} />}
-      <PhotoCarousel photos={showcase.photos} />
       <Column>
         <Column gap="xs">
           <Text variant="display" role="heading" aria-level={2}>

@@ -6,10 +6,13 @@ import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EnquireButton } from '@/components/chat/EnquireButton'
 import { FavouriteButton } from '@/components/listings/FavouriteButton'
+import { ListerLink } from '@/components/listings/ListerLink'
 import { PetProfile } from '@/components/listings/PetProfile'
 import { OwnerActions } from '@/components/my-pets/OwnerActions'
+import { PhotoCarousel } from '@/components/photos/PhotoCarousel'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { FlagButton } from '@/components/trust/FlagButton'
+import { DetailLayout, DetailLayoutSkeleton } from '@/components/ui/DetailLayout'
 import { Notice } from '@/components/ui/Notice'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
@@ -29,6 +32,29 @@ function HeaderActions({ listing }: { readonly listing: PublicListing }): JSX.El
   )
 }
 
+interface ListingDetailsProps {
+  readonly listing: PublicListing
+  readonly isOwner: boolean
+}
+
+function ListingDetails({ listing, isOwner }: ListingDetailsProps): JSX.Element {
+  const { t } = useTranslation()
+  // The server does not serve the photos of a hidden listing.
+  const photos = listing.status === 'hidden' ? [] : listing.photos
+  const aside = (
+    <>
+      {isPublicStatus(listing.status) && <ListerLink lister={listing.lister} />}
+      {!isOwner && <Notice icon={ShieldCheck} message={t('listings.detail.safety')} />}
+      {!isOwner && <FlagButton targetType="listing" targetId={listing.id} />}
+    </>
+  )
+  return (
+    <DetailLayout photos={<PhotoCarousel photos={photos} />} aside={aside}>
+      <PetProfile listing={listing} />
+    </DetailLayout>
+  )
+}
+
 export function PetDetailScreen({ route }: ScreenProps<'PetDetail'>): JSX.Element {
   const { t } = useTranslation()
   const user = useCurrentUser()
@@ -45,6 +71,7 @@ export function PetDetailScreen({ route }: ScreenProps<'PetDetail'>): JSX.Elemen
 
   return (
     <ScrollScreen
+      width="wide"
       title={t('listings.detail.title')}
       actions={listing && isPublicStatus(listing.status) && <HeaderActions listing={listing} />}
       footer={renderFooter()}
@@ -53,13 +80,9 @@ export function PetDetailScreen({ route }: ScreenProps<'PetDetail'>): JSX.Elemen
         <Notice tone="warning" icon={EyeOff} message={t('myPets.hiddenLong')} />
       )}
       <PendingWrites kind="listing" recordId={id} />
-      <QueryView query={query}>{(data) => <PetProfile listing={data} />}</QueryView>
-      {listing && !isOwner && (
-        <>
-          <Notice icon={ShieldCheck} message={t('listings.detail.safety')} />
-          <FlagButton targetType="listing" targetId={id} />
-        </>
-      )}
+      <QueryView query={query} skeleton={<DetailLayoutSkeleton />}>
+        {(data) => <ListingDetails listing={data} isOwner={isOwner} />}
+      </QueryView>
     </ScrollScreen>
   )
 }

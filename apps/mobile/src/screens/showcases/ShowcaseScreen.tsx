@@ -1,11 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { PhotoCarousel } from '@/components/photos/PhotoCarousel'
 import { ShowcaseCuteness } from '@/components/showcases/ShowcaseCuteness'
 import { ShowcaseOwnerActions } from '@/components/showcases/ShowcaseOwnerActions'
 import { ShowcaseProfile } from '@/components/showcases/ShowcaseProfile'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { Button } from '@/components/ui/Button'
+import { DetailLayout, DetailLayoutSkeleton } from '@/components/ui/DetailLayout'
+import { Notice } from '@/components/ui/Notice'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { ShareButton } from '@/components/ui/ShareButton'
@@ -36,18 +39,28 @@ export function ShowcaseScreen({ route, navigation }: ScreenProps<'Showcase'>): 
   )
 
   return (
-    <ScrollScreen title={t('showcase.detailTitle')} actions={shareButton} footer={editButton}>
+    <ScrollScreen
+      width="wide"
+      title={t('showcase.detailTitle')}
+      actions={shareButton}
+      footer={editButton}
+    >
+      {showcase?.isHidden && <Notice tone="warning" message={t('errors.ITEM_HIDDEN')} />}
       <PendingWrites kind="showcase" recordId={id} />
-      <QueryView query={query}>{(data) => <ShowcaseProfile showcase={data} />}</QueryView>
-      {isOwner && (
-        <>
-          <ShowcaseCuteness petId={id} />
-          <ShowcaseOwnerActions
-            showcase={showcase}
-            onDeleted={() => navigation.popTo('Showcases')}
-          />
-        </>
-      )}
+      <QueryView query={query} skeleton={<DetailLayoutSkeleton />}>
+        {(data) => (
+          <DetailLayout photos={<PhotoCarousel photos={data.isHidden ? [] : data.photos} />}>
+            <ShowcaseProfile showcase={data} />
+            {isOwner && <ShowcaseCuteness petId={id} />}
+            {isOwner && (
+              <ShowcaseOwnerActions
+                showcase={data}
+                onDeleted={() => navigation.popTo('Showcases')}
+              />
+            )}
+          </DetailLayout>
+        )}
+      </QueryView>
     </ScrollScreen>
   )
 }
