@@ -7,13 +7,14 @@ import { Skeleton, SkeletonGroup } from './Skeleton'
 const MIN_COLUMN_WIDTH = 320
 
 interface DetailLayoutProps extends PropsWithChildren {
-  readonly photos: ReactNode
-  /** Secondary content: below the photos on a wide window, and last on a phone. */
+  /** Usually the photos. */
+  readonly leading: ReactNode
+  /** Secondary content: below `leading` on a wide window, and last on a phone. */
   readonly aside?: ReactNode
 }
 
-/** Photos above the text on a phone, and beside it in a `Screen` with `width="wide"`. */
-export function DetailLayout({ photos, aside, children }: DetailLayoutProps): JSX.Element {
+/** `leading` is above the children on a phone, and beside them in a `Screen` with `width="wide"`. */
+export function DetailLayout({ leading, aside, children }: DetailLayoutProps): JSX.Element {
   const screenLayout = useScreenLayout()
   const columnWidth = Math.floor((screenLayout.contentWidth - spacing.xxl) / 2)
   // Parts that size themselves from the screen, such as `PhotoCarousel`, get the column's width.
@@ -25,7 +26,7 @@ export function DetailLayout({ photos, aside, children }: DetailLayoutProps): JS
   if (columnWidth < MIN_COLUMN_WIDTH) {
     return (
       <Column gap="lg">
-        {photos}
+        {leading}
         {children}
         {aside}
       </Column>
@@ -35,7 +36,7 @@ export function DetailLayout({ photos, aside, children }: DetailLayoutProps): JS
     <ScreenLayoutContext value={columnLayout}>
       <Row gap="xxl" align="flex-start">
         <Column gap="lg" fill>
-          {photos}
+          {leading}
           {aside}
         </Column>
         <Column gap="lg" fill>
@@ -49,7 +50,7 @@ export function DetailLayout({ photos, aside, children }: DetailLayoutProps): JS
 export function DetailLayoutSkeleton(): JSX.Element {
   return (
     <SkeletonGroup>
-      <DetailLayout photos={<Skeleton aspectRatio={4 / 3} borderRadius={radii.card} />}>
+      <DetailLayout leading={<Skeleton aspectRatio={4 / 3} borderRadius={radii.card} />}>
         <Skeleton width="50%" height={30} />
         <Skeleton width="70%" height={16} />
         <Skeleton height={140} borderRadius={radii.card} />

@@ -49,7 +49,7 @@ function ListingDetails({ listing, isOwner }: ListingDetailsProps): JSX.Element 
     </>
   )
   return (
-    <DetailLayout photos={<PhotoCarousel photos={photos} />} aside={aside}>
+    <DetailLayout leading={<PhotoCarousel photos={photos} />} aside={aside}>
       <PetProfile listing={listing} />
     </DetailLayout>
   )

@@ -49,7 +49,7 @@ export function ShowcaseScreen({ route, navigation }: ScreenProps<'Showcase'>): 
       <PendingWrites kind="showcase" recordId={id} />
       <QueryView query={query} skeleton={<DetailLayoutSkeleton />}>
         {(data) => (
-          <DetailLayout photos={<PhotoCarousel photos={data.isHidden ? [] : data.photos} />}>
+          <DetailLayout leading={<PhotoCarousel photos={data.isHidden ? [] : data.photos} />}>
             <ShowcaseProfile showcase={data} />
             {isOwner && <ShowcaseCuteness petId={id} />}
             {isOwner && (
