@@ -1,10 +1,10 @@
 import type { FlagTarget } from '@pulang/shared/contracts/flags'
-import type { FlagTargetType } from '@pulang/shared/rules/moderation'
+import type { FlagTargetType, HideableType } from '@pulang/shared/rules/moderation'
 import sql, { type Sql } from 'sql-template-tag'
 import type { Transaction } from './database'
 
 export interface TargetRow extends FlagTarget {
-  /** The lister, the author or the flagged participant. */
+  /** The item's owner, or the flagged participant. */
   userId: string
   name: string
   description: string
@@ -14,7 +14,21 @@ export interface TargetRow extends FlagTarget {
   isDeleted: boolean
 }
 
-/** Joins the listing or report that the query's `target_type` and `target_id` columns name. */
+export interface HideableRow extends TargetRow {
+  targetType: HideableType
+}
+
+export function isHideable(target: TargetRow): target is HideableRow {
+  return target.targetType !== 'conversation'
+}
+
+const TARGET_TABLES: Record<HideableType, Sql> = {
+  listing: sql`listings`,
+  report: sql`reports`,
+  showcase: sql`showcases`,
+}
+
+/** Joins the item that the query's `target_type` and `target_id` columns name. */
 export const TARGET_JOIN = sql`
   LEFT JOIN LATERAL (
     SELECT name, description, is_hidden, is_deleted, photo_ids, fee_sen,
@@ -23,6 +37,9 @@ export const TARGET_JOIN = sql`
     UNION ALL
     SELECT pet_name, description, is_hidden, false, photo_ids, 0, ARRAY[place_label, city, state]
     FROM reports WHERE target_type = 'report' AND reports.id = target_id
+    UNION ALL
+    SELECT name, story, is_hidden, is_deleted, photo_ids, 0, ARRAY[breed]
+    FROM showcases WHERE target_type = 'showcase' AND showcases.id = target_id
   ) AS target ON true`
 
 /**
@@ -43,6 +60,10 @@ export async function lockTarget(
       SELECT owner_id AS user_id, coalesce(pet_name, '') AS name, description, is_hidden,
         false AS is_deleted, status <> 'closed' AS is_published
       FROM reports WHERE id = ${targetId}`,
+    showcase: sql`
+      SELECT owner_id AS user_id, name, story AS description, is_hidden, is_deleted,
+        is_public AS is_published
+      FROM showcases WHERE id = ${targetId}`,
     conversation: sql`
       SELECT CASE owner_id WHEN ${viewerId} THEN enquirer_id ELSE owner_id END AS user_id,
         '' AS name, '' AS description, false AS is_hidden, false AS is_deleted, true AS is_published
@@ -56,10 +77,10 @@ export async function lockTarget(
 
 export async function updateTargetHidden(
   transaction: Transaction,
-  { targetType, targetId }: FlagTarget,
+  { targetType, targetId }: HideableRow,
   isHidden: boolean,
 ): Promise<void> {
-  const table = targetType === 'listing' ? sql`listings` : sql`reports`
+  const table = TARGET_TABLES[targetType]
   await transaction.execute(sql`UPDATE ${table} SET is_hidden = ${isHidden} WHERE id = ${targetId}`)
 }
 

@@ -14,7 +14,7 @@ const FIELD_COLUMNS = sql`
 const SELECT_SHOWCASES = sql`
   SELECT id, owner_id, version, is_public, is_hidden OR NOT owner_is_active AS is_hidden,
     ${FIELD_COLUMNS}, ${buildPhotosJson(sql`photo_ids`)} AS photos
-  FROM showcases`
+  FROM showcases WHERE NOT is_deleted`
 
 function buildFieldValues(fields: ShowcaseFields): Sql {
   return sql`
@@ -58,7 +58,18 @@ export async function updateShowcase(
     WHERE id = ${showcaseId}`)
 }
 
+/**
+ * A profile that has a moderation case keeps a row with its name. Clients choose ids, so without
+ * that row a hidden profile could be created again at the same share address.
+ */
 export async function deleteShowcase(transaction: Transaction, showcaseId: string): Promise<void> {
+  const retainedCount = await transaction.execute(sql`
+    UPDATE showcases SET is_deleted = true, is_public = false, source_listing_id = NULL, breed = '',
+      gender = 'unknown', colours = '{}', birthday = NULL, story = '', photo_ids = '{}'
+    WHERE id = ${showcaseId} AND EXISTS (
+      SELECT FROM moderation_cases WHERE target_type = 'showcase' AND target_id = showcases.id
+    )`)
+  if (retainedCount > 0) return
   await transaction.execute(sql`DELETE FROM showcases WHERE id = ${showcaseId}`)
 }
 
@@ -66,7 +77,7 @@ export function findShowcase(
   database: Queryable,
   showcaseId: string,
 ): Promise<ShowcaseRow | undefined> {
-  return database.queryOptional(sql`${SELECT_SHOWCASES} WHERE id = ${showcaseId}`, {
+  return database.queryOptional(sql`${SELECT_SHOWCASES} AND id = ${showcaseId}`, {
     prepared: true,
   })
 }
@@ -81,13 +92,13 @@ export async function lockShowcase(
 
 export function listShowcases(database: Queryable, ownerId: string): Promise<ShowcaseRow[]> {
   return database.queryRows(
-    sql`${SELECT_SHOWCASES} WHERE owner_id = ${ownerId} ORDER BY created_at DESC, id`,
+    sql`${SELECT_SHOWCASES} AND owner_id = ${ownerId} ORDER BY created_at DESC, id`,
     { prepared: true },
   )
 }
 
 export async function countShowcases(database: Queryable, ownerId: string): Promise<number> {
-  return countRows(database, sql`showcases WHERE owner_id = ${ownerId}`)
+  return countRows(database, sql`showcases WHERE owner_id = ${ownerId} AND NOT is_deleted`)
 }
 
 export function findShowcaseBySource(
@@ -96,7 +107,7 @@ export function findShowcaseBySource(
   listingId: string,
 ): Promise<ShowcaseRow | undefined> {
   return database.queryOptional(sql`
-    ${SELECT_SHOWCASES} WHERE source_listing_id = ${listingId} AND owner_id = ${ownerId}`)
+    ${SELECT_SHOWCASES} AND source_listing_id = ${listingId} AND owner_id = ${ownerId}`)
 }
 
 export async function isRecordedAdopter(

@@ -2,7 +2,7 @@ import type { Decision, HideRequest, ModerationCase } from '@pulang/shared/contr
 import { listCaseActions, STATUS_AFTER_ACTION } from '@pulang/shared/rules/moderation'
 import { insertAuditEntry } from '../db/audit-log'
 import type { Transaction } from '../db/database'
-import { lockTarget, type TargetRow } from '../db/flag-targets'
+import { isHideable, lockTarget, type TargetRow } from '../db/flag-targets'
 import { closeCase, findCase, openCase } from '../db/moderation-cases'
 import { ApiError, requireFound } from '../lib/api-error'
 import type { Actor, Context } from './context'
@@ -53,10 +53,12 @@ export class DecisionService {
     if (!listCaseActions(row).includes(action)) throw new ApiError('INVALID_TRANSITION')
 
     const reason = chosenReason ?? selectMainReason(row.reasons)
-    if (action === 'hide') {
-      await this.hiding.hideTarget(transaction, lockedTarget, { reason, isAutomatic: false })
-    } else if (row.isHidden) {
-      await this.hiding.restoreTarget(transaction, lockedTarget)
+    if (isHideable(lockedTarget)) {
+      if (action === 'hide') {
+        await this.hiding.hideTarget(transaction, lockedTarget, { reason, isAutomatic: false })
+      } else if (row.isHidden) {
+        await this.hiding.restoreTarget(transaction, lockedTarget)
+      }
     }
 
     const now = this.context.clock.now()

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import type { Flag, NewFlag } from '@pulang/shared/contracts/flags'
-import { FLAG_LIMITS } from '@pulang/shared/rules/moderation'
+import { AUTO_HIDDEN_TYPES, FLAG_LIMITS } from '@pulang/shared/rules/moderation'
 import { subDays } from 'date-fns/subDays'
 import { insertAuditEntry } from '../db/audit-log'
 import type { Transaction } from '../db/database'
-import { lockTarget, type TargetRow } from '../db/flag-targets'
+import { isHideable, lockTarget, type TargetRow } from '../db/flag-targets'
 import { countFlagsSince, findFlag, insertFlag, listOpenReasons } from '../db/flags'
 import { acquireLock } from '../db/locks'
 import { openCase } from '../db/moderation-cases'
@@ -36,7 +36,7 @@ export class FlagService {
       const flagCount = await countFlagsSince(transaction, actor.id, subDays(now, 1))
       if (flagCount >= FLAG_LIMITS.maxDailyCount) throw new ApiError('FLAG_LIMIT_REACHED')
 
-      // An automatically hidden listing still takes flags from those who had it on screen.
+      // An automatically hidden item still takes flags from those who had it on screen.
       const { id: caseId, status } = await openCase(transaction, target, now)
       if (status !== 'open') throw new ApiError('NOT_FOUND')
       const flag = { ...input, id, caseId, reporterId: actor.id }
@@ -46,7 +46,6 @@ export class FlagService {
     })
   }
 
-  /** A report is never hidden automatically: a search for a lost pet cannot wait for a review. */
   private async escalateCase(
     transaction: Transaction,
     caseId: string,
@@ -54,8 +53,8 @@ export class FlagService {
   ): Promise<void> {
     const reasons = await listOpenReasons(transaction, caseId)
     if (reasons.length === 1) return this.notifyModerators(transaction, target, 'queueBody')
-    const isAtThreshold = reasons.length >= FLAG_LIMITS.autoHideCount
-    if (!isAtThreshold || target.isHidden || target.targetType !== 'listing') return
+    if (reasons.length < FLAG_LIMITS.autoHideCount || target.isHidden) return
+    if (!isHideable(target) || !AUTO_HIDDEN_TYPES.includes(target.targetType)) return
 
     const reason = selectMainReason(reasons)
     await this.hiding.hideTarget(transaction, target, { reason, isAutomatic: true })

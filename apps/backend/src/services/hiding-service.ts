@@ -1,30 +1,40 @@
 import type { Locale } from '@pulang/shared/rules/locale'
-import { countReasons, type FlagReason } from '@pulang/shared/rules/moderation'
+import { countReasons, type FlagReason, type HideableType } from '@pulang/shared/rules/moderation'
 import type { Transaction } from '../db/database'
-import { deleteQuotingNotifications, updateTargetHidden, type TargetRow } from '../db/flag-targets'
+import {
+  deleteQuotingNotifications,
+  updateTargetHidden,
+  type HideableRow,
+} from '../db/flag-targets'
 import { detachPhotos, updatePhotoVisibility, type PhotoSubject } from '../db/photos'
 import { translateModeration } from '../i18n/moderation'
-import { buildListingPath, buildReportPath } from '../lib/app-paths'
+import { buildListingPath, buildReportPath, buildShowcasePath } from '../lib/app-paths'
 import type { Context } from './context'
 import type { NotificationService } from './notification-service'
+
+const PATH_BUILDERS: Record<HideableType, (id: string) => string> = {
+  listing: buildListingPath,
+  report: buildReportPath,
+  showcase: buildShowcasePath,
+}
 
 export function selectMainReason(reasons: FlagReason[]): FlagReason {
   return countReasons(reasons)[0]?.reason ?? 'other'
 }
 
-function buildTargetPath({ targetType, targetId }: TargetRow): string {
-  return targetType === 'listing' ? buildListingPath(targetId) : buildReportPath(targetId)
+function buildTargetPath({ targetType, targetId }: HideableRow): string {
+  return PATH_BUILDERS[targetType](targetId)
 }
 
-function toPhotoSubject({ targetType, targetId }: TargetRow): PhotoSubject {
+function toPhotoSubject({ targetType, targetId }: HideableRow): PhotoSubject {
   return { type: targetType, id: targetId }
 }
 
-function formatTarget(locale: Locale, { targetType, name }: TargetRow): string {
-  return translateModeration(locale, targetType === 'listing' ? 'namedListing' : 'report', { name })
+function formatTarget(locale: Locale, { targetType, name }: HideableRow): string {
+  return translateModeration(locale, `item.${targetType}`, { name })
 }
 
-/** Hides and restores a locked listing or report with its photos, and tells its owner. */
+/** Hides and restores a locked item with its photos, and tells its owner. */
 export class HidingService {
   constructor(
     private readonly context: Context,
@@ -33,7 +43,7 @@ export class HidingService {
 
   async hideTarget(
     transaction: Transaction,
-    target: TargetRow,
+    target: HideableRow,
     { reason, isAutomatic }: { reason: FlagReason; isAutomatic: boolean },
   ): Promise<void> {
     await updateTargetHidden(transaction, target, true)
@@ -42,7 +52,7 @@ export class HidingService {
     await this.notifyOwner(transaction, target, isAutomatic ? 'autoHide' : 'hide', reason)
   }
 
-  async restoreTarget(transaction: Transaction, target: TargetRow): Promise<void> {
+  async restoreTarget(transaction: Transaction, target: HideableRow): Promise<void> {
     const subject = toPhotoSubject(target)
     await updateTargetHidden(transaction, target, false)
     await updatePhotoVisibility(transaction, subject, target.isPublished ? 'public' : 'private')
@@ -53,7 +63,7 @@ export class HidingService {
 
   private async notifyOwner(
     transaction: Transaction,
-    target: TargetRow,
+    target: HideableRow,
     event: 'autoHide' | 'hide' | 'restore',
     reason?: FlagReason,
   ): Promise<void> {

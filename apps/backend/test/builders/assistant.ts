@@ -50,3 +50,8 @@ export function createShowcase(owner: ApiClient, fields: Partial<NewShowcase> = 
   const body = { name: 'Kaya', species: 'cat', ...fields } as const
   return owner.call(showcasesApi.createShowcase, { body })
 }
+
+export async function createPublicShowcase(owner: ApiClient, fields: Partial<NewShowcase> = {}) {
+  const photo = await uploadPhoto(owner)
+  return createShowcase(owner, { isPublic: true, photoIds: [photo.id], ...fields })
+}

@@ -7,9 +7,16 @@ import { favouritesApi } from '@pulang/shared/contracts/favourites'
 import { importsApi } from '@pulang/shared/contracts/imports'
 import { savedRepliesApi } from '@pulang/shared/contracts/saved-replies'
 import { savedSearchesApi } from '@pulang/shared/contracts/saved-searches'
+import { showcasesApi } from '@pulang/shared/contracts/showcases'
 import { LINK_PREVIEW } from '../../src/lib/photos/encode-photo'
 import type { TestServer, TestUser } from '../test-server'
-import { createAdoption, createShowcase, darkenImage, uploadCatPhoto } from './assistant'
+import {
+  createAdoption,
+  createPublicShowcase,
+  createShowcase,
+  darkenImage,
+  uploadCatPhoto,
+} from './assistant'
 import { sendMessage, startConversation } from './chat'
 import { LISTING_DESCRIPTION, publishListing } from './listings'
 import { uploadPhoto } from './photos'
@@ -92,6 +99,12 @@ async function addReports({ server, user, peer }: Participants) {
   })
 }
 
+async function addHiddenShowcase({ user, peer }: Participants) {
+  const showcase = await createPublicShowcase(user, { name: TEXT_MARKER, story: TEXT_MARKER })
+  await hideItem(peer, showcase, 'showcase')
+  await user.call(showcasesApi.deleteShowcase, { params: { id: showcase.id } })
+}
+
 async function addOrder({ user, peer }: Participants) {
   const shipping = { ...SAMPLE_SHIPPING, name: TEXT_MARKER, phone: `0${PHONE_DIGITS}` }
   const order = await createPaidOrder(user, await createProduct(peer), {
@@ -112,6 +125,7 @@ export async function createFullAccount(server: TestServer) {
   const peerListing = await addAdopterActivity(participants)
   await addChat(participants, peerListing)
   await addReports(participants)
+  await addHiddenShowcase(participants)
   await addOrder(participants)
   await server.waitForJobs()
 

@@ -2,7 +2,12 @@ import { ApiClient } from '@pulang/dev-backend/api-client'
 import { SignInFlow } from '@pulang/dev-backend/sign-in-flow'
 import { flagsApi, type NewFlag } from '@pulang/shared/contracts/flags'
 import { moderationApi } from '@pulang/shared/contracts/moderation'
-import type { CaseAction, FlagReason, FlagStatus } from '@pulang/shared/rules/moderation'
+import type {
+  CaseAction,
+  FlagReason,
+  FlagStatus,
+  HideableType,
+} from '@pulang/shared/rules/moderation'
 import type { TestServer } from '../test-server'
 
 interface Identified {
@@ -46,7 +51,7 @@ export function decideCase(
 export function hideItem(
   moderator: ApiClient,
   { id }: Identified,
-  targetType: 'listing' | 'report' = 'listing',
+  targetType: HideableType = 'listing',
 ) {
   return moderator.call(moderationApi.hideItem, {
     body: { targetType, targetId: id, reason: 'scam' },

@@ -33,7 +33,7 @@ export const flagsApi = {
   createFlag: defineEndpoint({
     method: 'post',
     path: '/flags',
-    summary: 'Flag a listing, report or conversation; three open flags hide a listing',
+    summary: 'Flag an item or a conversation; three open flags hide a listing or showcase profile',
     access: 'member',
     body: newFlagSchema,
     data: flagSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { CASE_ACTIONS } from '../rules/moderation'
+import { CASE_ACTIONS, HIDEABLE_TYPES } from '../rules/moderation'
 import { publicUserSchema, roleSchema } from './account'
 import { conversationsApi } from './conversations'
 import { defineEndpoint } from './endpoint'
@@ -51,7 +51,7 @@ const decisionSchema = z.object({
 export type Decision = z.output<typeof decisionSchema>
 
 const hideRequestSchema = z.object({
-  targetType: z.enum(['listing', 'report']),
+  targetType: z.enum(HIDEABLE_TYPES),
   targetId: idSchema,
   reason: flagReasonSchema,
 })
@@ -109,7 +109,7 @@ export const moderationApi = {
   hideItem: defineEndpoint({
     method: 'post',
     path: '/moderation/cases',
-    summary: 'Hide a listing or report, whether or not it has been flagged',
+    summary: 'Hide a listing, report or showcase profile, whether or not it has been flagged',
     access: 'moderator',
     body: hideRequestSchema,
     data: moderationCaseSchema,

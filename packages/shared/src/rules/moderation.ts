@@ -1,6 +1,10 @@
 import { hasRole, type Role } from './roles'
 
-export const FLAG_TARGET_TYPES = ['listing', 'report', 'conversation'] as const
+/** The public items, which a moderator can hide. */
+export const HIDEABLE_TYPES = ['listing', 'report', 'showcase'] as const
+export type HideableType = (typeof HIDEABLE_TYPES)[number]
+
+export const FLAG_TARGET_TYPES = [...HIDEABLE_TYPES, 'conversation'] as const
 export type FlagTargetType = (typeof FLAG_TARGET_TYPES)[number]
 
 export const FLAG_REASONS = ['scam', 'wrong_info', 'abuse', 'outside_malaysia', 'other'] as const
@@ -14,6 +18,9 @@ export const CASE_ACTIONS = ['hide', 'uphold', 'restore', 'dismiss'] as const
 export type CaseAction = (typeof CASE_ACTIONS)[number]
 
 export const FLAG_LIMITS = { autoHideCount: 3, maxDailyCount: 10, maxNoteLength: 500 } as const
+
+/** A report is never hidden automatically: a search for a lost pet cannot wait for a review. */
+export const AUTO_HIDDEN_TYPES: readonly HideableType[] = ['listing', 'showcase']
 
 export const STATUS_AFTER_ACTION = {
   hide: 'actioned',

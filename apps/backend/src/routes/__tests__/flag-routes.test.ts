@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
 import { FLAG_LIMITS } from '@pulang/shared/rules/moderation'
 import { expect } from 'vitest'
+import { createShowcase } from '../../../test/builders/assistant'
 import { createConversation } from '../../../test/builders/chat'
 import { createDraft, publishListing } from '../../../test/builders/listings'
 import { createReport } from '../../../test/builders/reports'
@@ -33,6 +34,12 @@ test('an owner cannot flag their own listing', async ({ user }) => {
 
 test('a draft cannot be flagged', async ({ user, stranger }) => {
   await expect(createFlag(stranger, await createDraft(user))).rejects.toMatchObject({ status: 404 })
+})
+
+test('a private showcase profile cannot be flagged', async ({ user, stranger }) => {
+  await expect(
+    createFlag(stranger, await createShowcase(user), { targetType: 'showcase' }),
+  ).rejects.toMatchObject({ status: 404 })
 })
 
 test('a listing that a moderator hid cannot be flagged', async ({ user, stranger, moderator }) => {
@@ -73,6 +80,12 @@ test('three flags leave a lost pet report visible', async ({ server, user, moder
   const report = await createReport(user)
   await createFlags(server, report, 3, { targetType: 'report' })
   expect(await getQueueCard(moderator, report)).toMatchObject({ isHidden: false })
+})
+
+test('three flags hide a showcase profile', async ({ server, user, moderator }) => {
+  const showcase = await createShowcase(user, { isPublic: true })
+  await createFlags(server, showcase, 3, { targetType: 'showcase' })
+  expect(await getQueueCard(moderator, showcase)).toMatchObject({ name: 'Kaya', isHidden: true })
 })
 
 test('moderators are notified of a new case', async ({ server, user, stranger }) => {

@@ -3,7 +3,9 @@ import { accountApi } from '@pulang/shared/contracts/account'
 import { listingsApi } from '@pulang/shared/contracts/listings'
 import { moderationApi } from '@pulang/shared/contracts/moderation'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
+import { showcasesApi } from '@pulang/shared/contracts/showcases'
 import { describe, expect } from 'vitest'
+import { createPublicShowcase, createShowcase } from '../../../test/builders/assistant'
 import { createConversation, ENQUIRY_TEXT, sendMessage } from '../../../test/builders/chat'
 import {
   changeListingStatus,
@@ -161,6 +163,69 @@ describe('evidence', () => {
       flaggedDescription: LISTING_DESCRIPTION,
       photos: [{ id: listing.photoIds[0] }],
     })
+  })
+})
+
+describe('showcase profiles', () => {
+  async function createHiddenShowcase(owner: ApiClient, moderator: ApiClient) {
+    const showcase = await createPublicShowcase(owner, { story: 'Loves boxes' })
+    const hiddenCase = await hideItem(moderator, showcase, 'showcase')
+    return { showcase, hiddenCase, params: { id: showcase.id } }
+  }
+
+  test('Hide withdraws the profile, its page and its photos', async ({ user, moderator }) => {
+    const { showcase, params } = await createHiddenShowcase(user, moderator)
+    await expect(moderator.call(showcasesApi.getShowcase, { params })).rejects.toMatchObject({
+      status: 404,
+    })
+    expect((await fetch(showcase.shareUrl)).status).toBe(404)
+    expect(await getPhotoStatus(showcase)).toBe(404)
+  })
+
+  test('the owner is notified with a link to the hidden profile', async ({ user, moderator }) => {
+    const { params } = await createHiddenShowcase(user, moderator)
+    expect(await listNotifications(user)).toMatchObject([
+      {
+        title: 'Your showcase profile for Kaya was hidden by a moderator',
+        path: `/showcases/${params.id}`,
+      },
+    ])
+    expect(await user.call(showcasesApi.getShowcase, { params })).toMatchObject({ isHidden: true })
+  })
+
+  test('the owner cannot edit a hidden profile', async ({ user, moderator }) => {
+    const { params } = await createHiddenShowcase(user, moderator)
+    await expect(
+      user.call(showcasesApi.updateShowcase, { params, body: { photoIds: [] } }),
+    ).rejects.toMatchObject({ code: 'ITEM_HIDDEN' })
+  })
+
+  test('Restore returns the page and the photos', async ({ user, moderator }) => {
+    const { showcase, hiddenCase } = await createHiddenShowcase(user, moderator)
+    await decideCase(moderator, hiddenCase, 'restore')
+    expect((await fetch(showcase.shareUrl)).status).toBe(200)
+    expect(await getPhotoStatus(showcase)).toBe(200)
+  })
+
+  test('deleting a hidden profile leaves its story and photos only in the case', async ({
+    user,
+    moderator,
+  }) => {
+    const { showcase, hiddenCase, params } = await createHiddenShowcase(user, moderator)
+    await user.call(showcasesApi.deleteShowcase, { params })
+    expect(await user.call(showcasesApi.listOwnShowcases)).toEqual([])
+    expect(await moderator.call(moderationApi.getCase, { params: hiddenCase })).toMatchObject({
+      isDeleted: true,
+      description: '',
+      flaggedDescription: 'Loves boxes',
+      photos: [{ id: showcase.photoIds[0] }],
+    })
+  })
+
+  test('a hidden profile cannot be recreated with its id', async ({ user, moderator }) => {
+    const { params } = await createHiddenShowcase(user, moderator)
+    await user.call(showcasesApi.deleteShowcase, { params })
+    await expect(createShowcase(user, params)).rejects.toMatchObject({ code: 'ID_CONFLICT' })
   })
 })
 

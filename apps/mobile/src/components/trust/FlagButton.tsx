@@ -1,3 +1,4 @@
+import type { HideableType } from '@pulang/shared/rules/moderation'
 import { hasRole } from '@pulang/shared/rules/roles'
 import Flag from 'lucide-react-native/icons/flag'
 import { useState, type JSX } from 'react'
@@ -9,7 +10,7 @@ import { FlagSheet } from './FlagSheet'
 import { HideItemButton } from './HideItemButton'
 
 interface FlagButtonProps {
-  readonly targetType: 'listing' | 'report'
+  readonly targetType: HideableType
   readonly targetId: string
 }
 

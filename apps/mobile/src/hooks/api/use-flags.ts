@@ -1,8 +1,11 @@
 import { flagsApi } from '@pulang/shared/contracts/flags'
 import { LISTING_READ_ENDPOINTS } from '@pulang/shared/contracts/listers'
+import { showcasesApi } from '@pulang/shared/contracts/showcases'
 import { useApiMutation, type ApiMutation } from './use-api'
 
-/** Refreshes listings, since this flag may be the one that hides its target. */
+/** This flag may be the one that hides its target, so the target is refreshed. */
 export function useCreateFlag(): ApiMutation<typeof flagsApi.createFlag> {
-  return useApiMutation(flagsApi.createFlag, { invalidates: LISTING_READ_ENDPOINTS })
+  return useApiMutation(flagsApi.createFlag, {
+    invalidates: [...LISTING_READ_ENDPOINTS, showcasesApi.getShowcase],
+  })
 }

@@ -8,6 +8,7 @@ import {
   type CaseCard,
 } from '@pulang/shared/contracts/moderation'
 import { reportsApi } from '@pulang/shared/contracts/reports'
+import { showcasesApi } from '@pulang/shared/contracts/showcases'
 import type { FlagStatus } from '@pulang/shared/rules/moderation'
 import {
   useApiMutation,
@@ -24,6 +25,7 @@ const QUERY_OPTIONS = { staleTime: 0, meta: { isPersisted: false } }
 const invalidates = [
   ...LISTING_READ_ENDPOINTS,
   ...Object.values<Endpoint>(reportsApi),
+  showcasesApi.getShowcase,
   ...Object.values<Endpoint>(moderationApi),
 ]
 

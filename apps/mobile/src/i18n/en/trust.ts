@@ -10,11 +10,13 @@ export const trust = {
   targets: {
     listing: 'Listing',
     report: 'Lost and found report',
+    showcase: 'Showcase profile',
     conversation: 'Conversation',
   },
   flag: {
     listing: 'Report listing',
     report: 'Report this post',
+    showcase: 'Report profile',
     conversation: 'Report conversation',
     intro: 'A moderator will take a look. The person who posted it is never told who reported it.',
     conversationIntro:
@@ -40,7 +42,7 @@ export const trust = {
     hidden: 'Hidden',
     autoHidden: 'Hidden automatically, until you decide.',
     hiddenByModerator: 'Hidden by a moderator. Only its owner and the team can see it.',
-    deleted: 'Its owner has since deleted this listing.',
+    deleted: 'Its owner has since deleted it.',
     flaggedDescription: 'Description when it was reported',
     fee: 'Fee: {{amount}}',
     flags: 'Why it was reported',

@@ -10,11 +10,13 @@ export const trust = {
   targets: {
     listing: 'Iklan',
     report: 'Laporan hilang dan jumpa',
+    showcase: 'Profil pameran',
     conversation: 'Perbualan',
   },
   flag: {
     listing: 'Adukan iklan',
     report: 'Adukan siaran ini',
+    showcase: 'Adukan profil',
     conversation: 'Adukan perbualan',
     intro: 'Moderator akan menyemaknya. Identiti anda tidak didedahkan kepada penyiarnya.',
     conversationIntro:
@@ -40,7 +42,7 @@ export const trust = {
     hidden: 'Disembunyikan',
     autoHidden: 'Disembunyikan secara automatik sehingga anda membuat keputusan.',
     hiddenByModerator: 'Disembunyikan oleh moderator. Hanya pemilik dan pasukan boleh melihatnya.',
-    deleted: 'Pemiliknya telah memadam iklan ini.',
+    deleted: 'Pemiliknya telah memadamnya.',
     flaggedDescription: 'Keterangan semasa diadukan',
     fee: 'Bayaran: {{amount}}',
     flags: 'Sebab aduan',

@@ -10,11 +10,13 @@ export const trust = {
   targets: {
     listing: '领养信息',
     report: '寻宠启事',
+    showcase: '宠物档案',
     conversation: '对话',
   },
   flag: {
     listing: '举报这条信息',
     report: '举报这则启事',
+    showcase: '举报这份档案',
     conversation: '举报对话',
     intro: '审核员会查看。我们不会向对方透露举报人。',
     conversationIntro: '审核员将能阅读这段对话，对方不会收到通知。',
@@ -39,7 +41,7 @@ export const trust = {
     hidden: '已隐藏',
     autoHidden: '已自动隐藏，等待你处理。',
     hiddenByModerator: '已被审核员隐藏，只有发布者和团队能看到。',
-    deleted: '发布者已删除这条信息。',
+    deleted: '发布者已删除这条内容。',
     flaggedDescription: '被举报时的描述',
     fee: '费用：{{amount}}',
     flags: '举报原因',
