@@ -4,6 +4,7 @@ export const NEWS_LIMITS = {
   maxExcerptLength: 160,
   maxBodyLength: 20_000,
   maxFeedCount: 50,
+  maxArticlesPerFeed: 100,
 } as const
 
 /** The reasons for which reading a feed can fail. */
