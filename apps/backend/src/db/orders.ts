@@ -5,7 +5,7 @@ import type { PageRange } from '../lib/pagination'
 import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
-import { PRODUCT_PHOTO_JSON } from './products'
+import { buildPhotoReferenceJson } from './photos'
 
 export interface OrderRow extends Omit<Order, 'shippingAddress'> {
   holdsStock: boolean
@@ -19,7 +19,8 @@ const SELECT_ORDERS = sql`
     tracking_number, created_at, expires_at, paid_at, shipped_at,
     (SELECT json_agg(json_build_object(
         'productId', item.product_id, 'qty', item.qty, 'name', item.name,
-        'priceSen', item.price_sen, 'donationSen', item.donation_sen, 'photo', ${PRODUCT_PHOTO_JSON}
+        'priceSen', item.price_sen, 'donationSen', item.donation_sen,
+        'photo', ${buildPhotoReferenceJson(sql`products.photo_id`)}
       ) ORDER BY item.name, item.product_id)
       FROM order_items item JOIN products ON products.id = item.product_id
       WHERE item.order_id = orders.id) AS items,

@@ -3,16 +3,13 @@ import sql from 'sql-template-tag'
 import type { PageRange } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildOlderThanCondition, joinConditions } from './fragments'
-import { buildPhotoReferenceJson } from './photos'
+import { buildPhotoJson, type PhotoRow } from './photos'
 
-export type ProductRow = Omit<Product, 'imageUrl'>
-
-/** The `PhotoReference` of the `products` row in scope. */
-export const PRODUCT_PHOTO_JSON = buildPhotoReferenceJson(sql`products.photo_id`)
+export type ProductRow = Omit<Product, 'imageUrl' | 'photo'> & { photo: PhotoRow }
 
 const SELECT_PRODUCTS = sql`
   SELECT id, name, description, price_sen, donation_sen, stock, photo_id, is_listed, version,
-    created_at, ${PRODUCT_PHOTO_JSON} AS photo
+    created_at, ${buildPhotoJson(sql`products.photo_id`)} AS photo
   FROM products`
 
 export function listProducts(

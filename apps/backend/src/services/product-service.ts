@@ -6,7 +6,6 @@ import type {
   ProductFields,
   ProductQuery,
 } from '@pulang/shared/contracts/products'
-import { buildPhotoPath } from '@pulang/shared/rules/photos'
 import { hasRole } from '@pulang/shared/rules/roles'
 import type { Queryable, Transaction } from '../db/database'
 import { acquireLock } from '../db/locks'
@@ -21,6 +20,7 @@ import {
 } from '../db/products'
 import { ApiError, requireFound } from '../lib/api-error'
 import { loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
+import { addPhotoUrl } from '../lib/photos/photo-url'
 import { hasEffectiveChanges } from '../lib/versioning'
 import type { Actor, Context } from './context'
 import type { PhotoService } from './photo-service'
@@ -116,7 +116,7 @@ export class ProductService {
   }
 
   private toProduct(row: ProductRow): Product {
-    const imagePath = buildPhotoPath(row.photo.key, 'full')
-    return { ...row, imageUrl: `${this.context.settings.PUBLIC_URL}${imagePath}` }
+    const photo = addPhotoUrl(this.context.settings.PUBLIC_URL, row.photo)
+    return { ...row, photo, imageUrl: photo.url }
   }
 }

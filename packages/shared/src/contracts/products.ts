@@ -9,7 +9,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from './fields'
-import { photoReferenceSchema } from './photos'
+import { photoSchema } from './photos'
 
 export const productFieldsSchema = z.object({
   name: createTextSchema(1, SHOP_LIMITS.maxNameLength),
@@ -25,7 +25,7 @@ export type ProductFields = z.output<typeof productFieldsSchema>
 const productSchema = productFieldsSchema.extend({
   id: idSchema,
   stock: z.int().min(0).describe('Units that can be ordered now'),
-  photo: photoReferenceSchema,
+  photo: photoSchema,
   imageUrl: z.url(),
   version: z.int().describe('Increases with each edit, but not with a sale'),
   createdAt: timestampSchema,

@@ -2,30 +2,19 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EditorLoader } from '@/components/form/EditorLoader'
 import { ProductForm } from '@/components/shop/ProductForm'
-import { useProduct } from '@/hooks/api/use-products'
+import { useLatestProduct } from '@/hooks/api/use-products'
 import type { ScreenProps } from '@/lib/navigation'
 
-interface ExistingProductFormProps {
-  readonly productId: string
-  readonly onSaved: () => void
-}
-
-function ExistingProductForm({ productId, onSaved }: ExistingProductFormProps): JSX.Element {
+function ExistingProductEditor({ id }: { readonly id: string }): JSX.Element {
   const { t } = useTranslation()
-  const query = useProduct(productId)
   return (
-    <EditorLoader allowsCached title={t('shop.manageProducts.edit')} query={query}>
-      {(product) => <ProductForm product={product} onSaved={onSaved} />}
+    <EditorLoader title={t('shop.manageProducts.edit')} query={useLatestProduct(id)}>
+      {(product) => <ProductForm product={product} />}
     </EditorLoader>
   )
 }
 
-export function ProductEditorScreen({
-  route,
-  navigation,
-}: ScreenProps<'ProductEditor'>): JSX.Element {
-  const productId = route.params?.id
-  const closeEditor = (): void => navigation.popTo('ManageProducts')
-  if (productId) return <ExistingProductForm productId={productId} onSaved={closeEditor} />
-  return <ProductForm onSaved={closeEditor} />
+export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>): JSX.Element {
+  const id = route.params?.id
+  return id ? <ExistingProductEditor key={id} id={id} /> : <ProductForm />
 }
