@@ -1,21 +1,16 @@
-import { receiptEmailSchema, shippingSchema } from '@pulang/shared/contracts/orders'
 import type { JSX } from 'react'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { z } from 'zod'
 import { useCapabilities } from '@/hooks/api/use-platform'
+import type { CheckoutValues } from '@/hooks/use-checkout-form'
 import { useCurrentUser } from '@/store/session-store'
 import { FormStateField } from '../form/FormStateField'
 import { FormTextField } from '../form/FormTextField'
 import { Column, Row } from '../ui/Layout'
 
-export const checkoutSchema = shippingSchema.extend({
-  receiptEmail: receiptEmailSchema.or(z.literal('')),
-})
-
 interface CheckoutFieldsProps {
-  readonly control: Control<z.output<typeof checkoutSchema>>
+  readonly control: Control<CheckoutValues>
 }
 
 export function CheckoutFields({ control }: CheckoutFieldsProps): JSX.Element {

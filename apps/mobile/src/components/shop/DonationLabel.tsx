@@ -6,8 +6,13 @@ import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
 
-export function DonationLabel({ donationSen }: { readonly donationSen: number }): JSX.Element {
+export function DonationLabel({
+  donationSen,
+}: {
+  readonly donationSen: number
+}): JSX.Element | null {
   const { t } = useTranslation()
+  if (donationSen === 0) return null
   return (
     <Row gap="xs">
       <Icon source={Heart} tone="success" size={12} filled />

@@ -12,9 +12,30 @@ import { DonationLabel } from './DonationLabel'
 import { OrderStatusBadge } from './OrderStatusBadge'
 import { ThumbnailRow } from './ThumbnailRow'
 
+function FulfilmentSummary({ order }: { readonly order: Order }): JSX.Element {
+  const { t } = useTranslation()
+  return (
+    <>
+      {order.shipping && (
+        <Text variant="small" numberOfLines={2}>
+          {joinFacts([order.shipping.name, order.shipping.city])}
+        </Text>
+      )}
+      {order.attentionReasons.map((reason) => (
+        <Badge
+          key={reason}
+          tone="danger"
+          icon={TriangleAlert}
+          label={t(`shop.attention.${reason}.title`)}
+        />
+      ))}
+    </>
+  )
+}
+
 interface OrderCardProps {
   readonly order: Order
-  /** Adds the recipient and attention reasons, and opens the admin's screen. */
+  /** Shows the recipient and attention reasons, and opens the admin's screen. */
   readonly isManaged?: boolean
 }
 
@@ -23,30 +44,25 @@ export function OrderCard({ order, isManaged }: OrderCardProps): JSX.Element {
   const navigation = useNavigation()
   const { id, number, status, items } = order
   const isDonated = status === 'paid' || status === 'shipped'
+  // No-break spaces keep a quantity on the same line as its product.
+  const itemNames = items.map(({ qty, name }) => (qty > 1 ? `${qty}\u00a0×\u00a0${name}` : name))
   return (
     <PressableCard onPress={() => navigation.navigate(isManaged ? 'ManageOrder' : 'Order', { id })}>
       <Row wrap justify="space-between">
-        <OrderStatusBadge status={status} />
-        <Text variant="caption" tone="secondary">
-          {joinFacts([isManaged && order.shipping?.name, formatDate(order.createdAt)])}
+        <Text variant="label" tone="secondary">
+          {t('shop.order.number', { number })}
         </Text>
+        <OrderStatusBadge status={status} />
       </Row>
       <ThumbnailRow
         photo={items[0]?.photo}
-        title={t('shop.order.number', { number })}
-        subtitle={joinFacts(items.map(({ qty, name }) => `${qty} × ${name}`))}
+        title={joinFacts(itemNames)}
+        maxTitleLineCount={2}
+        subtitle={formatDate(order.createdAt)}
         amountSen={order.totalSen}
       >
-        {isDonated && <DonationLabel donationSen={order.donationSen} />}
-        {isManaged &&
-          order.attentionReasons.map((reason) => (
-            <Badge
-              key={reason}
-              tone="danger"
-              icon={TriangleAlert}
-              label={t(`shop.attention.${reason}.title`)}
-            />
-          ))}
+        {isManaged && <FulfilmentSummary order={order} />}
+        {!isManaged && isDonated && <DonationLabel donationSen={order.donationSen} />}
       </ThumbnailRow>
     </PressableCard>
   )

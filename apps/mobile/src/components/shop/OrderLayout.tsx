@@ -3,11 +3,23 @@ import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useOrder } from '@/hooks/api/use-orders'
-import { spacing } from '@/theme/tokens'
+import { radii, spacing } from '@/theme/tokens'
+import { DetailLayout } from '../ui/DetailLayout'
 import { getVisibleData, QueryView } from '../ui/QueryView'
 import { ScrollScreen } from '../ui/Screen'
-import { RowsSkeleton } from '../ui/Skeleton'
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton'
 import { OrderStatusBadge } from './OrderStatusBadge'
+
+function OrderSkeleton(): JSX.Element {
+  const card = <Skeleton height={160} borderRadius={radii.card} />
+  return (
+    <SkeletonGroup>
+      <DetailLayout leading={card} aside={card}>
+        <Skeleton height={280} borderRadius={radii.card} />
+      </DetailLayout>
+    </SkeletonGroup>
+  )
+}
 
 interface OrderLayoutProps {
   readonly orderId: string
@@ -22,6 +34,7 @@ export function OrderLayout({ orderId, renderFooter, children }: OrderLayoutProp
   const order = getVisibleData(query)
   return (
     <ScrollScreen
+      width="wide"
       title={order ? t('shop.order.number', { number: order.number }) : t('shop.order.title')}
       actions={
         order && (
@@ -32,7 +45,7 @@ export function OrderLayout({ orderId, renderFooter, children }: OrderLayoutProp
       }
       footer={order && renderFooter(order)}
     >
-      <QueryView query={query} skeleton={<RowsSkeleton />}>
+      <QueryView query={query} skeleton={<OrderSkeleton />}>
         {children}
       </QueryView>
     </ScrollScreen>

@@ -34,9 +34,19 @@ interface OrderOutcomeProps {
   readonly isCartKept: boolean
 }
 
-/** Tells the buyer what has happened to the payment, and what comes next. */
-export function OrderOutcome({ order, isCartKept }: OrderOutcomeProps): JSX.Element | null {
+/** Tells the buyer what has happened to the order, and what comes next. */
+export function OrderOutcome({ order, isCartKept }: OrderOutcomeProps): JSX.Element {
   const { t } = useTranslation()
+  const unpaidMessage = t(isCartKept ? 'shop.order.cartKept' : 'shop.order.notPlaced')
+  if (order.status === 'cancelled') {
+    return (
+      <OutcomeMessage
+        illustration="cart"
+        title={t('shop.order.cancelled')}
+        message={order.payments.length > 0 ? t('shop.order.refund') : unpaidMessage}
+      />
+    )
+  }
   if (order.attentionReasons.length > 0) {
     return <Notice tone="warning" message={t('shop.order.underReview')} />
   }
@@ -45,7 +55,7 @@ export function OrderOutcome({ order, isCartKept }: OrderOutcomeProps): JSX.Elem
       <OutcomeMessage
         illustration="error"
         title={t(`shop.failure.${order.failureReason}`)}
-        message={t(isCartKept ? 'shop.order.cartKept' : 'shop.order.notPlaced')}
+        message={unpaidMessage}
       />
     )
   }
@@ -53,12 +63,21 @@ export function OrderOutcome({ order, isCartKept }: OrderOutcomeProps): JSX.Elem
     const key = order.paymentUrl ? 'shop.order.held' : 'shop.order.noPaymentPage'
     return <Notice icon={Clock} message={t(key, { time: formatTime(order.expiresAt) })} />
   }
-  if (order.status !== 'paid') return null
+  if (order.status === 'shipped') {
+    return (
+      <OutcomeMessage
+        illustration="orders"
+        title={t('shop.order.shippedTitle')}
+        message={t('shop.order.shippedBody')}
+      />
+    )
+  }
+  const thanksKey = order.donationSen > 0 ? 'shop.order.thanksBody' : 'shop.order.awaitingShipment'
   return (
     <OutcomeMessage
       illustration="orders"
       title={t('shop.order.thanks')}
-      message={t('shop.order.thanksBody', { amount: formatRinggit(order.donationSen) })}
+      message={t(thanksKey, { amount: formatRinggit(order.donationSen) })}
     />
   )
 }

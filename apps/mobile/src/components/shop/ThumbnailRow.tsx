@@ -10,6 +10,8 @@ import { Text } from '../ui/Text'
 interface ThumbnailRowProps extends PropsWithChildren {
   readonly photo: PhotoReference | undefined
   readonly title: string
+  readonly maxTitleLineCount?: number
+  /** A few words; they share a line with the amount. */
   readonly subtitle: string
   readonly amountSen: number
 }
@@ -17,6 +19,7 @@ interface ThumbnailRowProps extends PropsWithChildren {
 export function ThumbnailRow({
   photo,
   title,
+  maxTitleLineCount,
   subtitle,
   amountSen,
   children,
@@ -25,15 +28,15 @@ export function ThumbnailRow({
     <Row gap="md" align="flex-start">
       <PhotoImage photo={photo} style={styles.photo} />
       <Column gap="xs" fill>
-        <Row align="flex-start" justify="space-between">
-          <Text variant="strong">{title}</Text>
-          <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.amount}>
-            {formatRinggit(amountSen)}
-          </Text>
-        </Row>
-        <Text variant="small" tone="secondary" numberOfLines={2}>
-          {subtitle}
+        <Text variant="strong" numberOfLines={maxTitleLineCount}>
+          {title}
         </Text>
+        <Row wrap justify="space-between" style={styles.amountRow}>
+          <Text variant="small" tone="secondary">
+            {subtitle}
+          </Text>
+          <Text variant="strong">{formatRinggit(amountSen)}</Text>
+        </Row>
         {children}
       </Column>
     </Row>
@@ -42,5 +45,5 @@ export function ThumbnailRow({
 
 const styles = StyleSheet.create({
   photo: { width: 64, height: 64, borderRadius: radii.control },
-  amount: { flexShrink: 0 },
+  amountRow: { rowGap: 0 },
 })

@@ -16,67 +16,55 @@ declare module '@/lib/navigation' {
   }
 }
 
+function loadScreens(): Promise<typeof import('@/screens/shop/shop-screens')> {
+  return import('@/screens/shop/shop-screens')
+}
+
 export const shopRoutes: RouteDefinitions = {
   Shop: {
-    component: createLazyScreen(async () => (await import('@/screens/shop/ShopScreen')).ShopScreen),
+    component: createLazyScreen(async () => (await loadScreens()).ShopScreen),
     path: 'shop',
   },
   Product: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/ProductScreen')).ProductScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).ProductScreen),
     path: 'products/:id',
   },
   Cart: {
-    component: createLazyScreen(async () => (await import('@/screens/shop/CartScreen')).CartScreen),
+    component: createLazyScreen(async () => (await loadScreens()).CartScreen),
     path: 'cart',
   },
   Checkout: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/CheckoutScreen')).CheckoutScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).CheckoutScreen),
     path: 'checkout',
     requiredRole: 'member',
   },
   Orders: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/OrdersScreen')).OrdersScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).OrdersScreen),
     path: 'orders',
     requiredRole: 'member',
   },
   Order: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/OrderScreen')).OrderScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).OrderScreen),
     path: 'orders/:id',
     requiredRole: 'member',
   },
   ManageProducts: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/ManageProductsScreen')).ManageProductsScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).ManageProductsScreen),
     path: 'manage/products',
     requiredRole: 'admin',
   },
   ProductEditor: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/ProductEditorScreen')).ProductEditorScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).ProductEditorScreen),
     path: 'manage/products/edit/:id?',
     requiredRole: 'admin',
   },
   ManageOrders: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/ManageOrdersScreen')).ManageOrdersScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).ManageOrdersScreen),
     path: 'manage/orders',
     requiredRole: 'admin',
   },
   ManageOrder: {
-    component: createLazyScreen(
-      async () => (await import('@/screens/shop/ManageOrderScreen')).ManageOrderScreen,
-    ),
+    component: createLazyScreen(async () => (await loadScreens()).ManageOrderScreen),
     path: 'manage/orders/:id',
     requiredRole: 'admin',
   },

@@ -1,4 +1,5 @@
 import type { CartLine } from '@pulang/shared/rules/cart'
+import { formatRinggit } from '@pulang/shared/rules/money'
 import Trash from 'lucide-react-native/icons/trash'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,6 +8,7 @@ import { Stepper } from '@/components/form/Stepper'
 import { CheckoutGate } from '@/components/shop/CheckoutGate'
 import { EmptyCart } from '@/components/shop/EmptyCart'
 import { ItemsCard } from '@/components/shop/ItemsCard'
+import { SummaryRow } from '@/components/shop/SummaryRow'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { Row } from '@/components/ui/Layout'
@@ -45,6 +47,12 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): JSX.Element {
   const requireSignIn = useRequireSignIn()
   const footer = !cart.isEmpty && (
     <CheckoutGate cart={cart}>
+      <SummaryRow
+        variant="strong"
+        tone="neutral"
+        label={t('shop.total')}
+        value={formatRinggit(cart.totalSen)}
+      />
       <Button
         label={t('shop.cart.checkout')}
         onPress={() => requireSignIn(() => navigation.navigate('Checkout'))}

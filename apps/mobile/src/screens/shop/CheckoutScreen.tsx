@@ -2,36 +2,25 @@ import type { Order } from '@pulang/shared/contracts/orders'
 import { formatRinggit } from '@pulang/shared/rules/money'
 import Lock from 'lucide-react-native/icons/lock'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
-import { useEffect, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { CheckoutFields, checkoutSchema } from '@/components/shop/CheckoutFields'
+import { CheckoutFields } from '@/components/shop/CheckoutFields'
 import { CheckoutGate } from '@/components/shop/CheckoutGate'
 import { EmptyCart } from '@/components/shop/EmptyCart'
 import { ItemsCard } from '@/components/shop/ItemsCard'
 import { Button } from '@/components/ui/Button'
+import { DetailLayout } from '@/components/ui/DetailLayout'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { Section } from '@/components/ui/Section'
 import { useCreateOrder } from '@/hooks/api/use-create-order'
-import { useOwnOrders } from '@/hooks/api/use-orders'
 import { useCart } from '@/hooks/use-cart'
+import { useCheckoutForm } from '@/hooks/use-checkout-form'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { usePaymentPage } from '@/hooks/use-payment-page'
-import { useZodForm } from '@/hooks/use-zod-form'
 import type { ScreenProps } from '@/lib/navigation'
 import { translateError } from '@/lib/request-error'
-
-const EMPTY_VALUES = {
-  name: '',
-  phone: '',
-  line1: '',
-  line2: '',
-  postcode: '',
-  city: '',
-  state: undefined,
-  receiptEmail: '',
-}
 
 export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): JSX.Element {
   const { t } = useTranslation()
@@ -39,14 +28,8 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): JSX.Ele
   const isOnline = useIsOnline()
   const createOrder = useCreateOrder()
   const { openPaymentPage } = usePaymentPage()
-  const { control, handleSubmit, formState, reset } = useZodForm(checkoutSchema, EMPTY_VALUES)
-  const { isDirty } = formState
-  const leaveWithoutPrompt = useDiscardGuard(isDirty && !cart.isEmpty)
-
-  const previousShipping = useOwnOrders().data?.[0]?.shipping
-  useEffect(() => {
-    if (previousShipping && !isDirty) reset({ ...EMPTY_VALUES, ...previousShipping })
-  }, [previousShipping, isDirty, reset])
+  const { control, handleSubmit, formState } = useCheckoutForm()
+  const leaveWithoutPrompt = useDiscardGuard(formState.isDirty && !cart.isEmpty)
 
   function startPayment(order: Order): void {
     openPaymentPage(order)
@@ -80,17 +63,20 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): JSX.Ele
   )
 
   return (
-    <ScrollScreen title={t('shop.checkout.title')} footer={footer}>
+    <ScrollScreen width="wide" title={t('shop.checkout.title')} footer={footer}>
       {cart.lines.length > 0 ? (
-        <>
-          <Section title={t('shop.order.address')}>
-            <CheckoutFields control={control} />
-          </Section>
+        <DetailLayout
+          leading={
+            <Section title={t('shop.order.address')}>
+              <CheckoutFields control={control} />
+            </Section>
+          }
+        >
           <Section title={t('shop.order.items')}>
             <ItemsCard items={cart.lines} />
           </Section>
           <Notice icon={ShieldCheck} message={t('shop.checkout.security')} />
-        </>
+        </DetailLayout>
       ) : (
         <EmptyCart onBrowse={() => navigation.popTo('Shop')} />
       )}

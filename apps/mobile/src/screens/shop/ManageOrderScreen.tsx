@@ -15,12 +15,11 @@ import type { ScreenProps } from '@/lib/navigation'
 
 function ManagedOrder({ order }: { readonly order: Order }): JSX.Element {
   const { t } = useTranslation()
+  const attentionNotices = order.attentionReasons.map((reason) => (
+    <AttentionNotice key={reason} orderId={order.id} reason={reason} />
+  ))
   return (
-    <>
-      {order.attentionReasons.map((reason) => (
-        <AttentionNotice key={reason} orderId={order.id} reason={reason} />
-      ))}
-      <OrderDetails order={order} />
+    <OrderDetails order={order} header={attentionNotices}>
       {order.payments.length > 0 && (
         <Section title={t('shop.manageOrders.payments')}>
           <Card>
@@ -37,7 +36,7 @@ function ManagedOrder({ order }: { readonly order: Order }): JSX.Element {
       {(order.status === 'pending' || order.status === 'paid') && (
         <CancelOrderButton order={order} />
       )}
-    </>
+    </OrderDetails>
   )
 }
 

@@ -4,10 +4,10 @@ import Download from 'lucide-react-native/icons/download'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { OrderCard } from '@/components/shop/OrderCard'
+import { RowGrid } from '@/components/shop/RowGrid'
 import { Carousel } from '@/components/ui/Carousel'
 import { ChipGroup } from '@/components/ui/ChipGroup'
 import { IconButton } from '@/components/ui/IconButton'
-import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
 import { buildOptions } from '@/components/ui/option'
@@ -59,18 +59,19 @@ export function ManageOrdersScreen(): JSX.Element {
   )
   return (
     <Screen
+      width="wide"
       title={t('shop.manageOrders.title')}
       toolbar={toolbar}
       actions={
         <IconButton
           icon={Download}
           label={t('shop.manageOrders.export')}
-          disabled={download.isPending}
+          disabled={download.isPending || !query.data?.length}
           onPress={exportOrders}
         />
       }
     >
-      <QueryList
+      <RowGrid
         query={query}
         scrollResetKey={view}
         renderItem={(order: Order) => <OrderCard order={order} isManaged />}

@@ -3,12 +3,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import Plus from 'lucide-react-native/icons/plus'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { RowGrid } from '@/components/shop/RowGrid'
 import { StockBadge } from '@/components/shop/StockBadge'
 import { ThumbnailRow } from '@/components/shop/ThumbnailRow'
 import { Badge } from '@/components/ui/Badge'
 import { Button } from '@/components/ui/Button'
 import { PressableCard } from '@/components/ui/Card'
-import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { useManagedProducts } from '@/hooks/api/use-products'
 import type { ScreenProps } from '@/lib/navigation'
@@ -38,6 +38,7 @@ export function ManageProductsScreen({ navigation }: ScreenProps<'ManageProducts
 
   return (
     <Screen
+      width="wide"
       title={t('shop.manageProducts.title')}
       footer={
         <Button
@@ -47,7 +48,7 @@ export function ManageProductsScreen({ navigation }: ScreenProps<'ManageProducts
         />
       }
     >
-      <QueryList
+      <RowGrid
         query={query}
         renderItem={renderProduct}
         empty={{

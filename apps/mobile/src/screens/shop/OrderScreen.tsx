@@ -3,11 +3,10 @@ import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CancelOrderButton } from '@/components/shop/CancelOrderButton'
 import { OrderDetails } from '@/components/shop/OrderDetails'
+import { OrderHelpRow } from '@/components/shop/OrderHelpRow'
 import { OrderLayout } from '@/components/shop/OrderLayout'
 import { OrderOutcome } from '@/components/shop/OrderOutcome'
 import { Button } from '@/components/ui/Button'
-import { Text } from '@/components/ui/Text'
-import { useCapabilities } from '@/hooks/api/use-platform'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { usePaymentPage } from '@/hooks/use-payment-page'
 import type { ScreenProps } from '@/lib/navigation'
@@ -17,7 +16,6 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>): JSX.El
   const { t } = useTranslation()
   const { id } = route.params
   const isOnline = useIsOnline()
-  const contactEmail = useCapabilities().data?.contactEmail
   const { openPaymentPage, isOpen } = usePaymentPage()
   const isCartKept = useCartStore(
     ({ lines, orderIds }) => lines.length > 0 && orderIds.includes(id),
@@ -37,6 +35,9 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>): JSX.El
     if (order.status === 'failed' && isCartKept) {
       return <Button label={t('common.retry')} onPress={() => navigation.popTo('Checkout')} />
     }
+    if (order.status === 'cancelled' && isCartKept) {
+      return <Button label={t('shop.product.viewCart')} onPress={() => navigation.popTo('Cart')} />
+    }
     return (
       <Button variant="outline" label={t('shop.browse')} onPress={() => navigation.popTo('Shop')} />
     )
@@ -45,16 +46,10 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>): JSX.El
   return (
     <OrderLayout orderId={id} renderFooter={renderFooter}>
       {(order) => (
-        <>
-          <OrderOutcome order={order} isCartKept={isCartKept} />
-          <OrderDetails order={order} />
+        <OrderDetails order={order} header={<OrderOutcome order={order} isCartKept={isCartKept} />}>
+          <OrderHelpRow orderNumber={order.number} />
           {order.status === 'pending' && <CancelOrderButton order={order} />}
-          {Boolean(contactEmail) && (
-            <Text selectable variant="small" tone="secondary" centered>
-              {t('shop.order.help', { email: contactEmail })}
-            </Text>
-          )}
-        </>
+        </OrderDetails>
       )}
     </OrderLayout>
   )

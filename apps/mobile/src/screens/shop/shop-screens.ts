@@ -1,0 +1,11 @@
+// One lazy module, so that the code these screens share stays out of the first web download.
+export { CartScreen } from './CartScreen'
+export { CheckoutScreen } from './CheckoutScreen'
+export { ManageOrderScreen } from './ManageOrderScreen'
+export { ManageOrdersScreen } from './ManageOrdersScreen'
+export { ManageProductsScreen } from './ManageProductsScreen'
+export { OrderScreen } from './OrderScreen'
+export { OrdersScreen } from './OrdersScreen'
+export { ProductEditorScreen } from './ProductEditorScreen'
+export { ProductScreen } from './ProductScreen'
+export { ShopScreen } from './ShopScreen'
