@@ -26,3 +26,8 @@ export function parseContactAddress(text: string): ContactAddress | undefined {
   const mobileNumber = parseMobileNumber(text)
   return mobileNumber ? { channel: 'sms', address: mobileNumber } : undefined
 }
+
+/** Formats an E.164 mobile number as "012-345 6789" or "011-2345 6789". Returns other text unchanged. */
+export function formatMobileNumber(text: string): string {
+  return text.replace(/^\+60(1\d)(\d{3,4})(\d{4})$/, '0$1-$2 $3')
+}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { parseContactAddress } from '../contact'
+import { formatMobileNumber, parseContactAddress } from '../contact'
 
 test.each([
   '0123456789',
@@ -35,4 +35,12 @@ test.each([
   'a@b.my\nBcc: c@d.my',
 ])('rejects %j', (text) => {
   expect(parseContactAddress(text)).toBeUndefined()
+})
+
+test.for([
+  ['+60123456789', '012-345 6789'],
+  ['+601123456789', '011-2345 6789'],
+  ['aina@example.com', 'aina@example.com'],
+])('%s is formatted as %s', ([text, expected]) => {
+  expect(formatMobileNumber(text)).toBe(expected)
 })
