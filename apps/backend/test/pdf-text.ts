@@ -1,19 +1,35 @@
 import { inflateSync } from 'node:zlib'
 
-function listHexCodes(text: string) {
-  const strings = text.match(/<[0-9a-f ]+>/g) ?? []
-  return strings.map((string) => string.match(/\w{4}/g).map((hex) => parseInt(hex, 16)))
+function readStream(source: string, objectNumber: string) {
+  const pattern = new RegExp(`\\n${objectNumber} 0 obj\\n.*?stream\\n(.*?)\\nendstream`, 's')
+  return inflateSync(Buffer.from(pattern.exec(source)[1], 'latin1')).toString('latin1')
 }
 
-/** Returns the page's glyphs decoded once with each font. Text is legible in its own font's entry. */
-export function extractPdfTexts(pdf: Buffer) {
-  const streams = [...pdf.toString('latin1').matchAll(/\nstream\n(x\x9c.*?)\nendstream/gs)]
-    .map(([, content]) => inflateSync(Buffer.from(content, 'latin1')).toString('latin1'))
-    .join('\n')
-  const glyphIds = listHexCodes(streams.match(/^\[<.*\] TJ$/gm).join('')).flat()
+/** A ToUnicode map has lines of `<glyph> <text>` and of `<first glyph> <last glyph> <first text>`. */
+function decodeGlyph(unicodeMap: string, glyph: string) {
+  const entries = [
+    ...unicodeMap.split('endcodespacerange')[1].matchAll(/^<(\w+)> (?:<(\w+)> )?<(\w+)>$/gm),
+  ]
+  const entry = entries.find(([, first, last = first]) => first <= glyph && glyph <= last)
+  if (!entry) return ''
+  const codeUnits = entry[3].match(/\w{4}/g).map((hex) => parseInt(hex, 16))
+  codeUnits[codeUnits.length - 1] += parseInt(glyph, 16) - parseInt(entry[1], 16)
+  return String.fromCharCode(...codeUnits)
+}
 
-  return [...streams.matchAll(/beginbfrange\n.*?\[(.*?)\]/g)].map(([, unicodeMap]) => {
-    const characters = listHexCodes(unicodeMap).map((codes) => String.fromCharCode(...codes))
-    return glyphIds.map((glyphId) => characters[glyphId]).join('')
+/** Returns the characters of the glyphs on the page, in drawing order. */
+export function extractPdfText(pdf: Buffer) {
+  const source = pdf.toString('latin1')
+  const page = readStream(source, /\/Contents (\d+)/.exec(source)[1])
+  // Skia names each font after its object number.
+  const runs = [...page.matchAll(/\/F(\d+) [\d.]+ Tf(.*?)\nET/gs)]
+  const characters = runs.flatMap(([, fontNumber, operators]) => {
+    const [, mapNumber] = new RegExp(`\\n${fontNumber} 0 obj\\n.*?/ToUnicode (\\d+)`, 's').exec(
+      source,
+    )
+    const unicodeMap = readStream(source, mapNumber)
+    const glyphs = operators.match(/\w{4}(?=\w*> Tj)/g) ?? []
+    return glyphs.map((glyph) => decodeGlyph(unicodeMap, glyph))
   })
+  return characters.join('')
 }

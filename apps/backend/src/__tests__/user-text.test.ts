@@ -17,7 +17,7 @@ import { listMessages, startConversation } from '../../test/builders/chat'
 import { LISTING_DESCRIPTION, publishListing } from '../../test/builders/listings'
 import { createReport } from '../../test/builders/reports'
 import { createPaidOrder, createProduct } from '../../test/builders/shop'
-import { extractPdfTexts } from '../../test/pdf-text'
+import { extractPdfText } from '../../test/pdf-text'
 import { isFreeText, listFields, setField } from '../../test/route-table/fields'
 import { test } from '../../test/shop-test'
 
@@ -113,7 +113,7 @@ describe.for(Object.entries(SPECIAL_TEXTS))('%s characters', ([kind, text]) => {
 
     const response = await server.visitor.sendRequest(reportsApi.downloadPoster, { params: { id } })
 
-    const printedText = extractPdfTexts(Buffer.from(await response.arrayBuffer())).join('')
+    const printedText = extractPdfText(Buffer.from(await response.arrayBuffer()))
     expect(printedText.replace(/\s/g, '')).toContain(text.replace(/\s/g, ''))
     expect(response.headers.get('Content-Disposition')).toBe(
       'attachment; filename=pulang-lost-cat-en.pdf',

@@ -1,8 +1,12 @@
+import { loadImage, type SKRSContext2D } from '@napi-rs/canvas'
 import QRCode from 'qrcode'
 import sharp from 'sharp'
 import type { PosterContent } from './poster-content'
-import { toPrintableText, wrapText } from './poster-text'
-import { SURFACE_WIDTH, type Box, type Surface, type TextStyle } from './surfaces'
+import { FONT_FAMILIES, type FontWeight } from './poster-fonts'
+import { isolateNumbers, isRightToLeft, toPrintableText, wrapText } from './poster-text'
+
+/** Both formats are drawn 595 units wide: the width of A4 in points. */
+export const PAGE_WIDTH = 595
 
 const COLORS = {
   paper: '#FFFFFF',
@@ -14,12 +18,13 @@ const COLORS = {
 
 // Wider than the edge that home printers cannot reach.
 const MARGIN = 28
-const CONTENT_WIDTH = SURFACE_WIDTH - 2 * MARGIN
+const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 const GAP = 14
 const BANNER_HEIGHT = 100
 const MAX_HEADLINE_SIZE = 72
 const FOOTER_HEIGHT = 44
 const QR_SIZE = 170
+const DETAILS_WIDTH = CONTENT_WIDTH - QR_SIZE - GAP
 const QR_PIXELS_PER_MODULE = 16
 const PHOTO_PIXELS_PER_UNIT = 2.5
 const MIN_UNCROPPED_SHARE = 0.8
@@ -28,9 +33,23 @@ const LINE_HEIGHT = 1.36
 // The distance from the middle of a line to its baseline, as a fraction of the font size.
 const BASELINE_OFFSET = 0.37
 
+interface Box {
+  x: number
+  y: number
+  width: number
+  height: number
+}
+
+interface TextStyle {
+  weight: FontWeight
+  size: number
+  color: string
+}
+
 interface TextLine {
   text: string
   style: TextStyle
+  direction: 'ltr' | 'rtl'
 }
 
 /** Where a crop could cut the animal, the whole photo is shown over a blurred copy. */
@@ -55,32 +74,66 @@ async function renderQrCode(url: string): Promise<Buffer> {
   return sharp(image).jpeg({ quality: 100 }).toBuffer()
 }
 
+function fillBox(context: SKRSContext2D, { x, y, width, height }: Box, color: string): void {
+  context.fillStyle = color
+  context.fillRect(x, y, width, height)
+}
+
+async function drawImage(context: SKRSContext2D, image: Buffer, box: Box): Promise<void> {
+  context.drawImage(await loadImage(image), box.x, box.y, box.width, box.height)
+}
+
+function applyStyle(context: SKRSContext2D, { weight, size, color }: TextStyle): void {
+  context.font = `${size}px ${FONT_FAMILIES[weight]}`
+  context.fillStyle = color
+}
+
 /** Draws one centred line, at a smaller size if it would not fit. */
-function drawCentredText(surface: Surface, { text, style }: TextLine, box: Box): void {
-  const naturalWidth = surface.measureText(text, style)
+function drawCentredText(context: SKRSContext2D, text: string, style: TextStyle, box: Box): void {
+  applyStyle(context, style)
+  const naturalWidth = context.measureText(text).width
   const scale = Math.min(1, (box.width - 2 * GAP) / naturalWidth)
   const size = style.size * scale
   const x = box.x + (box.width - naturalWidth * scale) / 2
-  surface.drawText(text, x, box.y + box.height / 2 + size * BASELINE_OFFSET, { ...style, size })
+  applyStyle(context, { ...style, size })
+  context.fillText(text, x, box.y + box.height / 2 + size * BASELINE_OFFSET)
 }
 
-function wrapDetails(surface: Surface, content: PosterContent, width: number): TextLine[] {
+function wrapDetails(context: SKRSContext2D, content: PosterContent): TextLine[] {
   const paragraphs: [text: string, maxLineCount: number, style: TextStyle][] = [
-    [content.name, 2, { font: 'PosterBold', size: 30, color: COLORS.text }],
-    [content.facts, 2, { font: 'PosterBold', size: 16, color: COLORS[content.kind] }],
-    [content.place, 3, { font: 'PosterBold', size: 17, color: COLORS.text }],
-    [content.time, 2, { font: 'PosterRegular', size: 15, color: COLORS.text }],
-    [content.description, 5, { font: 'PosterRegular', size: 13, color: COLORS.secondary }],
+    [content.name, 2, { weight: 'bold', size: 30, color: COLORS.text }],
+    [content.facts, 2, { weight: 'bold', size: 16, color: COLORS[content.kind] }],
+    [content.place, 3, { weight: 'bold', size: 17, color: COLORS.text }],
+    [content.time, 2, { weight: 'regular', size: 15, color: COLORS.text }],
+    [content.description, 5, { weight: 'regular', size: 13, color: COLORS.secondary }],
   ]
   return paragraphs.flatMap(([paragraph, maxLineCount, style]) => {
-    const fitsLine = (line: string): boolean => surface.measureText(line, style) <= width
+    applyStyle(context, style)
+    const fitsLine = (line: string): boolean => context.measureText(line).width <= DETAILS_WIDTH
     const lines = wrapText(toPrintableText(paragraph), maxLineCount, fitsLine)
-    return lines.map((text) => ({ text, style }))
+    const direction = isRightToLeft(paragraph) ? 'rtl' : 'ltr'
+    return lines.map((text) => ({ text, style, direction }))
   })
 }
 
+function drawDetails(context: SKRSContext2D, lines: TextLine[], top: number): void {
+  let lineTop = top
+  for (const { text, style, direction } of lines) {
+    applyStyle(context, style)
+    context.direction = direction
+    const lineStart = direction === 'rtl' ? MARGIN + DETAILS_WIDTH : MARGIN
+    context.fillText(isolateNumbers(text), lineStart, lineTop + style.size)
+    lineTop += style.size * LINE_HEIGHT
+  }
+  context.direction = 'ltr'
+}
+
 /** From the top: headline, photo, details beside the QR code, call to action, address. */
-export async function drawPoster(surface: Surface, content: PosterContent): Promise<void> {
+export async function drawPoster(
+  context: SKRSContext2D,
+  pageHeight: number,
+  content: PosterContent,
+): Promise<void> {
   const buildRow = (y: number, height: number): Box => ({
     x: MARGIN,
     y,
@@ -88,44 +141,34 @@ export async function drawPoster(surface: Surface, content: PosterContent): Prom
     height,
   })
   const drawBanner = (text: string, size: number, box: Box): void => {
-    surface.fillBox(box, COLORS[content.kind])
-    drawCentredText(
-      surface,
-      { text, style: { font: 'PosterBold', size, color: COLORS.paper } },
-      box,
-    )
+    fillBox(context, box, COLORS[content.kind])
+    drawCentredText(context, text, { weight: 'bold', size, color: COLORS.paper }, box)
   }
 
   // The photo takes whatever height the details leave.
-  const lines = wrapDetails(surface, content, CONTENT_WIDTH - QR_SIZE - GAP)
+  const lines = wrapDetails(context, content)
   const textHeight = lines.reduce((sum, { style }) => sum + style.size * LINE_HEIGHT, 0)
   const detailsHeight = Math.max(QR_SIZE, textHeight) + 2 * GAP
-  const footerBox = buildRow(surface.height - MARGIN - GAP - FOOTER_HEIGHT, FOOTER_HEIGHT)
+  const footerBox = buildRow(pageHeight - MARGIN - GAP - FOOTER_HEIGHT, FOOTER_HEIGHT)
   const detailsMiddle = footerBox.y - detailsHeight / 2
   const photoTop = MARGIN + BANNER_HEIGHT
   const photoBox = buildRow(photoTop, footerBox.y - detailsHeight - photoTop)
 
-  surface.fillBox({ x: 0, y: 0, width: SURFACE_WIDTH, height: surface.height }, COLORS.paper)
+  fillBox(context, { x: 0, y: 0, width: PAGE_WIDTH, height: pageHeight }, COLORS.paper)
   drawBanner(content.headline.toUpperCase(), MAX_HEADLINE_SIZE, buildRow(MARGIN, BANNER_HEIGHT))
-  await surface.drawImage(await framePhoto(content.photo, photoBox), photoBox)
+  await drawImage(context, await framePhoto(content.photo, photoBox), photoBox)
 
-  let lineTop = detailsMiddle - textHeight / 2
-  for (const { text, style } of lines) {
-    surface.drawText(text, MARGIN, lineTop + style.size, style)
-    lineTop += style.size * LINE_HEIGHT
-  }
+  drawDetails(context, lines, detailsMiddle - textHeight / 2)
 
   const qrCode = await renderQrCode(content.url)
-  const qrCorner = { x: SURFACE_WIDTH - MARGIN - QR_SIZE, y: detailsMiddle - QR_SIZE / 2 }
-  await surface.drawImage(qrCode, { ...qrCorner, width: QR_SIZE, height: QR_SIZE })
+  const qrCorner = { x: PAGE_WIDTH - MARGIN - QR_SIZE, y: detailsMiddle - QR_SIZE / 2 }
+  await drawImage(context, qrCode, { ...qrCorner, width: QR_SIZE, height: QR_SIZE })
 
   drawBanner(content.callToAction, 22, footerBox)
   drawCentredText(
-    surface,
-    {
-      text: `Pulang · ${content.url}`,
-      style: { font: 'PosterRegular', size: 10, color: COLORS.secondary },
-    },
+    context,
+    `Pulang · ${content.url}`,
+    { weight: 'regular', size: 10, color: COLORS.secondary },
     buildRow(footerBox.y + FOOTER_HEIGHT, MARGIN - 4),
   )
 }

@@ -1,20 +1,34 @@
-// The ranges that Noto Sans SC covers in full: Latin-1, common punctuation, kana and Han.
-const UNSUPPORTED_CHARACTER =
-  /[^\x20-\x7e\xa1-\xff–—‘’“”…•\u3001-\u3011\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fd0\uff01-\uff5e]/gu
-
 // A line may break after a space or a Han character, but not before closing punctuation.
 const UNBREAKABLE_RUN = /(?:\p{Script=Han}[\p{Po}\p{Pe}\p{Pf}]*|[^\p{Script=Han} ]+) ?/gu
 
-/** Returns one line of text that the font can draw: "𝐌" becomes "M", and emoji are dropped. */
+// The bold and italic "fonts" of social media posts, which are mathematical symbols.
+const STYLED_LETTER = /[\u{1d400}-\u{1d7ff}]/gu
+// Asks for a colour emoji, which would come from the fonts of the host, if it has any.
+const EMOJI_VARIATION_SELECTOR = '\ufe0f'
+
+const graphemeSegmenter = new Intl.Segmenter()
+
+function splitIntoGraphemes(text: string): string[] {
+  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment)
+}
+
+/** Returns `text` as one line, with "𝐌" as "M". */
 export function toPrintableText(text: string): string {
   return text
-    .normalize('NFC')
-    .replace(/[\s\p{Extended_Pictographic}]/gu, ' ')
-    .replace(UNSUPPORTED_CHARACTER, (character) => character.normalize('NFKD'))
-    .replace(UNSUPPORTED_CHARACTER, '')
-    .replace(/ +/g, ' ')
-    .replace(/ (?=[.,!?，。！？])/g, '')
+    .replace(STYLED_LETTER, (letter) => letter.normalize('NFKC'))
+    .replaceAll(EMOJI_VARIATION_SELECTOR, '')
+    .replace(/\s+/g, ' ')
     .trim()
+}
+
+/** The first letter decides, as in the Unicode bidirectional algorithm. */
+export function isRightToLeft(text: string): boolean {
+  return /^\P{L}*(?=\p{L})\p{Script=Arabic}/u.test(text)
+}
+
+/** Keeps digit groups in order: after Jawi text, "012-345" would otherwise print as "345-012". */
+export function isolateNumbers(text: string): string {
+  return text.replace(/\+?\d[\d -]*\d/g, '\u2066$&\u2069')
 }
 
 /** Breaks `text` into at most `maxLineCount` lines that fit, ending with an ellipsis if it is cut. */
@@ -24,7 +38,7 @@ export function wrapText(
   fitsLine: (line: string) => boolean,
 ): string[] {
   const runs = (text.match(UNBREAKABLE_RUN) ?? []).flatMap((run) =>
-    fitsLine(run.trimEnd()) ? [run] : [...run],
+    fitsLine(run.trimEnd()) ? [run] : splitIntoGraphemes(run),
   )
   const lines: string[] = []
   let line = ''
@@ -35,7 +49,9 @@ export function wrapText(
       lines.push(line.trimEnd())
       line = run
     } else {
-      while (line && !fitsLine(`${line.trimEnd()}…`)) line = line.slice(0, -1)
+      while (line && !fitsLine(`${line.trimEnd()}…`)) {
+        line = splitIntoGraphemes(line).slice(0, -1).join('')
+      }
       return [...lines, `${line.trimEnd()}…`]
     }
   }

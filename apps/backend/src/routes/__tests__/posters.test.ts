@@ -7,6 +7,7 @@ import sharp, { type Sharp } from 'sharp'
 import { expect } from 'vitest'
 import { test } from '../../../test/api-test'
 import { changeReportStatus, createReport } from '../../../test/builders/reports'
+import { extractPdfText } from '../../../test/pdf-text'
 
 const LONGEST_TEXTS = {
   petName: '橘'.repeat(30),
@@ -53,9 +54,7 @@ test.for(LOCALES)(
 test('the longest texts fit one A4 page', async ({ user }) => {
   const { id } = await createReport(user, LONGEST_TEXTS)
   const pdf = await downloadFile(user, reportsApi.downloadPoster, id, 'ms')
-  expect(pdf.toString('latin1').match(/\/MediaBox \[.*\]/g)).toEqual([
-    '/MediaBox [0 0 595.28 841.89]',
-  ])
+  expect(pdf.toString('latin1').match(/\/MediaBox \[.*\]/g)).toEqual(['/MediaBox [0 0 595 842]'])
 })
 
 test('the poster uses only embedded fonts', async ({ user }) => {
@@ -66,7 +65,22 @@ test('the poster uses only embedded fonts', async ({ user }) => {
     'zh',
   )
   const fontNames = pdf.toString('latin1').match(/(?<=\/BaseFont \/)\S+/g)
-  expect(fontNames.filter((name) => !/^[A-Z]{6}\+NotoSansSC/.test(name))).toEqual([])
+  expect(fontNames.filter((name) => !/^[A-Z]{6}\+Noto/.test(name))).toEqual([])
+})
+
+test.for([
+  { name: 'an emoji', description: 'Tolong 🙏', expectedText: '🙏' },
+  { name: 'Tamil', description: 'படம', expectedText: 'படம' },
+  { name: 'Jawi from right to left', description: 'دوا', expectedText: 'اود' },
+  {
+    name: 'a phone number within Jawi',
+    description: 'دوا 012-345 6789',
+    expectedText: '012-345 6789',
+  },
+])('the poster prints $name', async ({ description, expectedText }, { user }) => {
+  const { id } = await createReport(user, { description })
+  const pdf = await downloadFile(user, reportsApi.downloadPoster, id)
+  expect(extractPdfText(pdf).normalize('NFKC')).toContain(expectedText)
 })
 
 test('a reunited report has no poster', async ({ user }) => {

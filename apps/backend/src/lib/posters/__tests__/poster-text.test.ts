@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { toPrintableText, wrapText } from '../poster-text'
+import { isRightToLeft, toPrintableText, wrapText } from '../poster-text'
 
 const fitsTenCharacters = (line: string) => line.length <= 10
 const printableText = fc
@@ -8,10 +8,9 @@ const printableText = fc
   .map(toPrintableText)
 
 test.for([
-  ['Oyen 🐱❤️ hilang 🙏.', 'Oyen hilang.'],
-  ['👨‍👩‍👧🇲🇾', ''],
+  ['Oyen 🐱 hilang 🙏.', 'Oyen 🐱 hilang 🙏.'],
   ['𝐌𝐢𝐥𝐨', 'Milo'],
-  ['Café\n\nMāo', 'Café Mao'],
+  ['Café\n\nMāo', 'Café Māo'],
   ['橘猫，很怕生。', '橘猫，很怕生。'],
 ])('%j prints as %j', ([text, expectedText]) => {
   expect(toPrintableText(text)).toBe(expectedText)
@@ -44,4 +43,15 @@ test('cut text ends with an ellipsis', () => {
 
 test('a line does not start with Chinese punctuation', () => {
   expect(wrapText(`${'猫'.repeat(10)}。`, 2, fitsTenCharacters)[1]).toBe('猫。')
+})
+
+test('a line does not break between a Tamil letter and its vowel sign', () => {
+  expect(wrapText(`அ${'கொ'.repeat(5)}`, 2, fitsTenCharacters)[1]).toBe('கொ')
+})
+
+test.for([
+  { text: '2 کوچيڠ Oyen', expected: true },
+  { text: 'Oyen کوچيڠ', expected: false },
+])('isRightToLeft($text) is $expected', ({ text, expected }) => {
+  expect(isRightToLeft(text)).toBe(expected)
 })
