@@ -1,20 +1,27 @@
 import { ERRORS, type ErrorCode } from '@pulang/shared/errors/codes'
 import type { z } from 'zod'
 
+const DEFAULT_RETRY_AFTER_SECONDS: Partial<Record<ErrorCode, number>> = {
+  SERVER_BUSY: 2,
+  RATE_LIMITED: 60,
+}
+
 /** An expected failure whose code and message are returned to the caller. */
 export class ApiError extends Error {
   readonly code: ErrorCode
   readonly status: number
   readonly fields?: Record<string, string>
+  readonly retryAfterSeconds?: number
 
   constructor(
     code: ErrorCode,
-    details: { message?: string; fields?: Record<string, string> } = {},
+    details: { message?: string; fields?: Record<string, string>; retryAfterSeconds?: number } = {},
   ) {
     super(details.message ?? ERRORS[code].message)
     this.code = code
     this.status = ERRORS[code].status
     this.fields = details.fields
+    this.retryAfterSeconds = details.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS[code]
   }
 }
 

@@ -4,6 +4,7 @@ import type { RequestHandler } from 'express'
 import { ApiError } from '../lib/api-error'
 import type { Actor } from '../services/context'
 import type { SessionService } from '../services/session-service'
+import { getAddressKey } from './rate-limit'
 
 declare module 'express-serve-static-core' {
   interface Locals {
@@ -15,22 +16,35 @@ export function readBearerToken(authorizationHeader: string | undefined): string
   return authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1]
 }
 
-export function createAuthentication(endpoint: Endpoint, sessions: SessionService): RequestHandler {
-  const { access, method, allowsPendingDeletion } = endpoint
-  const isRead = method === 'get'
-  const allowCached = isRead && (access === 'public' || access === 'member')
+export function createAuthentication(
+  { access, method }: Endpoint,
+  sessions: SessionService,
+): RequestHandler {
+  const allowCached = method === 'get' && (access === 'public' || access === 'member')
 
   return async (request, response, next) => {
     const token = readBearerToken(request.headers.authorization)
     if (!token && access === 'public') return next()
     if (!token) throw new ApiError('UNAUTHENTICATED')
 
-    const actor = await sessions.authenticateToken(token, { allowCached })
-    if (access !== 'public' && !hasRole(actor, access)) throw new ApiError('FORBIDDEN')
-    if (actor.isPendingDeletion && !isRead && !allowsPendingDeletion) {
+    response.locals.actor = await sessions.authenticateToken(token, {
+      allowCached,
+      getAddressKey: () => getAddressKey(request),
+    })
+    next()
+  }
+}
+
+export function createAuthorization({
+  access,
+  method,
+  allowsPendingDeletion,
+}: Endpoint): RequestHandler {
+  return (_request, { locals: { actor } }, next) => {
+    if (access !== 'public' && !(actor && hasRole(actor, access))) throw new ApiError('FORBIDDEN')
+    if (actor?.isPendingDeletion && method !== 'get' && !allowsPendingDeletion) {
       throw new ApiError('ACCOUNT_PENDING_DELETION')
     }
-    response.locals.actor = actor
     next()
   }
 }

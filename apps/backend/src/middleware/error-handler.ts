@@ -3,8 +3,6 @@ import type { ErrorRequestHandler, Request, Response } from 'express'
 import type { Logger } from 'pino'
 import { ApiError, toServerError, UnavailableError } from '../lib/api-error'
 
-const BUSY_RETRY_SECONDS = 2
-
 // Express and its parsers mark client errors with an HTTP `status`.
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error
@@ -35,7 +33,7 @@ export function createErrorHandler(
       response.destroy()
       return
     }
-    if (apiError.code === 'SERVER_BUSY') response.setHeader('Retry-After', BUSY_RETRY_SECONDS)
+    if (apiError.retryAfterSeconds) response.setHeader('Retry-After', apiError.retryAfterSeconds)
     response.status(apiError.status).setHeader('Cache-Control', 'no-store')
     sendError(apiError, request, response)
   }

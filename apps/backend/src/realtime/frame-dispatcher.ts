@@ -1,12 +1,12 @@
 import { idSchema } from '@pulang/shared/contracts/fields'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
-import { LRUCache } from 'lru-cache'
 import { z } from 'zod'
 import { ApiError, parseInput, toServerError } from '../lib/api-error'
+import { RateCounter } from '../lib/rate-counter'
 import type { Actor, Context } from '../services/context'
 import type { SocketRoute } from './socket-route'
 
-const MAX_FRAMES_PER_MINUTE = 300
+const FRAME_RATE_LIMIT = { requestCount: 300, windowSeconds: 60 }
 
 const envelopeSchema = z.looseObject({ type: z.string() })
 
@@ -20,22 +20,21 @@ function parseEnvelope(frame: string): z.output<typeof envelopeSchema> | undefin
 
 /** Limits, validates and routes client frames, as the API router does for requests. */
 export class FrameDispatcher {
-  private readonly frameCounts = new LRUCache<string, number>({
-    max: 50_000,
-    ttl: 60_000,
-    noUpdateTTL: true,
-  })
+  private readonly frameCounter: RateCounter
 
   constructor(
     private readonly context: Context,
     private readonly routes: SocketRoute[],
-  ) {}
+  ) {
+    this.frameCounter = new RateCounter(context.settings, FRAME_RATE_LIMIT)
+  }
 
   /** Returns the reply, if there is one. A failure becomes an `error` event. */
   async dispatchFrame(actor: Actor, frame: string): Promise<ServerEvent | void> {
     const envelope = parseEnvelope(frame)
     try {
-      this.assertWithinRateLimit(actor)
+      this.frameCounter.assertBelowLimit(actor.id)
+      this.frameCounter.countEvent(actor.id)
       const route = this.requireRoute(envelope?.type)
       if (actor.isPendingDeletion && !route.allowsPendingDeletion) {
         throw new ApiError('ACCOUNT_PENDING_DELETION')
@@ -47,13 +46,6 @@ export class FrameDispatcher {
       const { code, message, fields } = isExpected ? error : toServerError(error)
       return { type: 'error', id: idSchema.safeParse(envelope?.id).data, code, message, fields }
     }
-  }
-
-  private assertWithinRateLimit(actor: Actor): void {
-    const frameCount = (this.frameCounts.get(actor.id) ?? 0) + 1
-    this.frameCounts.set(actor.id, frameCount)
-    const limit = Math.ceil(MAX_FRAMES_PER_MINUTE * this.context.settings.RATE_LIMIT_SCALE)
-    if (frameCount > limit) throw new ApiError('RATE_LIMITED')
   }
 
   private requireRoute(type: string | undefined): SocketRoute {

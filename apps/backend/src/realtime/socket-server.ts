@@ -1,9 +1,11 @@
 import type { IncomingMessage, Server } from 'node:http'
 import type { Duplex } from 'node:stream'
 import { SOCKET_PATH } from '@pulang/shared/contracts/socket'
+import type { Request } from 'express'
 import pLimit from 'p-limit'
 import { WebSocketServer } from 'ws'
 import { ApiError } from '../lib/api-error'
+import { getAddressKey } from '../middleware/rate-limit'
 import type { Actor, Context } from '../services/context'
 import type { SessionService } from '../services/session-service'
 import { Connection } from './connection'
@@ -50,7 +52,10 @@ export function attachSocketServer(
     if (request.url?.split('?')[0] !== SOCKET_PATH) throw new ApiError('NOT_FOUND')
     const token = readSocketToken(request)
     const generation = sessionGeneration
-    const actor = await sessions.authenticateToken(token)
+    const actor = await sessions.authenticateToken(token, {
+      // `createHttpServer` gives upgrade requests Express's prototype too.
+      getAddressKey: () => getAddressKey(request as Request),
+    })
     if (isDraining) throw new ApiError('SERVER_BUSY')
     if (registry.listUserConnections(actor.id).length >= maxSocketCount) {
       throw new ApiError('RATE_LIMITED')

@@ -1,7 +1,7 @@
 import type { DownloadedFile } from '@pulang/shared/contracts/endpoint'
 import { Router, type RequestHandler } from 'express'
 import { ApiError, parseInput } from '../lib/api-error'
-import { createAuthentication } from '../middleware/authenticate'
+import { createAuthentication, createAuthorization } from '../middleware/authenticate'
 import { createErrorHandler, sendErrorJson } from '../middleware/error-handler'
 import { createBodyParsers } from '../middleware/parse-body'
 import { createRateLimiter } from '../middleware/rate-limit'
@@ -49,6 +49,7 @@ export function createApiRouter(
       endpoint.path,
       createAuthentication(endpoint, sessions),
       globalRateLimiter,
+      createAuthorization(endpoint),
       ...(endpoint.rateLimit ? [createRateLimiter(settings, endpoint.rateLimit)] : []),
       ...(endpoint.upload ? [uploadBudget.createLimiter(endpoint.upload.maxBytes)] : []),
       ...createBodyParsers(endpoint),

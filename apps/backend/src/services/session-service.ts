@@ -14,17 +14,30 @@ import {
 import { consumeAuthorizationCode } from '../db/sign-in'
 import { findUser } from '../db/users'
 import { ApiError, requireFound } from '../lib/api-error'
+import { RateCounter } from '../lib/rate-counter'
 import { generateSecret, hashSecret } from '../lib/secrets'
 import type { Actor, Context } from './context'
 
 const AUTHORIZATION_CODE_MINUTES = 5
 const ACTOR_CACHE = { max: 20_000, ttl: 5000 }
+const INVALID_TOKEN_RATE_LIMIT = { requestCount: 600, windowSeconds: 60 }
+
+interface AuthenticationOptions {
+  /** Saves a query on reads. Publishing `sessionsChanged` empties the cache. */
+  allowCached?: boolean
+  /** Identifies the client that an invalid token counts against. Not called for an accepted token. */
+  getAddressKey?: () => string
+}
 
 export class SessionService {
   private readonly actorsByToken = new LRUCache<string, Actor>(ACTOR_CACHE)
+  // Exempt from the limit, so that invalid tokens cannot lock out others on a carrier's address.
+  private readonly acceptedTokens = new LRUCache<string, true>({ max: 50_000 })
+  private readonly invalidTokenCounter: RateCounter
   private cacheGeneration = 0
 
   constructor(private readonly context: Context) {
+    this.invalidTokenCounter = new RateCounter(context.settings, INVALID_TOKEN_RATE_LIMIT)
     context.eventBus.on('sessionsChanged', () => this.clearCache())
     context.eventBus.on('reconnected', () => this.clearCache())
   }
@@ -46,19 +59,30 @@ export class SessionService {
       createdAt: now,
       expiresAt: addDays(now, RETENTION.sessionDays),
     })
+    this.acceptedTokens.set(token, true)
     const user = requireFound(await findUser(database, grant.userId))
     return { token, user, isNewUser: grant.isNewUser }
   }
 
-  /** `allowCached` saves a query on reads. Publishing `sessionsChanged` empties the cache. */
-  async authenticateToken(token: string, { allowCached = false } = {}): Promise<Actor> {
+  async authenticateToken(
+    token: string,
+    { allowCached, getAddressKey }: AuthenticationOptions = {},
+  ): Promise<Actor> {
     const cachedActor = allowCached ? this.actorsByToken.get(token) : undefined
     if (cachedActor) return cachedActor
+
+    const addressKey = this.acceptedTokens.has(token) ? undefined : getAddressKey?.()
+    if (addressKey !== undefined) this.invalidTokenCounter.assertBelowLimit(addressKey)
 
     const { database, clock } = this.context
     const generation = this.cacheGeneration
     const actor = await findActor(database, hashSecret(token), clock.now())
-    if (!actor) throw new ApiError('UNAUTHENTICATED')
+    if (!actor) {
+      this.acceptedTokens.delete(token)
+      if (addressKey !== undefined) this.invalidTokenCounter.countEvent(addressKey)
+      throw new ApiError('UNAUTHENTICATED')
+    }
+    this.acceptedTokens.set(token, true)
     // A revocation during the query means that the row may already be stale.
     if (generation === this.cacheGeneration) this.actorsByToken.set(token, actor)
     return actor
