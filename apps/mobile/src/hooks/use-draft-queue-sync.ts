@@ -11,7 +11,7 @@ export function useDraftQueueSync(): void {
   const isPendingDeletion = Boolean(useCurrentUser()?.deletionRequestedAt)
 
   useEffect(() => {
-    if (!isOnline || !token || isPendingDeletion) return
+    if (!isOnline || isPendingDeletion) return
     void flushQueue()
     const unsubscribe = focusManager.subscribe((isFocused) => {
       if (isFocused) void flushQueue()

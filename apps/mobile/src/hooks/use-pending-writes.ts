@@ -3,12 +3,14 @@ import { isSameRecord, isUnsent, type QueuedWrite, type WriteKind } from '@/lib/
 import { useQueueStore } from '@/store/draft-store'
 import { useSessionStore } from '@/store/session-store'
 
-/** The queue outlives a 401, but is not shown until its owner has signed in again. */
+/** The queue outlives a 401, but an account's writes are hidden until it has signed in again. */
 export function useQueueSelector<Selection>(
   select: (writes: QueuedWrite[]) => Selection,
 ): Selection {
   const isSignedIn = useSessionStore(({ token }) => token !== null)
-  return useQueueStore(useShallow(({ writes }) => select(isSignedIn ? writes : [])))
+  return useQueueStore(
+    useShallow(({ writes }) => select(writes.filter((write) => isSignedIn || write.isAnonymous))),
+  )
 }
 
 /** The unsent writes of one kind, or of all kinds, oldest first. */

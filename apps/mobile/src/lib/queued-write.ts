@@ -8,7 +8,7 @@ import type { PhotoReference } from '@pulang/shared/contracts/photos'
 import type { DraftPhoto } from './draft-photo'
 import type { RequestErrorCode } from './request-error'
 
-export type WriteKind = 'listing' | 'report' | 'showcase' | 'favourite'
+export type WriteKind = 'listing' | 'report' | 'sighting' | 'showcase' | 'favourite'
 
 /** A serialised request. It must be idempotent, because it is repeated if its response is lost. */
 export interface QueuedRequest {
@@ -55,6 +55,8 @@ export interface WriteContent {
   preview?: unknown
   /** Sets one value: it replaces the record's earlier writes, and is dropped if refused. */
   isToggle?: boolean
+  /** A visitor's write. It is sent without a token even after sign-in, so a repeat has the same caller. */
+  isAnonymous?: boolean
   draft?: Draft
 }
 
@@ -86,8 +88,8 @@ export function buildRequest<E extends Endpoint>(
 export interface DraftRequests {
   /** Creates the record, with `recordId` as its client id. */
   create: QueuedRequest
-  /** Sets all of the record's fields. The queue adds `baseVersion`. */
-  update: QueuedRequest
+  /** Sets all of the record's fields. The queue adds `baseVersion`. Omitted if it is immutable. */
+  update?: QueuedRequest
   /** Sent once the fields are saved, for example to publish. */
   followUps?: QueuedRequest[]
 }
@@ -98,8 +100,8 @@ export function selectDraftRequests(
   { baseVersion, wasQueued }: Draft,
   { create, update, followUps = [] }: DraftRequests,
 ): QueuedRequest[] {
-  if (baseVersion !== null) return [{ ...update, baseVersion }, ...followUps]
-  if (!wasQueued) return [create, ...followUps]
+  if (update && baseVersion !== null) return [{ ...update, baseVersion }, ...followUps]
+  if (!update || !wasQueued) return [create, ...followUps]
   // A repeated create returns the first result and ignores the new fields.
   return [create, { ...update, baseVersion: INITIAL_VERSION }, ...followUps]
 }

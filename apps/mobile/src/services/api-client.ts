@@ -43,7 +43,7 @@ export async function sendRequest<Body>(
 /** Like `sendRequest`, for a response in the API's `{data}` envelope. */
 export async function requestEnvelope<Data>(
   config: AxiosRequestConfig,
-  token?: string,
+  token?: string | null,
 ): Promise<{ data: Data }> {
   const body = await sendRequest<{ data: Data } | null>(config, token)
   // A captive portal answers with status 200 and a page of its own.

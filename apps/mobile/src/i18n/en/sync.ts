@@ -7,6 +7,7 @@ export const sync = {
   kinds: {
     listing: 'Adoption listing',
     report: 'Lost & Found report',
+    sighting: 'Sighting',
     showcase: 'Pet profile',
     favourite: 'Favourite',
   },

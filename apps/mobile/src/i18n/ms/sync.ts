@@ -7,6 +7,7 @@ export const sync = {
   kinds: {
     listing: 'Iklan adopsi',
     report: 'Laporan hilang atau jumpa',
+    sighting: 'Maklumat saksi',
     showcase: 'Profil haiwan',
     favourite: 'Kegemaran',
   },

@@ -7,6 +7,7 @@ export const sync = {
   kinds: {
     listing: '领养信息',
     report: '寻宠启事',
+    sighting: '目击线索',
     showcase: '宠物档案',
     favourite: '收藏',
   },

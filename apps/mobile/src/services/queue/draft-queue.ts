@@ -23,8 +23,8 @@ const MAX_WAIT_MS = 10_000
 
 let retryTimer: ReturnType<typeof setTimeout> | undefined
 
-function canSend(): boolean {
-  return onlineManager.isOnline() && useSessionStore.getState().token !== null
+function canSend({ isAnonymous = false }: QueuedWrite): boolean {
+  return onlineManager.isOnline() && (isAnonymous || useSessionStore.getState().token !== null)
 }
 
 async function refreshCache({ invalidates, recordId }: QueuedWrite): Promise<boolean> {
@@ -58,8 +58,11 @@ const engine = new QueueEngine({
   },
   canSend,
   uploadPhoto: ensurePhotoUploaded,
-  sendRequest: async ({ method, url, body }) =>
-    (await requestEnvelope<{ version?: number } | null>({ method, url, data: body })).data,
+  sendRequest: async ({ method, url, body }, { isAnonymous }) => {
+    const token = isAnonymous ? null : useSessionStore.getState().token
+    const config = { method, url, data: body }
+    return (await requestEnvelope<{ version?: number } | null>(config, token)).data
+  },
   onSendingChange: (writeId) => useSendingStore.setState({ writeId }),
   refreshCache,
   onRefused: (write, error) => {
@@ -72,7 +75,7 @@ const engine = new QueueEngine({
 export async function flushQueue(retryDelayMs = MIN_RETRY_DELAY_MS): Promise<void> {
   await engine.sendWrites()
   cancelQueueRetry()
-  if (!canSend() || !engine.hasSendableWrite()) return
+  if (!engine.hasSendableWrite()) return
   const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS)
   retryTimer = setTimeout(() => void flushQueue(nextDelayMs), retryDelayMs)
 }

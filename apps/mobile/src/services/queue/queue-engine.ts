@@ -15,9 +15,9 @@ export interface QueueDependencies {
   getState: () => QueueState
   /** Applies `changes` at once, and resolves when they are in durable storage. */
   saveState: (changes: Partial<QueueState>) => Promise<void>
-  canSend: () => boolean
+  canSend: (write: QueuedWrite) => boolean
   uploadPhoto: (photo: DraftPhoto) => Promise<unknown>
-  sendRequest: (request: QueuedRequest) => Promise<{ version?: number } | null>
+  sendRequest: (request: QueuedRequest, write: QueuedWrite) => Promise<{ version?: number } | null>
   onSendingChange: (writeId: string | null) => void
   /** Resolves to false if the cache still lacks the write, which then stays for its preview. */
   refreshCache: (write: QueuedWrite) => Promise<boolean>
@@ -106,6 +106,7 @@ export class QueueEngine {
     return unsentWrites.find(
       (write) =>
         write.refusal === null &&
+        this.dependencies.canSend(write) &&
         !deferredIds.has(write.id) &&
         unsentWrites.find((other) => isSameRecord(other, write)) === write,
     )
@@ -116,7 +117,7 @@ export class QueueEngine {
     for (const write of this.getWrites()) if (!isUnsent(write)) void this.completeWrite(write)
 
     const deferredIds = new Set<string>()
-    while (this.dependencies.canSend()) {
+    for (;;) {
       const write = this.findNextWrite(deferredIds)
       if (!write) return
       this.dependencies.onSendingChange(write.id)
@@ -131,7 +132,7 @@ export class QueueEngine {
 
   // During any await, the write may be discarded or replaced, or the account may change.
   private canContinue(write: QueuedWrite): boolean {
-    return this.dependencies.canSend() && this.findWrite(write.id) !== undefined
+    return this.dependencies.canSend(write) && this.findWrite(write.id) !== undefined
   }
 
   private async sendWrite(write: QueuedWrite): Promise<void> {
@@ -152,14 +153,14 @@ export class QueueEngine {
   private async sendRequest(write: QueuedWrite, request: QueuedRequest): Promise<void> {
     const { getState, saveState, sendRequest } = this.dependencies
     if (!write.draft || request.baseVersion === undefined) {
-      await sendRequest(request)
+      await sendRequest(request, write)
       return
     }
     // A draft's second edit is based on its first, so the two must not conflict with each other.
     const draftId = write.draft.id
     const knownVersion = getState().draftVersions[draftId] ?? request.baseVersion
     const baseVersion = write.canOverwrite ? undefined : knownVersion
-    const record = await sendRequest({ ...request, body: { ...request.body, baseVersion } })
+    const record = await sendRequest({ ...request, body: { ...request.body, baseVersion } }, write)
     const entries = Object.entries(getState().draftVersions).slice(1 - MAX_DRAFT_VERSION_COUNT)
     await saveState({
       draftVersions: { ...Object.fromEntries(entries), [draftId]: record?.version ?? knownVersion },

@@ -1,6 +1,8 @@
 import { conversationsApi } from '@pulang/shared/contracts/conversations'
 import type { Endpoint } from '@pulang/shared/contracts/endpoint'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
+import { reportsApi } from '@pulang/shared/contracts/reports'
+import { sightingsApi } from '@pulang/shared/contracts/sightings'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
 import { buildChatPath } from '@pulang/shared/rules/chat'
 import { useChatActivityStore } from '@/store/chat-store'
@@ -17,6 +19,11 @@ export const INBOX_ENDPOINTS = [
 const NOTIFICATION_ENDPOINTS = [
   notificationsApi.listNotifications,
   notificationsApi.countUnreadNotifications,
+]
+const LOST_FOUND_ENDPOINTS = [
+  reportsApi.listReports,
+  reportsApi.listMatches,
+  sightingsApi.listSightings,
 ]
 
 const staleEndpoints = new Set<Endpoint>()
@@ -62,6 +69,7 @@ export function applyServerEvent(event: ServerEvent): void {
       return scheduleInvalidation([...INBOX_ENDPOINTS, ...NOTIFICATION_ENDPOINTS])
     case 'notification.new':
       announceNotification(event.notification)
+      if (event.notification.category === 'lostFound') scheduleInvalidation(LOST_FOUND_ENDPOINTS)
       return scheduleInvalidation(NOTIFICATION_ENDPOINTS)
     case 'sync.required':
       return refreshLiveData()
