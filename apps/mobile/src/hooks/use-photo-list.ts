@@ -1,11 +1,10 @@
-import { useRoute } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import type { DraftPhoto } from '@/lib/draft-photo'
-import { pickPhotos, recoverPendingPhotos, type PhotoSource } from '@/services/photos/photo-picker'
+import type { PhotoSource } from '@/services/photos/photo-picker'
 import { ensurePhotoUploaded } from '@/services/photos/photo-upload'
-import { usePickerStore } from '@/store/draft-store'
 import { useSessionStore } from '@/store/session-store'
 import { useIsOnline } from './use-is-online'
+import { usePhotoPicker } from './use-photo-picker'
 
 interface PhotoListOptions {
   value: readonly DraftPhoto[]
@@ -42,7 +41,6 @@ function useBackgroundUploads(photos: readonly DraftPhoto[]): void {
 }
 
 export function usePhotoList({ value, onChange, maxCount }: PhotoListOptions): PhotoList {
-  const { name, params } = useRoute()
   const [importingCount, setImportingCount] = useState(0)
   // Imports finish asynchronously, and must apply to the list as it is by then.
   const latestPhotos = useRef(value)
@@ -60,23 +58,15 @@ export function usePhotoList({ value, onChange, maxCount }: PhotoListOptions): P
     return latestPhotos.current.filter(({ id }) => id !== photo.id)
   }
 
-  const pickOptions = {
+  const addPhotos = usePhotoPicker({
     maxCount: maxCount - value.length,
     onProgress: setImportingCount,
     onPhoto: (photo: DraftPhoto) => setPhotos([...latestPhotos.current, photo]),
-  }
-  const recoverPhotos = useEffectEvent(() => void recoverPendingPhotos(pickOptions))
-  useEffect(() => recoverPhotos(), [])
-
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    usePickerStore.setState({ route: { name, params } })
-    await pickPhotos(source, pickOptions)
-    usePickerStore.setState({ route: null })
-  }
+  })
 
   return {
     importingCount,
-    addPhotos: (source) => void addPhotos(source),
+    addPhotos,
     movePhoto: (photo, targetIndex) => {
       const photos = listOtherPhotos(photo)
       photos.splice(targetIndex, 0, photo)

@@ -8,8 +8,8 @@ import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet'
 import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
 import { useAiQuota, useScorePhoto } from '@/hooks/api/use-assistant'
+import { usePhotoPicker } from '@/hooks/use-photo-picker'
 import type { ScreenProps } from '@/lib/navigation'
-import { pickPhotos } from '@/services/photos/photo-picker'
 
 export function CutenessMeterScreen({
   route,
@@ -19,6 +19,7 @@ export function CutenessMeterScreen({
   const { petId, photoId } = route.params ?? {}
   const quota = useAiQuota()
   const scoring = useScorePhoto(petId)
+  const openPicker = usePhotoPicker({ onPhoto: scoring.mutate })
   const [isPicking, setIsPicking] = useState(false)
 
   function showSelection(params: { petId?: string; photoId: string | undefined }): void {
@@ -57,7 +58,7 @@ export function CutenessMeterScreen({
       <PhotoSourceSheet
         visible={isPicking}
         onClose={() => setIsPicking(false)}
-        onSelect={(source) => pickPhotos(source, { onPhoto: scoring.mutate })}
+        onSelect={openPicker}
       />
     </Screen>
   )

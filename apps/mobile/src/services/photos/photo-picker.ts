@@ -13,7 +13,7 @@ import { createLocalPhoto } from './local-photos'
 
 export type PhotoSource = 'camera' | 'library'
 
-interface PickOptions {
+export interface PickOptions {
   maxCount?: number
   /** Reports how many of the selected photos have yet to be resized. */
   onProgress?: (remainingCount: number) => void
