@@ -10,6 +10,8 @@ import { Section } from '../ui/Section'
 
 const MAX_CARD_COUNT = 8
 const MIN_WIDE_COLUMN_COUNT = 3
+// Below this width the cards shrink in proportion, so that part of the next one always shows.
+const FULL_SIZE_CONTENT_WIDTH = 358
 
 interface CarouselSectionProps<Item> {
   readonly title: string
@@ -33,13 +35,14 @@ export function CarouselSection<Item extends { id: string }>({
   const columnCount = useColumnCount(minCardWidth, 2)
   const isWide = columnCount >= MIN_WIDE_COLUMN_COUNT
   const columnWidth = Math.floor((contentWidth + spacing.md) / columnCount) - spacing.md
+  const phoneCardWidth = minCardWidth * Math.min(1, contentWidth / FULL_SIZE_CONTENT_WIDTH)
 
   function renderCards(items: Item[]): ReactNode {
     if (items.length === 0) return empty
     return (
       <Carousel>
         {items.slice(0, isWide ? columnCount : MAX_CARD_COUNT).map((item) => (
-          <View key={item.id} style={{ width: isWide ? columnWidth : minCardWidth }}>
+          <View key={item.id} style={{ width: isWide ? columnWidth : phoneCardWidth }}>
             {renderItem(item)}
           </View>
         ))}

@@ -1,8 +1,9 @@
-import { LISTING_LIMITS, type PublishRequirement } from '@pulang/shared/rules/listing-lifecycle'
+import type { PublishRequirement } from '@pulang/shared/rules/listing-lifecycle'
 import type { JSX } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ListingForm } from '@/lib/listing-form'
+import { formatRequirementList } from '../my-pets/requirement-labels'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { Text } from '../ui/Text'
@@ -28,11 +29,7 @@ export function EditorFooter({
   function getProblemMessage(): string | undefined {
     if (Object.keys(errors).length > 0) return t('errors.VALIDATION_FAILED')
     if (missingRequirements.length === 0) return undefined
-    const limit = LISTING_LIMITS.minDescriptionLength
-    const items = missingRequirements
-      .map((requirement): string => t(`listingEditor.missing.items.${requirement}`, { limit }))
-      .reduce((first, second) => t('listingEditor.missing.pair', { first, second }))
-    return t('listingEditor.missing.message', { items })
+    return t('listingEditor.missing.message', { items: formatRequirementList(missingRequirements) })
   }
 
   const problemMessage = getProblemMessage()

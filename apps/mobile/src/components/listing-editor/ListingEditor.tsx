@@ -26,6 +26,7 @@ interface ListingEditorProps extends Readonly<ListingEditorSource> {
 export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.Element {
   const { t } = useTranslation()
   const scrollRef = useRef<ScrollView>(null)
+  const aboutOffset = useRef(0)
   const locationOffset = useRef(0)
   const { draft, missingRequirements, submitListing } = useListingEditor({
     ...options,
@@ -34,7 +35,8 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
   const { form } = draft
 
   function revealRequirement(requirement: PublishRequirement): void {
-    const y = requirement === 'location' ? locationOffset.current : 0
+    const sectionOffset = requirement === 'location' ? locationOffset : aboutOffset
+    const y = requirement === 'photo' ? 0 : sectionOffset.current
     scrollRef.current?.scrollTo({ y, animated: false })
   }
 
@@ -77,28 +79,32 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
           </>
         )}
       />
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('listingEditor.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        {...(nameError && { error: nameError })}
-      />
-      <Controller
-        control={form.control}
-        name="species"
-        render={({ field }) => (
-          <SpeciesField
-            error={getMissingError('species')}
-            value={field.value}
-            onChange={field.onChange}
+      <View onLayout={({ nativeEvent }) => (aboutOffset.current = nativeEvent.layout.y)}>
+        <Section title={t('listingEditor.aboutTitle')}>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('listingEditor.name')}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            {...(nameError && { error: nameError })}
           />
-        )}
-      />
-      <DescriptionField form={form} isMissing={missingRequirements.includes('description')} />
-      <SummaryPointsField form={form} />
+          <Controller
+            control={form.control}
+            name="species"
+            render={({ field }) => (
+              <SpeciesField
+                error={getMissingError('species')}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <DescriptionField form={form} isMissing={missingRequirements.includes('description')} />
+          <SummaryPointsField form={form} />
+        </Section>
+      </View>
       <View onLayout={({ nativeEvent }) => (locationOffset.current = nativeEvent.layout.y)}>
         <Section title={t('listingEditor.location.title')}>
           <LocationFields

@@ -8,7 +8,7 @@ import Syringe from 'lucide-react-native/icons/syringe'
 import VenusAndMars from 'lucide-react-native/icons/venus-and-mars'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { formatAge, formatAnswer } from '@/lib/format'
+import { formatAge, formatAnswer, joinFacts } from '@/lib/format'
 import { Card } from '../ui/Card'
 import { Fact } from '../ui/Fact'
 import { Row } from '../ui/Layout'
@@ -16,7 +16,7 @@ import { Row } from '../ui/Layout'
 export function PetFacts({ listing }: { readonly listing: PublicListing }): JSX.Element {
   const { t } = useTranslation()
   const { ageMonths, vaccinated, spayed, feeSen } = listing
-  const colours = listing.colours.map((colour) => t(`pets.colours.${colour}`)).join(', ')
+  const colours = joinFacts(listing.colours.map((colour) => t(`pets.colours.${colour}`)))
 
   return (
     <Card>

@@ -16,10 +16,14 @@ const COLUMNS = {
 
 interface PetGridSkeletonProps {
   readonly rowCount: number
-  readonly columnCount: number
+  /** Defaults to that of the grid layout. */
+  readonly columnCount?: number
+  readonly header?: ReactNode
 }
 
-export function PetGridSkeleton({ rowCount, columnCount }: PetGridSkeletonProps): JSX.Element {
+export function PetGridSkeleton(props: PetGridSkeletonProps): JSX.Element {
+  const gridColumnCount = useColumnCount(COLUMNS.grid.minWidth, COLUMNS.grid.minCount)
+  const { rowCount, columnCount = gridColumnCount, header } = props
   const photoSize = columnCount === 1 ? { height: LIST_PHOTO_HEIGHT } : { aspectRatio: 1 }
   const cells = Array.from({ length: columnCount }, (_unused, index) => (
     <Column key={index} gap="sm" fill>
@@ -30,6 +34,7 @@ export function PetGridSkeleton({ rowCount, columnCount }: PetGridSkeletonProps)
   ))
   return (
     <SkeletonGroup>
+      {header}
       {Array.from({ length: rowCount }, (_unused, index) => (
         <Row key={index} gap="md">
           {cells}

@@ -7,10 +7,14 @@ import { StyleSheet } from 'react-native'
 import { useDeleteSavedSearch, useMarkSearchViewed } from '@/hooks/api/use-saved-searches'
 import { useOpenBrowse } from '@/hooks/use-open-browse'
 import { joinFacts } from '@/lib/format'
+import { spacing } from '@/theme/tokens'
 import { Badge } from '../ui/Badge'
 import { Card } from '../ui/Card'
 import { IconButton } from '../ui/IconButton'
-import { ListRow } from '../ui/ListRow'
+import { IconTile } from '../ui/IconTile'
+import { Column } from '../ui/Layout'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
 import { listFilterLabels } from './filter-labels'
 import { SPECIES_ICONS } from './pet-options'
 
@@ -33,21 +37,19 @@ export function SavedSearchRow({ search }: { readonly search: SavedSearch }): JS
 
   return (
     <Card flush style={styles.card}>
-      <ListRow
-        icon={filters.species ? SPECIES_ICONS[filters.species] : Search}
-        title={title}
-        trailing={
-          newCount > 0 && (
-            <Badge
-              tone="success"
-              label={t('listings.savedSearches.newCount', { total })}
-              style={styles.badge}
-            />
-          )
-        }
-        style={styles.row}
-        onPress={openSearch}
-      />
+      <Touchable style={styles.summary} onPress={openSearch}>
+        <IconTile icon={filters.species ? SPECIES_ICONS[filters.species] : Search} />
+        <Column gap="xs" fill>
+          <Text variant="strong">{title}</Text>
+          {newCount > 0 ? (
+            <Badge tone="success" label={t('listings.savedSearches.newCount', { total })} />
+          ) : (
+            <Text variant="small" tone="secondary">
+              {t('listings.savedSearches.nothingNew')}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
       <IconButton
         icon={Trash}
         tone="secondary"
@@ -60,6 +62,12 @@ export function SavedSearchRow({ search }: { readonly search: SavedSearch }): JS
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  row: { flex: 1, minHeight: 72, paddingRight: 0 },
-  badge: { alignSelf: 'center' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingRight: 0,
+  },
 })

@@ -19,7 +19,8 @@ import {
   usePendingStatus,
   type OwnerStatusChange,
 } from '@/hooks/api/use-own-listings'
-import { confirmDeletion, requestConfirmation } from '@/store/overlay-store'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { confirmDeletion, requestConfirmation, showToast } from '@/store/overlay-store'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { AdopterSheet } from './AdopterSheet'
 import { formatMissingRequirements } from './requirement-labels'
@@ -46,6 +47,7 @@ export function ListingActionSheet({
 }: ListingActionSheetProps): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isOnline = useIsOnline()
   const status = usePendingStatus(listing)
   const deletion = useDeleteListing(onDeleted)
   const confirmation = useConfirmAvailability()
@@ -82,6 +84,7 @@ export function ListingActionSheet({
   }
 
   async function deleteListing(): Promise<void> {
+    if (!isOnline) return showToast(t('myPets.deleteOffline', { name }))
     const isConfirmed = await confirmDeletion(
       t('myPets.deleteTitle', { name }),
       t('myPets.deleteBody'),

@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next'
 import { useListingPrefetch } from '@/hooks/api/use-listing-prefetch'
 import { useOwnListings } from '@/hooks/api/use-own-listings'
 import type { ListingSelector } from '@/hooks/use-listing-selection'
+import { buildListingRows, type ListingRow } from '@/lib/listing-rows'
 import type { EmptyStateProps } from '../ui/EmptyState'
+import { Column, Row } from '../ui/Layout'
 import { QueryList } from '../ui/QueryList'
+import { useColumnCount } from '../ui/screen-layout'
 import { Section } from '../ui/Section'
 import { ListingActionSheet } from './ListingActionSheet'
-import { OwnPetRow } from './OwnPetRow'
+import { OwnPetCard } from './OwnPetCard'
 
-/** Returns the id of the first listing of each status. The server sorts by status. */
-function findGroupStartIds(listings: OwnListingCard[]): Set<string> {
-  const groupStarts = listings.filter(({ status }, index) => status !== listings[index - 1]?.status)
-  return new Set(groupStarts.map((listing) => listing.id))
-}
+const MIN_COLUMN_WIDTH = 340
 
 interface OwnPetListProps {
   readonly filters: OwnListingFilters
@@ -31,12 +30,13 @@ export function OwnPetList({ filters, selector, header, empty }: OwnPetListProps
   useListingPrefetch(query.data)
   // The listing outlives the open sheet, because its actions run after the sheet has closed.
   const [menu, setMenu] = useState<{ listing: OwnListingCard; isOpen: boolean }>()
-  const groupStartIds = findGroupStartIds(query.data ?? [])
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH)
+  const rows = query.data && buildListingRows(query.data, columnCount)
 
   function renderListing(listing: OwnListingCard): JSX.Element {
     const { id, status } = listing
-    const row = (
-      <OwnPetRow
+    return (
+      <OwnPetCard
         listing={listing}
         isSelected={selector.isActive ? selector.isSelected(id) : undefined}
         onOpen={() => navigation.navigate(status === 'draft' ? 'PetEditor' : 'PetDetail', { id })}
@@ -44,15 +44,31 @@ export function OwnPetList({ filters, selector, header, empty }: OwnPetListProps
         onManage={() => setMenu({ listing, isOpen: true })}
       />
     )
-    if (filters.status || !groupStartIds.has(id)) return row
+  }
+
+  function renderRow({
+    status,
+    isFirstOfStatus,
+    listings,
+  }: ListingRow<OwnListingCard>): JSX.Element {
+    const row = (
+      <Row gap="md" align="stretch">
+        {Array.from({ length: columnCount }, (_unused, index) => (
+          <Column key={index} fill>
+            {listings[index] && renderListing(listings[index])}
+          </Column>
+        ))}
+      </Row>
+    )
+    if (filters.status || !isFirstOfStatus) return row
     return <Section title={t(`myPets.groups.${status}`)}>{row}</Section>
   }
 
   return (
     <>
       <QueryList
-        query={query}
-        renderItem={renderListing}
+        query={{ ...query, data: rows }}
+        renderItem={renderRow}
         scrollResetKey={JSON.stringify(filters)}
         header={header}
         empty={empty}

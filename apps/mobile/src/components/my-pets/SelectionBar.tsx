@@ -4,6 +4,7 @@ import Send from 'lucide-react-native/icons/send'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useBulkStatusChange } from '@/hooks/api/use-own-listings'
+import { useIsOnline } from '@/hooks/use-is-online'
 import type { ListingSelector } from '@/hooks/use-listing-selection'
 import { requestConfirmation, showToast } from '@/store/overlay-store'
 import { Button, type ButtonProps } from '../ui/Button'
@@ -26,6 +27,7 @@ export function SelectionBar({
   onIncomplete,
 }: SelectionBarProps): JSX.Element {
   const { t } = useTranslation()
+  const isOnline = useIsOnline()
   const bulkChange = useBulkStatusChange()
   const { selection, selectedCount, isEverythingSelected } = selector
 
@@ -50,7 +52,7 @@ export function SelectionBar({
 
   function buildButtonProps(status: BulkStatus): Omit<ButtonProps, 'label'> {
     return {
-      disabled: selectedCount === 0 || bulkChange.isPending,
+      disabled: !isOnline || selectedCount === 0 || bulkChange.isPending,
       loading: bulkChange.isPending && bulkChange.variables.body.status === status,
       onPress: () => void changeStatuses(status),
     }
@@ -68,6 +70,11 @@ export function SelectionBar({
           onPress={isEverythingSelected ? selector.selectNone : selector.selectAll}
         />
       </Row>
+      {!isOnline && (
+        <Text variant="small" tone="warning">
+          {t('myPets.bulk.offline')}
+        </Text>
+      )}
       <ButtonRow>
         <Button
           variant="outline"

@@ -58,10 +58,11 @@ export function PhotoField({
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_TILE_SIZE))
   const tileSize = Math.floor((contentWidth - (columnCount - 1) * spacing.sm) / columnCount)
   const tileStyle = { width: tileSize, height: tileSize }
+  // The add tiles fill the rest of their row, and are shorter when no photo shares it.
   const addTileStyle = {
     width: tileSize,
-    minHeight: tileSize,
-    flexGrow: value.length === 0 ? 1 : 0,
+    minHeight: value.length === 0 ? tileSize : 0,
+    flexGrow: 1,
   }
   const canAdd = value.length < maxCount && photoList.importingCount === 0
 

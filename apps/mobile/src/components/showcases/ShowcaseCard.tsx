@@ -30,7 +30,7 @@ export function ShowcaseCard({ showcase }: ShowcaseCardProps): JSX.Element {
   const navigation = useNavigation()
   return (
     <PressableCard flush onPress={() => navigation.navigate('Showcase', { id: showcase.id })}>
-      <PhotoImage photo={showcase.photos[0]} style={styles.photo} />
+      <PhotoImage photo={showcase.isHidden ? null : showcase.photos[0]} style={styles.photo} />
       <Column gap="xs" style={styles.details}>
         <Row wrap justify="space-between">
           <Text variant="title">{showcase.name}</Text>

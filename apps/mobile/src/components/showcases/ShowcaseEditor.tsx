@@ -7,6 +7,7 @@ import {
 import { LISTING_LIMITS } from '@pulang/shared/rules/listing-lifecycle'
 import { isFuture } from 'date-fns/isFuture'
 import { parseISO } from 'date-fns/parseISO'
+import X from 'lucide-react-native/icons/x'
 import type { JSX } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -25,8 +26,10 @@ import { SpeciesField } from '../pet-fields/SpeciesField'
 import { PhotoField } from '../photos/PhotoField'
 import { RestoredDraftNotice } from '../sync/RestoredDraftNotice'
 import { Button } from '../ui/Button'
+import { Column, Row } from '../ui/Layout'
 import { Notice } from '../ui/Notice'
 import { ScrollScreen } from '../ui/Screen'
+import { Section } from '../ui/Section'
 
 const { species: speciesSchema, birthday: birthdaySchema } = showcaseFieldsSchema.shape
 const formSchema = showcaseFieldsSchema.omit({ photoIds: true, isPublic: true }).extend({
@@ -99,54 +102,63 @@ export function ShowcaseEditor({ title, showcase, onSaved }: ShowcaseEditorProps
         onChange={photos.onChange}
       />
       <PhotoAssistant petId={id} photos={photos.value} onChange={photos.onChange} />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('showcase.fields.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <SpeciesField
-        error={formState.errors.species?.message}
-        value={species.value}
-        onChange={species.onChange}
-      />
-      <FormTextField
-        multiline
-        control={control}
-        name="story"
-        label={t('showcase.fields.story')}
-        placeholder={t('showcase.fields.storyExample')}
-      />
-      <DateTimeField
-        mode="date"
-        label={t('showcase.fields.birthday')}
-        hint={t('showcase.fields.birthdayHint')}
-        error={formState.errors.birthday?.message}
-        maximumDate={new Date()}
-        value={birthday.value}
-        onChange={birthday.onChange}
-      />
-      {birthday.value !== null && (
-        <Button
-          variant="text"
-          label={t('showcase.fields.clearBirthday')}
-          onPress={() => birthday.onChange(null)}
+      <Section title={t('listingEditor.aboutTitle')}>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('showcase.fields.name')}
+          autoCapitalize="words"
+          autoCorrect={false}
         />
-      )}
-      <FormChoiceField
-        control={control}
-        name="gender"
-        label={t('pets.fields.gender')}
-        options={buildGenderOptions()}
-      />
-      <FormTextField
-        control={control}
-        name="breed"
-        label={t('pets.fields.breed')}
-        autoCapitalize="words"
-      />
-      <ColoursField values={colours.value} onChange={colours.onChange} />
+        <SpeciesField
+          error={formState.errors.species?.message}
+          value={species.value}
+          onChange={species.onChange}
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="story"
+          label={t('showcase.fields.story')}
+          placeholder={t('showcase.fields.storyExample')}
+        />
+      </Section>
+      <Section title={t('listingEditor.detailsTitle')}>
+        <Column gap="none">
+          <DateTimeField
+            mode="date"
+            label={t('showcase.fields.birthday')}
+            hint={t('showcase.fields.birthdayHint')}
+            error={formState.errors.birthday?.message}
+            maximumDate={new Date()}
+            value={birthday.value}
+            onChange={birthday.onChange}
+          />
+          {birthday.value !== null && (
+            <Row>
+              <Button
+                variant="text"
+                icon={X}
+                label={t('showcase.fields.clearBirthday')}
+                onPress={() => birthday.onChange(null)}
+              />
+            </Row>
+          )}
+        </Column>
+        <FormChoiceField
+          control={control}
+          name="gender"
+          label={t('pets.fields.gender')}
+          options={buildGenderOptions()}
+        />
+        <FormTextField
+          control={control}
+          name="breed"
+          label={t('pets.fields.breed')}
+          autoCapitalize="words"
+        />
+        <ColoursField values={colours.value} onChange={colours.onChange} />
+      </Section>
     </ScrollScreen>
   )
 }

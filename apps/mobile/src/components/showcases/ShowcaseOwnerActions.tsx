@@ -5,8 +5,9 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { enqueueVisibilityChange, useDeleteShowcase } from '@/hooks/api/use-showcases'
+import { useIsOnline } from '@/hooks/use-is-online'
 import { usePendingPreview } from '@/hooks/use-pending-writes'
-import { confirmDeletion } from '@/store/overlay-store'
+import { confirmDeletion, showToast } from '@/store/overlay-store'
 import { SwitchField } from '../form/SwitchField'
 import { Card } from '../ui/Card'
 import { ListGroup } from '../ui/ListGroup'
@@ -24,10 +25,12 @@ export function ShowcaseOwnerActions({
   const { t } = useTranslation()
   const { id, name } = showcase
   const navigation = useNavigation()
+  const isOnline = useIsOnline()
   const deletion = useDeleteShowcase(onDeleted)
   const isPublic = usePendingPreview<boolean>('showcase', id) ?? showcase.isPublic
 
-  async function handleDelete(): Promise<void> {
+  async function deleteShowcase(): Promise<void> {
+    if (!isOnline) return showToast(t('myPets.deleteOffline', { name }))
     const isConfirmed = await confirmDeletion(
       t('showcase.deleteTitle', { name }),
       t('showcase.deleteBody'),
@@ -56,11 +59,11 @@ export function ShowcaseOwnerActions({
         />
         <ListRow
           icon={Trash}
-          iconTone="neutral"
+          iconTone="danger"
           title={t('showcase.delete')}
           trailing={null}
           disabled={deletion.isPending}
-          onPress={handleDelete}
+          onPress={deleteShowcase}
         />
       </ListGroup>
     </>

@@ -1,6 +1,7 @@
 import { useMemo, type JSX, type PropsWithChildren, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { radii, spacing } from '@/theme/tokens'
-import { Column, Row } from './Layout'
+import { Column } from './Layout'
 import { ScreenLayoutContext, useScreenLayout } from './screen-layout'
 import { Skeleton, SkeletonGroup } from './Skeleton'
 
@@ -17,32 +18,28 @@ interface DetailLayoutProps extends PropsWithChildren {
 export function DetailLayout({ leading, aside, children }: DetailLayoutProps): JSX.Element {
   const screenLayout = useScreenLayout()
   const columnWidth = Math.floor((screenLayout.contentWidth - spacing.xxl) / 2)
+  const isWide = columnWidth >= MIN_COLUMN_WIDTH
   // Parts that size themselves from the screen, such as `PhotoCarousel`, get the column's width.
   const columnLayout = useMemo(
-    () => ({ ...screenLayout, contentWidth: columnWidth }),
-    [screenLayout, columnWidth],
+    () => (isWide ? { ...screenLayout, contentWidth: columnWidth } : screenLayout),
+    [isWide, screenLayout, columnWidth],
   )
 
-  if (columnWidth < MIN_COLUMN_WIDTH) {
-    return (
-      <Column gap="lg">
-        {leading}
-        {children}
-        {aside}
-      </Column>
-    )
-  }
+  // Both layouts are one element tree, so rotating a tablet keeps the state of the children.
   return (
     <ScreenLayoutContext value={columnLayout}>
-      <Row gap="xxl" align="flex-start">
-        <Column gap="lg" fill>
-          {leading}
-          {aside}
-        </Column>
-        <Column gap="lg" fill>
+      <Column gap="lg" style={isWide && styles.sideBySide}>
+        {(isWide || Boolean(leading)) && (
+          <Column gap="lg" fill={isWide}>
+            {leading}
+            {isWide && aside}
+          </Column>
+        )}
+        <Column gap="lg" fill={isWide}>
           {children}
+          {!isWide && aside}
         </Column>
-      </Row>
+      </Column>
     </ScreenLayoutContext>
   )
 }
@@ -60,3 +57,7 @@ export function DetailLayoutSkeleton(): JSX.Element {
     </SkeletonGroup>
   )
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xxl },
+})

@@ -21,6 +21,7 @@ export const listingEditor = {
     city: 'Town or area',
     privacy: 'People see the town and a rough distance, never the exact location.',
   },
+  aboutTitle: 'About the pet',
   detailsTitle: 'More details, if you know them',
   age: {
     years: 'Age in years',
@@ -42,14 +43,6 @@ export const listingEditor = {
   },
   missing: {
     message: 'Still needed to publish: {{items}}.',
-    pair: '{{first}}, {{second}}',
-    items: {
-      photo: 'a photo',
-      name: 'a name',
-      species: 'the species',
-      description: 'a description of {{limit}} characters or more',
-      location: 'the state',
-    },
     photo: 'Add at least one photo',
     name: 'Give the pet a name',
     species: 'Choose a species',

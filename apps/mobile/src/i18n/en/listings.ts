@@ -2,6 +2,7 @@ export const listings = {
   home: {
     rehome: 'Rehome a pet',
     headline: "Who's coming home with you?",
+    search: 'Search name, breed or town',
     newest: 'Looking for a home',
     empty: 'No pets are listed yet. Have one that needs a home?',
   },
@@ -9,7 +10,7 @@ export const listings = {
   browse: {
     title: 'Adopt',
     all: 'Browse all',
-    search: 'Search name, breed or town',
+    search: 'Name, breed or town',
     filters: 'Filters',
     clearFilters: 'Clear filters',
     showPets: 'Show pets',
@@ -40,6 +41,7 @@ export const listings = {
     summary: 'At a glance',
     noFee: 'None',
     listed: 'Listed {{timeAgo}}',
+    seeOthers: 'See pets still waiting',
     safety: 'Meet the animal before you pay anything.',
     shareMessage: 'Meet {{name}} on Pulang',
     edit: 'Edit listing',
@@ -68,6 +70,7 @@ export const listings = {
     saved: "Search saved. We'll tell you about new matches.",
     allPets: 'All pets',
     newCount: '{{total}} new',
+    nothingNew: 'No new matches',
     digestNote: 'New matches arrive together in one evening notification.',
     emptyTitle: 'No saved searches yet',
     emptyBody: 'Search or filter the pets, then tap Save this search.',

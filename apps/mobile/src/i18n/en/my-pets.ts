@@ -59,6 +59,7 @@ export const myPets = {
     "Adopters can't see archived listings. To bring one back, use List again, which makes a new draft.",
   deleteTitle: 'Delete {{name}}?',
   deleteBody: 'The listing and its photos are removed for good. Your chats stay.',
+  deleteOffline: 'Deleting needs a connection. {{name}} has not been deleted.',
   adopter: {
     title: 'Who adopted {{name}}?',
     body: "We'll thank everyone else who asked, and let them know that {{name}} has a home.",
@@ -82,6 +83,7 @@ export const myPets = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     selected: '{{total}} selected',
+    offline: 'These changes need a connection. Your selection is kept.',
     publishBody: 'Everyone will be able to see them. Drafts that are not ready stay as drafts.',
     available: {
       title: 'Publish the selected pets?',

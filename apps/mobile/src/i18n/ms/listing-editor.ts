@@ -21,6 +21,7 @@ export const listingEditor = {
     city: 'Bandar atau kawasan',
     privacy: 'Orang lain hanya nampak bandar dan anggaran jarak, bukan lokasi tepat.',
   },
+  aboutTitle: 'Tentang haiwan ini',
   detailsTitle: 'Butiran lain, jika anda tahu',
   age: {
     years: 'Umur (tahun)',
@@ -42,14 +43,6 @@ export const listingEditor = {
   },
   missing: {
     message: 'Masih diperlukan untuk diterbitkan: {{items}}.',
-    pair: '{{first}}, {{second}}',
-    items: {
-      photo: 'foto',
-      name: 'nama',
-      species: 'jenis haiwan',
-      description: 'penerangan sekurang-kurangnya {{limit}} aksara',
-      location: 'negeri',
-    },
     photo: 'Tambah sekurang-kurangnya satu foto',
     name: 'Beri haiwan ini nama',
     species: 'Pilih jenis haiwan',

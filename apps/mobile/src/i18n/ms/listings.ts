@@ -2,6 +2,7 @@ export const listings = {
   home: {
     rehome: 'Carikan rumah baharu',
     headline: 'Siapa mahu pulang bersama anda?',
+    search: 'Cari nama, baka atau bandar',
     newest: 'Mencari keluarga',
     empty: 'Belum ada haiwan disenaraikan. Ada yang perlukan rumah?',
   },
@@ -9,7 +10,7 @@ export const listings = {
   browse: {
     title: 'Adopsi',
     all: 'Lihat semua',
-    search: 'Cari nama, baka, bandar',
+    search: 'Nama, baka, bandar',
     filters: 'Penapis',
     clearFilters: 'Kosongkan penapis',
     showPets: 'Tunjukkan haiwan',
@@ -40,6 +41,7 @@ export const listings = {
     summary: 'Sekilas pandang',
     noFee: 'Tiada',
     listed: 'Disenaraikan {{timeAgo}}',
+    seeOthers: 'Lihat haiwan lain',
     safety: 'Jumpa haiwan itu dahulu sebelum membayar apa-apa.',
     shareMessage: 'Kenali {{name}} di Pulang',
     edit: 'Sunting iklan',
@@ -68,6 +70,7 @@ export const listings = {
     saved: 'Carian disimpan. Kami akan maklumkan padanan baharu.',
     allPets: 'Semua haiwan',
     newCount: '{{total}} baharu',
+    nothingNew: 'Tiada padanan baharu',
     digestNote: 'Padanan baharu dihantar bersama dalam satu pemberitahuan pada waktu petang.',
     emptyTitle: 'Belum ada carian disimpan',
     emptyBody: 'Cari atau tapis haiwan, kemudian ketik Simpan carian ini.',

@@ -59,6 +59,7 @@ export const myPets = {
     'Iklan yang diarkibkan tidak dapat dilihat oleh orang lain. Untuk mengembalikannya, pilih Senaraikan semula untuk membuat draf baharu.',
   deleteTitle: 'Padam {{name}}?',
   deleteBody: 'Iklan ini dan fotonya akan dipadam selama-lamanya. Perbualan anda kekal.',
+  deleteOffline: 'Sambungan diperlukan untuk memadam. {{name}} belum dipadam.',
   adopter: {
     title: 'Siapa yang mengadopsi {{name}}?',
     body: 'Kami akan berterima kasih kepada semua yang lain yang bertanya, dan memaklumkan bahawa {{name}} sudah ada keluarga.',
@@ -83,6 +84,7 @@ export const myPets = {
     selectAll: 'Pilih semua',
     selectNone: 'Nyahpilih semua',
     selected: '{{total}} dipilih',
+    offline: 'Perubahan ini memerlukan sambungan. Pilihan anda dikekalkan.',
     publishBody: 'Semua orang akan dapat melihatnya. Draf yang belum sedia kekal sebagai draf.',
     available: {
       title: 'Terbitkan haiwan yang dipilih?',

@@ -21,6 +21,7 @@ export const listingEditor = {
     city: '城镇或地区',
     privacy: '其他人只会看到城镇和大概距离，不会看到确切位置。',
   },
+  aboutTitle: '宠物资料',
   detailsTitle: '更多资料（选填）',
   age: {
     years: '年龄（岁）',
@@ -42,14 +43,6 @@ export const listingEditor = {
   },
   missing: {
     message: '发布前还需要：{{items}}。',
-    pair: '{{first}}、{{second}}',
-    items: {
-      photo: '照片',
-      name: '名字',
-      species: '种类',
-      description: '至少 {{limit}} 个字的介绍',
-      location: '州属',
-    },
     photo: '请至少添加一张照片',
     name: '请为宠物取个名字',
     species: '请选择种类',

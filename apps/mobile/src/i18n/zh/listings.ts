@@ -2,6 +2,7 @@ export const listings = {
   home: {
     rehome: '为宠物找家',
     headline: '谁会跟你回家？',
+    search: '搜索名字、品种或城镇',
     newest: '正在找家',
     empty: '还没有待领养的宠物。你有需要找家的宠物吗？',
   },
@@ -9,7 +10,7 @@ export const listings = {
   browse: {
     title: '领养',
     all: '浏览全部',
-    search: '搜索名字、品种或城镇',
+    search: '名字、品种或城镇',
     filters: '筛选',
     clearFilters: '清除筛选',
     showPets: '查看宠物',
@@ -40,6 +41,7 @@ export const listings = {
     summary: '重点一览',
     noFee: '免费',
     listed: '发布于{{timeAgo}}',
+    seeOthers: '看看还在等家的宠物',
     safety: '付款之前，请先亲眼见到动物。',
     shareMessage: '来 Pulang 认识{{name}}',
     edit: '编辑发布',
@@ -68,6 +70,7 @@ export const listings = {
     saved: '搜索已保存，有新宠物符合时会通知你。',
     allPets: '全部宠物',
     newCount: '{{total}} 只新宠物',
+    nothingNew: '暂无新宠物',
     digestNote: '符合条件的新宠物会在傍晚合并为一则通知。',
     emptyTitle: '还没有保存的搜索',
     emptyBody: '搜索或筛选宠物后，点击“保存这个搜索”。',

@@ -57,6 +57,7 @@ export const myPets = {
   archiveBody: '领养人看不到已归档的发布。如需恢复，可用“重新发布”建立新草稿。',
   deleteTitle: '要删除{{name}}吗？',
   deleteBody: '这则发布和照片将被永久删除，聊天记录会保留。',
+  deleteOffline: '删除需要联网，{{name}}尚未删除。',
   adopter: {
     title: '谁领养了{{name}}？',
     body: '我们会感谢其他咨询过的人，并告诉他们{{name}}已经有家了。',
@@ -79,6 +80,7 @@ export const myPets = {
     selectAll: '全选',
     selectNone: '取消全选',
     selected: '已选 {{total}} 只',
+    offline: '这些更改需要联网。你的选择会保留。',
     publishBody: '发布后所有人都能看到。资料不全的会保留为草稿。',
     available: {
       title: '要发布所选的宠物吗？',

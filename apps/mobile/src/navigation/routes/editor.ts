@@ -21,6 +21,5 @@ export const editorRoutes: RouteDefinitions = {
       async () => (await import('@/screens/editor/UnsentScreen')).UnsentScreen,
     ),
     path: 'unsent',
-    requiredRole: 'member',
   },
 }

@@ -7,10 +7,11 @@ import { ScrollScreen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { useIsOnline } from '@/hooks/use-is-online'
 import { usePendingWrites } from '@/hooks/use-pending-writes'
+import type { ScreenProps } from '@/lib/navigation'
 import { flushQueue } from '@/services/queue/draft-queue'
 import { useSendingStore } from '@/store/draft-store'
 
-export function UnsentScreen(): JSX.Element {
+export function UnsentScreen({ navigation }: ScreenProps<'Unsent'>): JSX.Element {
   const { t } = useTranslation()
   const writes = usePendingWrites()
   const isSending = useSendingStore(({ writeId }) => writeId !== null)
@@ -29,6 +30,7 @@ export function UnsentScreen(): JSX.Element {
           illustration="inbox"
           title={t('sync.unsent.emptyTitle')}
           message={t('sync.unsent.emptyBody')}
+          action={{ label: t('common.close'), onPress: navigation.goBack }}
         />
       ) : (
         <Text tone="secondary">{t('sync.unsent.body')}</Text>

@@ -1,17 +1,13 @@
 import Heart from 'lucide-react-native/icons/heart'
-import HousePlus from 'lucide-react-native/icons/house-plus'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { InboxButton } from '@/components/chat/InboxButton'
-import { NearestVetButton } from '@/components/directory/NearestVetButton'
-import { HomePetsSection } from '@/components/listings/HomePetsSection'
-import { HomeSearchCard } from '@/components/listings/HomeSearchCard'
+import { HomeActions } from '@/components/home/HomeActions'
+import { HomePetsSection } from '@/components/home/HomePetsSection'
+import { HomeSearch } from '@/components/home/HomeSearch'
 import { HomeNewsSection } from '@/components/news/HomeNewsSection'
 import { NotificationsButton } from '@/components/notifications/NotificationsButton'
-import { HomeReportActions } from '@/components/reports/HomeReportActions'
 import { HomeReportsSection } from '@/components/reports/HomeReportsSection'
-import { Button } from '@/components/ui/Button'
-import { ButtonRow } from '@/components/ui/ButtonRow'
 import { IconButton } from '@/components/ui/IconButton'
 import { BrandMark } from '@/components/ui/Illustration'
 import { ScrollScreen } from '@/components/ui/Screen'
@@ -34,19 +30,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): JSX.Element {
   )
 
   return (
-    <ScrollScreen isRoot title="Pulang" leading={<BrandMark size={32} />} actions={actions}>
-      <HomeSearchCard />
-      <HomeReportActions />
+    <ScrollScreen
+      isRoot
+      width="wide"
+      title="Pulang"
+      leading={<BrandMark size={32} />}
+      actions={actions}
+    >
+      <HomeSearch />
       <HomePetsSection />
-      <ButtonRow>
-        <Button
-          variant="tonal"
-          icon={HousePlus}
-          label={t('listings.home.rehome')}
-          onPress={() => requireSignIn(() => navigation.navigate('PetEditor'))}
-        />
-        <NearestVetButton />
-      </ButtonRow>
+      <HomeActions />
       <HomeReportsSection />
       <HomeNewsSection />
     </ScrollScreen>

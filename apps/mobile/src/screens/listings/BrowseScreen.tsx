@@ -1,5 +1,5 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
-import Rows2 from 'lucide-react-native/icons/rows-2'
+import LayoutList from 'lucide-react-native/icons/layout-list'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import X from 'lucide-react-native/icons/x'
 import { useState, type JSX } from 'react'
@@ -27,7 +27,7 @@ import { usePreferencesStore, useUserLocation } from '@/store/preferences-store'
 const SORT_ORDERS = ['newest', 'nearest'] as const
 
 const LAYOUT_TOGGLES = {
-  grid: { nextLayout: 'list', icon: Rows2, labelKey: 'listings.browse.showList' },
+  grid: { nextLayout: 'list', icon: LayoutList, labelKey: 'listings.browse.showList' },
   list: { nextLayout: 'grid', icon: LayoutGrid, labelKey: 'listings.browse.showGrid' },
 } as const
 

@@ -1,15 +1,16 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListerCard } from '@/components/listings/ListerCard'
-import { PetGrid } from '@/components/listings/PetGrid'
+import { PetGrid, PetGridSkeleton } from '@/components/listings/PetGrid'
 import { AccountStandingButton } from '@/components/trust/AccountStandingButton'
 import { getVisibleData, QueryFallback } from '@/components/ui/QueryView'
 import { Screen, ScrollScreen } from '@/components/ui/Screen'
 import { ShareButton } from '@/components/ui/ShareButton'
-import { RowsSkeleton } from '@/components/ui/Skeleton'
+import { Skeleton } from '@/components/ui/Skeleton'
 import { useLister, useListerListings } from '@/hooks/api/use-listers'
 import { useOpenBrowse } from '@/hooks/use-open-browse'
 import type { ScreenProps } from '@/lib/navigation'
+import { radii } from '@/theme/tokens'
 
 export function ListerScreen({ route }: ScreenProps<'Lister'>): JSX.Element {
   const { t } = useTranslation()
@@ -21,7 +22,15 @@ export function ListerScreen({ route }: ScreenProps<'Lister'>): JSX.Element {
   if (!lister) {
     return (
       <ScrollScreen width="wide" title={t('listings.lister.title')}>
-        <QueryFallback query={query} skeleton={<RowsSkeleton />} />
+        <QueryFallback
+          query={query}
+          skeleton={
+            <PetGridSkeleton
+              rowCount={2}
+              header={<Skeleton height={140} borderRadius={radii.card} />}
+            />
+          }
+        />
       </ScrollScreen>
     )
   }

@@ -1,6 +1,7 @@
 import type { PublicListing } from '@pulang/shared/contracts/listings'
 import { acceptsEnquiries, isPublicStatus } from '@pulang/shared/rules/listing-lifecycle'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import PawPrint from 'lucide-react-native/icons/paw-print'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { JSX, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,12 +13,14 @@ import { OwnerActions } from '@/components/my-pets/OwnerActions'
 import { PhotoCarousel } from '@/components/photos/PhotoCarousel'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { FlagButton } from '@/components/trust/FlagButton'
+import { Button } from '@/components/ui/Button'
 import { DetailLayout, DetailLayoutSkeleton } from '@/components/ui/DetailLayout'
 import { Notice } from '@/components/ui/Notice'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { ShareButton } from '@/components/ui/ShareButton'
 import { useListing } from '@/hooks/api/use-listings'
+import { useOpenBrowse } from '@/hooks/use-open-browse'
 import type { ScreenProps } from '@/lib/navigation'
 import { useCurrentUser } from '@/store/session-store'
 
@@ -44,7 +47,9 @@ function ListingDetails({ listing, isOwner }: ListingDetailsProps): JSX.Element 
   const aside = (
     <>
       {isPublicStatus(listing.status) && <ListerLink lister={listing.lister} />}
-      {!isOwner && <Notice icon={ShieldCheck} message={t('listings.detail.safety')} />}
+      {!isOwner && acceptsEnquiries(listing.status) && (
+        <Notice icon={ShieldCheck} message={t('listings.detail.safety')} />
+      )}
       {!isOwner && <FlagButton targetType="listing" targetId={listing.id} />}
     </>
   )
@@ -58,6 +63,7 @@ function ListingDetails({ listing, isOwner }: ListingDetailsProps): JSX.Element 
 export function PetDetailScreen({ route }: ScreenProps<'PetDetail'>): JSX.Element {
   const { t } = useTranslation()
   const user = useCurrentUser()
+  const openBrowse = useOpenBrowse()
   const { id } = route.params
   const query = useListing(id)
   const listing = getVisibleData(query)
@@ -66,7 +72,15 @@ export function PetDetailScreen({ route }: ScreenProps<'PetDetail'>): JSX.Elemen
   function renderFooter(): ReactNode {
     if (!listing) return null
     if (isOwner) return <OwnerActions listing={listing} />
-    return acceptsEnquiries(listing.status) && <EnquireButton listing={listing} />
+    if (acceptsEnquiries(listing.status)) return <EnquireButton listing={listing} />
+    const filters = { species: listing.species ?? undefined }
+    return (
+      <Button
+        icon={PawPrint}
+        label={t('listings.detail.seeOthers')}
+        onPress={() => openBrowse(filters)}
+      />
+    )
   }
 
   return (

@@ -6,6 +6,7 @@ import { ShowcaseCuteness } from '@/components/showcases/ShowcaseCuteness'
 import { ShowcaseOwnerActions } from '@/components/showcases/ShowcaseOwnerActions'
 import { ShowcaseProfile } from '@/components/showcases/ShowcaseProfile'
 import { PendingWrites } from '@/components/sync/PendingWrites'
+import { FlagButton } from '@/components/trust/FlagButton'
 import { Button } from '@/components/ui/Button'
 import { DetailLayout, DetailLayoutSkeleton } from '@/components/ui/DetailLayout'
 import { Notice } from '@/components/ui/Notice'
@@ -58,6 +59,7 @@ export function ShowcaseScreen({ route, navigation }: ScreenProps<'Showcase'>): 
                 onDeleted={() => navigation.popTo('Showcases')}
               />
             )}
+            {!isOwner && <FlagButton targetType="showcase" targetId={id} />}
           </DetailLayout>
         )}
       </QueryView>

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { PetGridSkeleton } from '@/components/listings/PetGrid'
 import { ShowcaseCard } from '@/components/showcases/ShowcaseCard'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { Button } from '@/components/ui/Button'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { useColumnCount } from '@/components/ui/screen-layout'
-import { DetailSkeleton } from '@/components/ui/Skeleton'
 import { useOwnShowcases } from '@/hooks/api/use-showcases'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -15,12 +15,13 @@ const MIN_CARD_WIDTH = 280
 
 function ShowcaseList(): JSX.Element {
   const { t } = useTranslation()
+  const columnCount = useColumnCount(MIN_CARD_WIDTH)
   return (
     <QueryList
       query={useOwnShowcases()}
-      columnCount={useColumnCount(MIN_CARD_WIDTH)}
+      columnCount={columnCount}
       header={<PendingWrites kind="showcase" />}
-      skeleton={<DetailSkeleton />}
+      skeleton={<PetGridSkeleton rowCount={2} columnCount={columnCount} />}
       empty={{
         illustration: 'pets',
         title: t('showcase.emptyTitle'),
@@ -35,6 +36,7 @@ export function ShowcasesScreen({ navigation }: ScreenProps<'Showcases'>): JSX.E
   const { t } = useTranslation()
   return (
     <Screen
+      width="wide"
       title={t('showcase.title')}
       footer={
         <Button

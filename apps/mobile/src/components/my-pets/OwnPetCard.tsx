@@ -68,28 +68,30 @@ function StatusNotes({ listing }: { readonly listing: OwnListingCard }): JSX.Ele
         tone={enquiryCount > 0 ? 'action' : 'secondary'}
         text={t('myPets.enquiryCount', { count: enquiryCount })}
       />
-      <Note icon={Heart} text={t('myPets.favouriteCount', { count: favouriteCount })} />
+      {favouriteCount > 0 && (
+        <Note icon={Heart} text={t('myPets.favouriteCount', { count: favouriteCount })} />
+      )}
       {listing.isQuiet && <Note icon={Clock} tone="warning" text={t('myPets.quiet.question')} />}
     </>
   )
 }
 
-interface OwnPetRowProps {
+interface OwnPetCardProps {
   readonly listing: OwnListingCard
-  /** Set while several pets are being selected, which makes the row a checkbox. */
+  /** Set while several pets are being selected, which makes the card a checkbox. */
   readonly isSelected: boolean | undefined
   readonly onOpen: () => void
   readonly onToggle: () => void
   readonly onManage: () => void
 }
 
-export function OwnPetRow({
+export function OwnPetCard({
   listing,
   isSelected,
   onOpen,
   onToggle,
   onManage,
-}: OwnPetRowProps): JSX.Element {
+}: OwnPetCardProps): JSX.Element {
   const { t } = useTranslation()
   const colors = useColors()
   const { species, ageMonths, gender, groupSize } = listing
@@ -142,7 +144,7 @@ export function OwnPetRow({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderWidth: 2 },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', borderWidth: 2 },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { useBrowseListings } from '@/hooks/api/use-listings'
 import { useOpenBrowse } from '@/hooks/use-open-browse'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
-import { CarouselSection } from '../home/CarouselSection'
+import { PetCard } from '../listings/PetCard'
 import { Notice } from '../ui/Notice'
-import { PetCard } from './PetCard'
+import { CarouselSection } from './CarouselSection'
 
 export function HomePetsSection(): JSX.Element {
   const { t } = useTranslation()
