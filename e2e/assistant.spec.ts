@@ -49,7 +49,7 @@ test('check 7: a cup of coffee is refused, and a cat gets a score that is stored
   user,
 }) => {
   await openApp('/account', { user })
-  await getButton(page, 'Cuteness Meter').click()
+  await getButton(page, /^Cuteness Meter/).click()
   await scoreFixture(page, 'coffee.jpg')
   await expect(getVisibleText(page, 'No pet found in this photo')).toBeVisible()
   await expect(getGauge(page)).toHaveCount(0)

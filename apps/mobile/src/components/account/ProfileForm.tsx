@@ -56,7 +56,7 @@ export function ProfileForm({
         <Text variant="caption" tone="secondary">
           {t('account.preview')}
         </Text>
-        <UserSummary user={preview} />
+        <UserSummary user={preview} isLarge />
       </Card>
       {isVerified && <Notice tone="warning" message={t('account.verificationWarning')} />}
       <FormTextField
@@ -71,6 +71,7 @@ export function ProfileForm({
         control={control}
         name="listerType"
         label={t('account.listerType')}
+        hint={t(`account.listerTypeHints.${listerType}`)}
         options={buildOptions(LISTER_TYPES, (type) => t(`account.listerTypes.${type}`))}
       />
       <FormStateField control={control} name="state" />

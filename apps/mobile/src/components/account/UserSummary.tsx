@@ -7,16 +7,21 @@ import { Badge } from '../ui/Badge'
 import { Column, Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
 
+interface UserSummaryProps {
+  readonly user: Omit<PublicUser, 'id'>
+  readonly isLarge?: boolean
+}
+
 /** A rescuer or shelter is labelled self-declared until a moderator verifies it. */
-export function UserSummary({ user }: { readonly user: Omit<PublicUser, 'id'> }): JSX.Element {
+export function UserSummary({ user, isLarge }: UserSummaryProps): JSX.Element {
   const { t } = useTranslation()
   const type = t(`account.listerTypes.${user.listerType}`)
   const isSelfDeclared = user.listerType !== 'individual' && !user.isVerified
   return (
     <Row gap="md">
-      <Avatar name={user.displayName} />
+      <Avatar name={user.displayName} size={isLarge ? 56 : undefined} />
       <Column gap="none" fill>
-        <Text variant="strong">{user.displayName}</Text>
+        <Text variant={isLarge ? 'title' : 'strong'}>{user.displayName}</Text>
         <Row wrap>
           <Text variant="small" tone="secondary">
             {isSelfDeclared ? t('account.selfDeclared', { type }) : type}

@@ -1,31 +1,30 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useProducts } from '@/hooks/api/use-products'
-import { Carousel } from '../ui/Carousel'
-import { Section } from '../ui/Section'
+import { CarouselSection } from '../home/CarouselSection'
 import { ProductCard } from './ProductCard'
 
-const MAX_PRODUCT_COUNT = 6
+const MIN_CARD_WIDTH = 160
 
 /** Other products that are in stock. */
 export function RelatedProducts({ productId }: { readonly productId: string }): JSX.Element | null {
   const { t } = useTranslation()
-  const products = useProducts().data?.filter(({ id, stock }) => id !== productId && stock > 0)
+  const navigation = useNavigation()
+  const query = useProducts()
+  const products = query.data?.filter(({ id, stock }) => id !== productId && stock > 0)
   if (!products?.length) return null
   return (
-    <Section title={t('shop.product.related')}>
-      <Carousel>
-        {products.slice(0, MAX_PRODUCT_COUNT).map((product) => (
-          <View key={product.id} style={styles.card}>
-            <ProductCard product={product} />
-          </View>
-        ))}
-      </Carousel>
-    </Section>
+    <CarouselSection
+      title={t('shop.product.related')}
+      action={{
+        label: t('common.seeAll'),
+        onPress: () => navigation.dispatch(StackActions.popTo('Shop')),
+      }}
+      query={{ ...query, data: products }}
+      minCardWidth={MIN_CARD_WIDTH}
+      renderItem={(product) => <ProductCard product={product} />}
+      empty={null}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  card: { width: 176 },
-})

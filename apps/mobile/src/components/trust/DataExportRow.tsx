@@ -87,7 +87,7 @@ function ExportFiles(): JSX.Element {
         fileName="pulang-data.json"
         mimeType={privacyApi.downloadRecords.download}
       />
-      <QueryView query={query} skeleton={<Skeleton height={64} />}>
+      <QueryView isInline query={query} skeleton={<Skeleton height={64} />}>
         {renderPhotoArchives}
       </QueryView>
     </>

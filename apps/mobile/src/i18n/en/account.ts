@@ -1,6 +1,7 @@
 export const account = {
   onboarding: {
     title: 'Help them come home',
+    locationReason: 'Your location shows you pets and vets nearby.',
     adopt: 'Adopt from rescuers across Malaysia',
     reunite: 'Reunite lost pets with their families',
     care: 'Find a vet and first aid when it counts',
@@ -9,6 +10,13 @@ export const account = {
     action: 'Sign in',
     title: 'Welcome to Pulang',
     body: 'Sign in to save favourites, chat with rescuers and list pets.',
+    benefits: {
+      favourites: 'Save your favourite pets',
+      chat: 'Chat with rescuers and shelters',
+      post: 'List a pet, or report a lost one',
+      shop: 'Shop to help homeless animals',
+    },
+    offline: 'Connect to the internet to sign in.',
     expired: 'You were signed out. Sign in again to carry on where you left off.',
     continue: 'Continue with email or mobile',
     noPassword: 'No password. We send you a code.',
@@ -26,6 +34,11 @@ export const account = {
     rescuer: 'Rescuer',
     shelter: 'Shelter',
   },
+  listerTypeHints: {
+    individual: 'You want to adopt, or to rehome a pet of your own.',
+    rescuer: 'You rescue or foster animals and find them homes.',
+    shelter: 'You run or represent an animal shelter.',
+  },
   verified: 'Verified',
   selfDeclared: '{{type}} (self-declared)',
   verificationWarning: 'Changing your name or type removes your verified badge.',
@@ -33,6 +46,7 @@ export const account = {
     activity: 'Your activity',
     features: 'Features',
     team: 'Pulang team',
+    subscriptions: 'What you follow',
     settings: 'Settings',
   },
   menu: {
@@ -49,6 +63,12 @@ export const account = {
     privacy: 'Privacy and safety',
     deletion: 'Request data deletion',
   },
+  featureHints: {
+    shop: 'Every order helps homeless animals',
+    stickers: 'Free packs for your chats',
+    cuteness: 'Score a photo and get tips',
+  },
+  deletionIntro: 'This deletes the account of {{address}}. Here is what happens.',
   language: 'Language',
   push: 'Push notifications',
   pushHint: 'Everything also appears under Notifications in the app.',
@@ -60,6 +80,13 @@ export const account = {
     adoption: 'Adoption updates',
     orders: 'Orders',
     account: 'Account and safety',
+  },
+  categoryHints: {
+    messages: 'When someone writes to you',
+    lostFound: 'Nearby alerts, matches and sightings',
+    adoption: 'New pets, adoptions and reminders',
+    orders: 'Payment and shipping',
+    account: 'Decisions by our moderators',
   },
   dataCredits:
     'Data from GeoNames (CC BY 4.0), © OpenStreetMap contributors (ODbL) and date-holidays (CC BY-SA 4.0).',

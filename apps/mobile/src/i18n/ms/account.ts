@@ -1,14 +1,22 @@
 export const account = {
   onboarding: {
     title: 'Bantu mereka pulang',
-    adopt: 'Adopsi daripada penyelamat di seluruh Malaysia',
-    reunite: 'Satukan haiwan hilang dengan keluarga mereka',
-    care: 'Cari klinik haiwan dan pertolongan cemas bila perlu',
+    locationReason: 'Untuk menunjukkan haiwan dan klinik berdekatan.',
+    adopt: 'Adopsi dari seluruh Malaysia',
+    reunite: 'Temukan semula haiwan hilang',
+    care: 'Cari klinik dan pertolongan cemas',
   },
   signIn: {
     action: 'Log masuk',
     title: 'Selamat datang ke Pulang',
     body: 'Log masuk untuk menyimpan kegemaran, berbual dengan penyelamat dan menyenaraikan haiwan.',
+    benefits: {
+      favourites: 'Simpan haiwan kegemaran',
+      chat: 'Berbual dengan penyelamat',
+      post: 'Iklankan atau laporkan haiwan',
+      shop: 'Beli untuk bantu haiwan terbiar',
+    },
+    offline: 'Sambung ke internet untuk log masuk.',
     expired: 'Anda telah dilog keluar. Log masuk semula untuk menyambung.',
     continue: 'Teruskan dengan e-mel atau telefon',
     noPassword: 'Tiada kata laluan. Kami hantar kod kepada anda.',
@@ -26,6 +34,11 @@ export const account = {
     rescuer: 'Penyelamat',
     shelter: 'Pusat perlindungan',
   },
+  listerTypeHints: {
+    individual: 'Anda ingin mengadopsi, atau mencari rumah baharu untuk haiwan sendiri.',
+    rescuer: 'Anda menyelamatkan atau menjaga sementara haiwan dan mencarikan mereka rumah.',
+    shelter: 'Anda mengurus atau mewakili pusat perlindungan haiwan.',
+  },
   verified: 'Disahkan',
   selfDeclared: '{{type}} (pengakuan sendiri)',
   verificationWarning: 'Menukar nama atau jenis akan membuang lencana pengesahan anda.',
@@ -33,6 +46,7 @@ export const account = {
     activity: 'Aktiviti anda',
     features: 'Ciri-ciri',
     team: 'Pasukan Pulang',
+    subscriptions: 'Yang anda ikuti',
     settings: 'Tetapan',
   },
   menu: {
@@ -49,6 +63,12 @@ export const account = {
     privacy: 'Privasi dan keselamatan',
     deletion: 'Minta pemadaman data',
   },
+  featureHints: {
+    shop: 'Setiap pesanan membantu haiwan terbiar',
+    stickers: 'Pek percuma untuk perbualan anda',
+    cuteness: 'Nilai foto dan dapatkan petua',
+  },
+  deletionIntro: 'Ini memadam akaun {{address}}. Inilah yang akan berlaku.',
   language: 'Bahasa',
   push: 'Pemberitahuan tolak',
   pushHint: 'Semuanya juga dipaparkan di Pemberitahuan dalam aplikasi.',
@@ -60,6 +80,13 @@ export const account = {
     adoption: 'Berita adopsi',
     orders: 'Pesanan',
     account: 'Akaun dan keselamatan',
+  },
+  categoryHints: {
+    messages: 'Apabila seseorang menghubungi anda',
+    lostFound: 'Amaran berdekatan dan padanan',
+    adoption: 'Haiwan baharu, adopsi dan peringatan',
+    orders: 'Bayaran dan penghantaran',
+    account: 'Keputusan moderator kami',
   },
   dataCredits:
     'Data daripada GeoNames (CC BY 4.0), © penyumbang OpenStreetMap (ODbL) dan date-holidays (CC BY-SA 4.0).',

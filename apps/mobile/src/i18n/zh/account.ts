@@ -1,6 +1,7 @@
 export const account = {
   onboarding: {
     title: '帮它们回家',
+    locationReason: '位置用于显示附近的宠物和兽医。',
     adopt: '向全马各地的救助者领养',
     reunite: '帮走失的宠物与家人团聚',
     care: '紧要关头找到兽医和急救指南',
@@ -9,6 +10,13 @@ export const account = {
     action: '登录',
     title: '欢迎来到 Pulang',
     body: '登录后即可收藏宠物、联系救助者和发布领养。',
+    benefits: {
+      favourites: '收藏喜欢的宠物',
+      chat: '联系救助者和收容所',
+      post: '发布领养信息或寻宠启事',
+      shop: '购物帮助流浪动物',
+    },
+    offline: '请连接网络后登录。',
     expired: '你已退出登录。重新登录即可继续。',
     continue: '使用电邮或手机号继续',
     noPassword: '无需密码，我们会发送验证码。',
@@ -26,6 +34,11 @@ export const account = {
     rescuer: '救助者',
     shelter: '收容所',
   },
+  listerTypeHints: {
+    individual: '你想领养，或为自己的宠物找新家。',
+    rescuer: '你救助或暂养动物，并为它们找家。',
+    shelter: '你经营或代表一家动物收容所。',
+  },
   verified: '已认证',
   selfDeclared: '{{type}}（自行声明）',
   verificationWarning: '更改名字或类型会移除认证标志。',
@@ -33,6 +46,7 @@ export const account = {
     activity: '我的动态',
     features: '功能',
     team: 'Pulang 团队',
+    subscriptions: '我的关注',
     settings: '设置',
   },
   menu: {
@@ -49,6 +63,12 @@ export const account = {
     privacy: '隐私与安全',
     deletion: '申请删除数据',
   },
+  featureHints: {
+    shop: '每笔订单都能帮助流浪动物',
+    stickers: '免费的聊天贴图',
+    cuteness: '为照片打分并获得建议',
+  },
+  deletionIntro: '此操作将删除账户 {{address}}，具体如下。',
   language: '语言',
   push: '推送通知',
   pushHint: '所有通知也会显示在应用内的通知列表中。',
@@ -59,6 +79,13 @@ export const account = {
     adoption: '领养动态',
     orders: '订单',
     account: '账户与安全',
+  },
+  categoryHints: {
+    messages: '有人给你发消息时',
+    lostFound: '附近的提醒、匹配和线索',
+    adoption: '新宠物、领养结果和提醒',
+    orders: '付款和发货',
+    account: '审核员的处理结果',
   },
   dataCredits:
     '数据来源：GeoNames（CC BY 4.0）、© OpenStreetMap 贡献者（ODbL）及 date-holidays（CC BY-SA 4.0）。',

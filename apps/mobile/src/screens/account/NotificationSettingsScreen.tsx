@@ -4,15 +4,22 @@ import {
 } from '@pulang/shared/contracts/notifications'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { MenuRow } from '@/components/account/MenuRow'
 import { SwitchField } from '@/components/form/SwitchField'
+import { CATEGORY_STYLES } from '@/components/notifications/category-styles'
 import { Card } from '@/components/ui/Card'
-import { Column } from '@/components/ui/Layout'
+import { IconTile } from '@/components/ui/IconTile'
+import { Column, Row } from '@/components/ui/Layout'
+import { ListGroup } from '@/components/ui/ListGroup'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { Section } from '@/components/ui/Section'
 import { useGateways } from '@/gateways/gateways'
 import { useUpdateAccount } from '@/hooks/api/use-account'
 import { useCapabilities } from '@/hooks/api/use-platform'
 import { useCurrentUser } from '@/store/session-store'
+import { spacing } from '@/theme/tokens'
 
 export function NotificationSettingsScreen(): JSX.Element {
   const { t } = useTranslation()
@@ -39,19 +46,32 @@ export function NotificationSettingsScreen(): JSX.Element {
           onChange={(isEnabled) => updateAccount({ body: { pushOptIn: isEnabled } })}
         />
       </Card>
-      <Card>
-        <Column gap="none">
-          {NOTIFICATION_CATEGORIES.map((category) => (
-            <SwitchField
-              key={category}
-              label={t(`account.categories.${category}`)}
-              value={pushOptIn && !mutedCategories.includes(category)}
-              disabled={!pushOptIn}
-              onChange={(isEnabled) => setCategoryEnabled(category, isEnabled)}
-            />
-          ))}
-        </Column>
-      </Card>
+      <ListGroup>
+        {NOTIFICATION_CATEGORIES.map((category) => (
+          <Row key={category} gap="md" style={styles.category}>
+            <IconTile {...CATEGORY_STYLES[category]} />
+            <Column fill>
+              <SwitchField
+                label={t(`account.categories.${category}`)}
+                hint={t(`account.categoryHints.${category}`)}
+                value={pushOptIn && !mutedCategories.includes(category)}
+                disabled={!pushOptIn}
+                onChange={(isEnabled) => setCategoryEnabled(category, isEnabled)}
+              />
+            </Column>
+          </Row>
+        ))}
+      </ListGroup>
+      <Section title={t('account.sections.subscriptions')}>
+        <ListGroup>
+          <MenuRow screen="AlertSettings" />
+          <MenuRow screen="SavedSearches" />
+        </ListGroup>
+      </Section>
     </ScrollScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  category: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+})

@@ -1,3 +1,4 @@
+import { formatMobileNumber } from '@pulang/shared/rules/contact'
 import { RETENTION } from '@pulang/shared/rules/privacy'
 import Clock from 'lucide-react-native/icons/clock'
 import EyeOff from 'lucide-react-native/icons/eye-off'
@@ -12,10 +13,12 @@ import { Card } from '@/components/ui/Card'
 import { Column } from '@/components/ui/Layout'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
 import { useRequestDeletion } from '@/hooks/api/use-privacy'
 import { formatErasureDate } from '@/lib/erasure-date'
 import type { ScreenProps } from '@/lib/navigation'
 import { confirmDeletion, showToast } from '@/store/overlay-store'
+import { useCurrentUser } from '@/store/session-store'
 
 const CONSEQUENCES = [
   { name: 'hiding', icon: EyeOff, tone: 'warning' },
@@ -26,6 +29,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): JSX.Element {
   const { t } = useTranslation()
+  const user = useCurrentUser()
   const schedule = { days: RETENTION.deletionWaitDays, date: formatErasureDate() }
   const requestDeletion = useRequestDeletion(() => {
     navigation.popToTop()
@@ -52,6 +56,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       }
     >
+      {user && (
+        <Text tone="secondary">
+          {t('account.deletionIntro', { address: formatMobileNumber(user.authId) })}
+        </Text>
+      )}
       <Card>
         <Column gap="lg">
           {CONSEQUENCES.map(({ name, ...appearance }) => (

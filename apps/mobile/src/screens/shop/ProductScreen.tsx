@@ -16,8 +16,6 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): JSX.Element {
   const product = getVisibleData(query)
   return (
     <ScrollScreen
-      // Navigating to a related product reuses this route; the key resets the scroll position.
-      key={route.params.id}
       width="wide"
       title={t('shop.product.title')}
       actions={<CartButton />}
