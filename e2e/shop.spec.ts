@@ -1,25 +1,10 @@
-import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
-import { resolveFixturePath } from '@pulang/backend/test/builders/photos'
-import {
-  buildPaidStatus,
-  createOrder,
-  createPaidOrder,
-  createProduct,
-  getStock,
-  updateProduct,
-} from '@pulang/backend/test/builders/shop'
+import { getStock, updateProduct } from '@pulang/backend/test/builders/shop'
 import type { TestUser } from '@pulang/backend/test/test-server'
 import { submitPayment } from '@pulang/dev-backend/samples/products'
 import { ordersApi } from '@pulang/shared/contracts/orders'
-import { productsApi, type Product } from '@pulang/shared/contracts/products'
 import { getButton, getVisibleText, signInThroughPopup } from './support/actions'
-import { test as baseTest, expect } from './support/fixtures'
-
-const test = baseTest.extend<{ admin: TestUser; product: Product }>({
-  admin: async ({ server }, use) => use(await server.createUser({ role: 'admin' })),
-  product: async ({ admin }, use) => use(await createProduct(admin)),
-})
+import { expect, test } from './support/shop-fixtures'
 
 async function listOrders(user: TestUser) {
   return (await user.call(ordersApi.listOwnOrders, { query: {} })).data
@@ -45,7 +30,8 @@ async function openPaymentPage(page: Page, buttonName = 'Pay RM35.90') {
   return popupEvent
 }
 
-async function submitPaymentPage(popup: Page, outcome: 'Approve' | 'Decline') {
+async function completePayment(page: Page, outcome: 'Approve' | 'Decline', buttonName?: string) {
+  const popup = await openPaymentPage(page, buttonName)
   await Promise.all([
     popup.waitForEvent('close'),
     getButton(popup, outcome).click({ noWaitAfter: true }),
@@ -62,48 +48,13 @@ test('a purchase empties the cart and adds to the total raised', async ({
   await getButton(page, /^Shop & Save Lives/).click()
   await getButton(page, /Canvas tote/).click()
   await prepareCheckout(page)
-  await submitPaymentPage(await openPaymentPage(page), 'Approve')
+  await completePayment(page, 'Approve')
 
   await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
   await getButton(page, 'Browse the shop').click()
   await expect(getVisibleText(page, 'RM12.50')).toBeVisible()
   await expect(getButton(page, 'Cart')).toBeVisible()
   expect(await getStock(user, product)).toBe(4)
-})
-
-test('the payment popup shows the order when its opener was closed', async ({
-  page,
-  openApp,
-  user,
-  product,
-}) => {
-  await openApp(`/products/${product.id}`, { user })
-  await prepareCheckout(page)
-  const popup = await openPaymentPage(page)
-  await getButton(popup, 'Approve').waitFor()
-  await page.close()
-  await getButton(popup, 'Approve').click()
-  await expect(getVisibleText(popup, 'Thank you!')).toBeVisible()
-})
-
-test('check 12: a declined payment fails the order, keeps the cart and shows an error', async ({
-  page,
-  openApp,
-  user,
-  product,
-}) => {
-  await openApp(`/products/${product.id}`, { user })
-  await prepareCheckout(page)
-  await submitPaymentPage(await openPaymentPage(page), 'Decline')
-
-  await expect(page.getByRole('alert')).toContainText('Your payment was declined')
-  expect(await listOrders(user)).toMatchObject([{ status: 'failed' }])
-
-  await getButton(page, 'Try again').click()
-  await expect(getVisibleText(page, 'Canvas tote')).toBeVisible()
-  await expect(page.getByLabel('Postcode')).toHaveValue('80000')
-  await submitPaymentPage(await openPaymentPage(page), 'Approve')
-  await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
 })
 
 test("a visitor's cart survives a restart and signing in", async ({
@@ -121,79 +72,97 @@ test("a visitor's cart survives a restart and signing in", async ({
   await expect(getButton(page, 'Pay RM71.80')).toBeVisible()
 })
 
-test('a payment made while the app is closed removes only what was bought', async ({
-  page,
-  openApp,
-  user,
-  product,
-}) => {
-  await openApp(`/products/${product.id}`, { user })
-  await prepareCheckout(page)
-  await (await openPaymentPage(page)).close()
-  await page.goto('/cart')
-  await expect(getButton(page, 'View order')).toBeVisible()
-  await getButton(page, 'Increase Canvas tote').click({ clickCount: 2 })
-  await expect(getVisibleText(page, '3 × RM35.90')).toBeVisible()
-
-  await page.goto('about:blank')
-  await submitPayment((await listOrders(user))[0], 'approve')
-  await page.goto('/cart')
-  await expect(getVisibleText(page, '2 × RM35.90')).toBeVisible()
-})
-
-test('a blocked popup opens on the next tap', async ({ page, openApp, user, product }) => {
-  await openApp(`/products/${product.id}`, { user })
-  await prepareCheckout(page)
-  await page.evaluate(() => {
-    const { open } = window
-    window.open = () => {
-      window.open = open
-      return null
-    }
+test.describe('from a completed checkout form', () => {
+  test.beforeEach(async ({ page, openApp, user, product }) => {
+    await openApp(`/products/${product.id}`, { user })
+    await prepareCheckout(page)
   })
-  await getButton(page, 'Pay RM35.90').click()
-  await submitPaymentPage(await openPaymentPage(page, 'Continue to payment'), 'Approve')
-  await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
-})
 
-test('a price that changes during checkout is explained first', async ({
-  page,
-  openApp,
-  user,
-  admin,
-  product,
-}) => {
-  await openApp(`/products/${product.id}`, { user })
-  await prepareCheckout(page)
-  await updateProduct(admin, product, { priceSen: 3990 })
-  await getButton(page, 'Pay RM35.90').click()
-
-  await expect(getVisibleText(page, 'Canvas tote is now RM39.90. It was RM35.90.')).toBeVisible()
-  await getButton(page, 'Accept changes').click()
-  await expect(getButton(page, 'Pay RM39.90')).toBeEnabled()
-  expect(await listOrders(user)).toEqual([])
-})
-
-test('checkout says when it is offline', async ({ page, context, openApp, user, product }) => {
-  await openApp(`/products/${product.id}`, { user })
-  await prepareCheckout(page)
-  await context.setOffline(true)
-  await expect(getVisibleText(page, "You're offline")).toBeVisible()
-  await expect(getButton(page, 'Pay RM35.90')).toBeDisabled()
-})
-
-test('a lost response does not place a second order', async ({ page, openApp, user, product }) => {
-  await openApp(`/products/${product.id}`, { user })
-  await prepareCheckout(page)
-  await page.route('**/api/v1/orders', async (route) => {
-    if (route.request().method() !== 'POST') return route.continue()
-    await route.fetch()
-    await route.abort()
+  test('the payment popup shows the order when its opener was closed', async ({ page }) => {
+    const popup = await openPaymentPage(page)
+    await getButton(popup, 'Approve').waitFor()
+    await page.close()
+    await getButton(popup, 'Approve').click()
+    await expect(getVisibleText(popup, 'Thank you!')).toBeVisible()
   })
-  await getButton(page, 'Pay RM35.90').click()
-  await getButton(page, 'View order').click()
-  await expect(getButton(page, 'Continue to payment')).toBeEnabled()
-  expect(await listOrders(user)).toHaveLength(1)
+
+  test('check 12: a declined payment fails the order, keeps the cart and shows an error', async ({
+    page,
+    user,
+  }) => {
+    await completePayment(page, 'Decline')
+
+    await expect(page.getByRole('alert')).toContainText('Your payment was declined')
+    expect(await listOrders(user)).toMatchObject([{ status: 'failed' }])
+
+    await getButton(page, 'Try again').click()
+    await expect(getVisibleText(page, 'Canvas tote')).toBeVisible()
+    await expect(page.getByLabel('Postcode')).toHaveValue('80000')
+    await completePayment(page, 'Approve')
+    await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
+  })
+
+  test('a payment made while the app is closed removes only what was bought', async ({
+    page,
+    user,
+  }) => {
+    await (await openPaymentPage(page)).close()
+    await page.goto('/cart')
+    await expect(getButton(page, 'View order')).toBeVisible()
+    await getButton(page, 'Increase Canvas tote').click({ clickCount: 2 })
+    await expect(getVisibleText(page, '3 × RM35.90')).toBeVisible()
+
+    await page.goto('about:blank')
+    await submitPayment((await listOrders(user))[0], 'approve')
+    await page.goto('/cart')
+    await expect(getVisibleText(page, '2 × RM35.90')).toBeVisible()
+  })
+
+  test('a blocked popup opens on the next tap', async ({ page }) => {
+    await page.evaluate(() => {
+      const { open } = window
+      window.open = () => {
+        window.open = open
+        return null
+      }
+    })
+    await getButton(page, 'Pay RM35.90').click()
+    await completePayment(page, 'Approve', 'Continue to payment')
+    await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
+  })
+
+  test('a price that changes during checkout is explained first', async ({
+    page,
+    user,
+    admin,
+    product,
+  }) => {
+    await updateProduct(admin, product, { priceSen: 3990 })
+    await getButton(page, 'Pay RM35.90').click()
+
+    await expect(getVisibleText(page, 'Canvas tote is now RM39.90. It was RM35.90.')).toBeVisible()
+    await getButton(page, 'Accept changes').click()
+    await expect(getButton(page, 'Pay RM39.90')).toBeEnabled()
+    expect(await listOrders(user)).toEqual([])
+  })
+
+  test('checkout says when it is offline', async ({ page, context }) => {
+    await context.setOffline(true)
+    await expect(getVisibleText(page, "You're offline")).toBeVisible()
+    await expect(getButton(page, 'Pay RM35.90')).toBeDisabled()
+  })
+
+  test('a lost response does not place a second order', async ({ page, user }) => {
+    await page.route('**/api/v1/orders', async (route) => {
+      if (route.request().method() !== 'POST') return route.continue()
+      await route.fetch()
+      await route.abort()
+    })
+    await getButton(page, 'Pay RM35.90').click()
+    await getButton(page, 'View order').click()
+    await expect(getButton(page, 'Continue to payment')).toBeEnabled()
+    expect(await listOrders(user)).toHaveLength(1)
+  })
 })
 
 test.describe('without a payment gateway', () => {
@@ -206,66 +175,4 @@ test.describe('without a payment gateway', () => {
     await expect(getVisibleText(page, /not taking payments/)).toBeVisible()
     await expect(getButton(page, 'Check out')).toHaveCount(0)
   })
-})
-
-test('an admin adds a product', async ({ page, openApp, admin }) => {
-  await openApp('/manage/products', { user: admin })
-  await getButton(page, 'Add a product').click()
-  await getButton(page, 'Choose a photo').click()
-  const fileChooserEvent = page.waitForEvent('filechooser')
-  await getButton(page, /library/i).click()
-  await (await fileChooserEvent).setFiles(resolveFixturePath('coffee.jpg'))
-  await page.locator('img[src*="/media/"]').waitFor()
-  await page.getByLabel('Name', { exact: true }).fill('Kopi mug')
-  await page.getByLabel('Stock').fill('12')
-  await page.getByLabel('Price (RM)').fill('28.90')
-  await page.getByLabel('Goes to animals (RM)').fill('10')
-  await getButton(page, 'Save').click()
-
-  await expect(getButton(page, /Kopi mug/)).toBeVisible()
-  const { data } = await admin.call(productsApi.listProducts, { query: {} })
-  expect(data).toMatchObject([{ priceSen: 2890, donationSen: 1000, stock: 12 }])
-})
-
-test('a restock accounts for a sale made while editing', async ({
-  page,
-  openApp,
-  admin,
-  user,
-  product,
-}) => {
-  await openApp(`/manage/products/edit/${product.id}`, { user: admin })
-  await page.getByLabel('Stock').fill('15')
-  await createOrder(user, product)
-  await getButton(page, 'Save').click()
-  await expect(getVisibleText(page, '14 in stock')).toBeVisible()
-})
-
-test('an admin resolves, ships and exports an order', async ({
-  page,
-  openApp,
-  server,
-  admin,
-  user,
-  product,
-}) => {
-  const order = await createPaidOrder(user, product)
-  await server.payment.sendCallback(order.paymentRef, buildPaidStatus(order))
-  await openApp('/manage/orders', { user: admin })
-  await page.getByRole('radio', { name: 'Needs attention 1' }).click()
-  await getButton(page, /Paid twice/).click()
-  await getButton(page, 'Mark as resolved').click()
-  await page.getByRole('dialog').getByRole('button', { name: 'Mark as resolved' }).click()
-  await expect(getButton(page, 'Mark as resolved')).toHaveCount(0)
-
-  await getButton(page, 'Ship order').click()
-  await page.getByLabel('Tracking number').fill('EP123456789MY')
-  await getButton(page, 'Save and notify the buyer').click()
-  await expect(getVisibleText(page, 'EP123456789MY')).toBeVisible()
-
-  await getButton(page, 'Back').click()
-  await page.getByRole('radio', { name: 'Shipped' }).click()
-  const downloadEvent = page.waitForEvent('download')
-  await getButton(page, 'Export as CSV').click()
-  expect(await readFile(await (await downloadEvent).path(), 'utf8')).toContain('EP123456789MY')
 })

@@ -1,4 +1,5 @@
 import type { Order } from '@pulang/shared/contracts/orders'
+import { formatMobileNumber } from '@pulang/shared/rules/contact'
 import { writeCsv } from '../tables/write-csv'
 import { formatOrderTime } from './order-texts'
 
@@ -19,8 +20,8 @@ const COLUMNS: Record<string, (order: Order) => string | number | null | undefin
   received_sen: sumPayments,
   payment_ref: (order) => order.paymentRef,
   name: (order) => order.shipping?.name,
-  // A spreadsheet reads "+60123456789" as a number, but keeps "012-3456789" as text.
-  phone: (order) => order.shipping?.phone.replace(/^\+60(\d\d)/, '0$1-'),
+  // A spreadsheet reads "+60123456789" as a number, but keeps "012-345 6789" as text.
+  phone: (order) => order.shipping && formatMobileNumber(order.shipping.phone),
   line1: (order) => order.shipping?.line1,
   line2: (order) => order.shipping?.line2,
   postcode: (order) => order.shipping?.postcode,

@@ -39,10 +39,14 @@ describe('checkout', () => {
     )
   })
 
-  test('an order keeps its lines when the product changes', async ({ admin, user, product }) => {
-    const order = await createOrder(user, product)
+  test('an order keeps its lines when the product changes', async ({
+    admin,
+    user,
+    product,
+    pendingOrder,
+  }) => {
     await updateProduct(admin, product, { name: 'Jute bag', priceSen: 9900, donationSen: 0 })
-    expect(await getOrder(user, order)).toEqual(order)
+    expect(await getOrder(user, pendingOrder)).toEqual(pendingOrder)
   })
 
   test('a changed price is refused before payment', async ({ user, product }) => {
@@ -87,11 +91,9 @@ describe('checkout', () => {
     expect(await getStock(user, product)).toBe(4)
   })
 
-  test("another buyer's order id is a conflict", async ({ user, stranger, product }) => {
-    const { id } = await createOrder(user, product)
-    await expect(createOrder(stranger, product, { id })).rejects.toMatchObject({
-      code: 'ID_CONFLICT',
-    })
+  test("another buyer's order id is a conflict", async ({ stranger, product, pendingOrder }) => {
+    const order = createOrder(stranger, product, { id: pendingOrder.id })
+    await expect(order).rejects.toMatchObject({ code: 'ID_CONFLICT' })
   })
 
   test('pending orders per buyer are limited', async ({ admin, user }) => {
@@ -123,16 +125,20 @@ describe('checkout', () => {
 describe('access', () => {
   test.for(['getOrder', 'lookUpPayment', 'cancelOrder'])(
     "%s does not find another buyer's order",
-    async (name, { user, stranger, product }) => {
-      const { id } = await createOrder(user, product)
-      expect((await stranger.sendRequest(ordersApi[name], { params: { id } })).status).toBe(404)
+    async (name, { stranger, pendingOrder }) => {
+      const params = { id: pendingOrder.id }
+      expect((await stranger.sendRequest(ordersApi[name], { params })).status).toBe(404)
     },
   )
 
-  test("order history has only the caller's orders", async ({ user, stranger, product }) => {
-    const order = await createOrder(user, product)
+  test("order history has only the caller's orders", async ({
+    user,
+    stranger,
+    product,
+    pendingOrder,
+  }) => {
     await createOrder(stranger, product)
-    expect((await user.call(ordersApi.listOwnOrders, { query: {} })).data).toEqual([order])
+    expect((await user.call(ordersApi.listOwnOrders, { query: {} })).data).toEqual([pendingOrder])
   })
 
   test('a moderator cannot manage the shop', async ({ server }) => {
@@ -153,31 +159,26 @@ describe('access', () => {
 })
 
 describe('fulfilment', () => {
-  test('shipping twice notifies the buyer once', async ({ server, admin, user, product }) => {
-    const order = await createPaidOrder(user, product)
+  test('shipping twice notifies the buyer once', async ({ server, admin, user, paidOrder }) => {
     await server.waitForJobs()
-    await shipOrder(admin, order)
-    await shipOrder(admin, order)
+    await shipOrder(admin, paidOrder)
+    await shipOrder(admin, paidOrder)
     await server.waitForJobs()
     expect(user.listPushes().filter(({ body }) => body.includes('EP123456789MY'))).toHaveLength(1)
   })
 
-  test('an unpaid order cannot be shipped', async ({ admin, user, product }) => {
-    const shipment = shipOrder(admin, await createOrder(user, product))
+  test('an unpaid order cannot be shipped', async ({ admin, pendingOrder }) => {
+    const shipment = shipOrder(admin, pendingOrder)
     await expect(shipment).rejects.toMatchObject({ code: 'INVALID_TRANSITION' })
   })
 
-  test('a buyer cannot cancel a paid order', async ({ user, product }) => {
-    const cancellation = cancelOrder(user, await createPaidOrder(user, product))
+  test('a buyer cannot cancel a paid order', async ({ user, paidOrder }) => {
+    const cancellation = cancelOrder(user, paidOrder)
     await expect(cancellation).rejects.toMatchObject({ code: 'INVALID_TRANSITION' })
   })
 
-  test('a cancelled paid order needs attention until refunded', async ({
-    admin,
-    user,
-    product,
-  }) => {
-    const { id, number } = await cancelOrder(admin, await createPaidOrder(user, product))
+  test('a cancelled paid order needs attention until refunded', async ({ admin, paidOrder }) => {
+    const { id, number } = await cancelOrder(admin, paidOrder)
     const query = { view: 'attention', q: `#${number}` }
     const listFlagged = async () => (await admin.call(ordersApi.listManagedOrders, { query })).data
     expect(await listFlagged()).toMatchObject([{ id, attentionReasons: ['refund_due'] }])
@@ -205,7 +206,7 @@ describe('fulfilment', () => {
     const response = await admin.sendRequest(ordersApi.exportOrders, { query: { q: paymentRef } })
     const { data } = Papa.parse(await response.text(), { header: true, skipEmptyLines: true })
     expect(data).toMatchObject([
-      { total_sen: '3590', received_sen: '3590', name: "'=1+1", phone: '012-3456789' },
+      { total_sen: '3590', received_sen: '3590', name: "'=1+1", phone: '012-345 6789' },
     ])
   })
 })
@@ -229,16 +230,19 @@ describe('erasure', () => {
     expect(JSON.stringify(row)).not.toMatch(/Aina|Jalan|123456789|example\.com/)
   })
 
-  test('a paid, unshipped order needs attention', async ({ server, admin, user, product }) => {
-    const order = await createPaidOrder(user, product)
+  test('a paid, unshipped order needs attention', async ({ server, admin, user, paidOrder }) => {
     await eraseUser(server, user)
-    expect((await getOrder(admin, order)).attentionReasons).toEqual(['address_erased'])
+    expect((await getOrder(admin, paidOrder)).attentionReasons).toEqual(['address_erased'])
   })
 
-  test('an order paid after erasure needs attention', async ({ server, admin, user, product }) => {
-    const order = await createOrder(user, product)
+  test('an order paid after erasure needs attention', async ({
+    server,
+    admin,
+    user,
+    pendingOrder,
+  }) => {
     await eraseUser(server, user)
-    await submitPayment(order, 'approve')
-    expect((await getOrder(admin, order)).attentionReasons).toEqual(['address_erased'])
+    await submitPayment(pendingOrder, 'approve')
+    expect((await getOrder(admin, pendingOrder)).attentionReasons).toEqual(['address_erased'])
   })
 })

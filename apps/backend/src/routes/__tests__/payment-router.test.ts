@@ -29,83 +29,103 @@ async function listReceipts(server, address: string) {
 }
 
 describe('callbacks', () => {
-  test('an approval marks the order paid', async ({ user, product }) => {
-    expect(await createPaidOrder(user, product)).toMatchObject({ status: 'paid', paymentUrl: null })
+  test('an approval marks the order paid', async ({ user, product, paidOrder }) => {
+    expect(paidOrder).toMatchObject({ status: 'paid', paymentUrl: null })
     expect(await getStock(user, product)).toBe(4)
   })
 
-  test('a decline fails the order and releases its stock', async ({ user, product }) => {
-    const order = await createOrder(user, product)
-    await submitPayment(order, 'decline')
-    expect(await getOrder(user, order)).toMatchObject({
+  test('a decline fails the order and releases its stock', async ({
+    user,
+    product,
+    pendingOrder,
+  }) => {
+    await submitPayment(pendingOrder, 'decline')
+    expect(await getOrder(user, pendingOrder)).toMatchObject({
       status: 'failed',
       failureReason: 'declined',
     })
     expect(await getStock(user, product)).toBe(5)
   })
 
-  test('a repeated callback counts once', async ({ server, user, product }) => {
-    const order = await createOrder(user, product)
-    const sendCallback = () => server.payment.sendCallback(order.paymentRef, buildPaidStatus(order))
+  test('a repeated callback counts once', async ({ server, user, pendingOrder }) => {
+    const sendCallback = () =>
+      server.payment.sendCallback(pendingOrder.paymentRef, buildPaidStatus(pendingOrder))
     await Promise.all([sendCallback(), sendCallback(), sendCallback()])
-    expect(await getOrder(user, order)).toMatchObject({
+    expect(await getOrder(user, pendingOrder)).toMatchObject({
       attentionReasons: [],
       payments: [{ amountSen: 3590 }],
     })
     expect(await listReceipts(server, user.email)).toHaveLength(1)
   })
 
-  test('a decline that arrives after the payment is ignored', async ({ server, user, product }) => {
-    const order = await createPaidOrder(user, product)
-    await server.payment.sendCallback(order.paymentRef, { status: 'failed' })
-    expect(await getOrder(user, order)).toEqual(order)
+  test('a decline that arrives after the payment is ignored', async ({
+    server,
+    user,
+    product,
+    paidOrder,
+  }) => {
+    await server.payment.sendCallback(paidOrder.paymentRef, { status: 'failed' })
+    expect(await getOrder(user, paidOrder)).toEqual(paidOrder)
     expect(await getStock(user, product)).toBe(4)
   })
 
-  test('a failed order that is then paid takes its stock again', async ({ user, product }) => {
-    const order = await createOrder(user, product)
-    await submitPayment(order, 'decline')
-    await submitPayment(order, 'approve')
-    expect(await getOrder(user, order)).toMatchObject({ status: 'paid', attentionReasons: [] })
+  test('a failed order that is then paid takes its stock again', async ({
+    user,
+    product,
+    pendingOrder,
+  }) => {
+    await submitPayment(pendingOrder, 'decline')
+    await submitPayment(pendingOrder, 'approve')
+    expect(await getOrder(user, pendingOrder)).toMatchObject({
+      status: 'paid',
+      attentionReasons: [],
+    })
     expect(await getStock(user, product)).toBe(4)
   })
 
   test.for([
     ['no', {}],
     ['an invalid', { 'x-signature': '0'.repeat(64) }],
-  ])('a callback with %s signature is refused', async ([, headers], { server, user, product }) => {
-    const order = await createOrder(user, product)
-    const body = JSON.stringify({ reference: order.paymentRef, ...buildPaidStatus(order) })
-    const response = await fetch(`${server.url}/payments/callback`, {
-      method: 'POST',
-      headers,
-      body,
-    })
-    expect(await response.json()).toMatchObject({ error: { code: 'INVALID_SIGNATURE' } })
-    expect(await getOrder(user, order)).toEqual(order)
-  })
+  ])(
+    'a callback with %s signature is refused',
+    async ([, headers], { server, user, pendingOrder }) => {
+      const body = JSON.stringify({
+        reference: pendingOrder.paymentRef,
+        ...buildPaidStatus(pendingOrder),
+      })
+      const response = await fetch(`${server.url}/payments/callback`, {
+        method: 'POST',
+        headers,
+        body,
+      })
+      expect(await response.json()).toMatchObject({ error: { code: 'INVALID_SIGNATURE' } })
+      expect(await getOrder(user, pendingOrder)).toEqual(pendingOrder)
+    },
+  )
 
-  test('a wrong amount leaves the order unpaid and flagged', async ({ server, user, product }) => {
-    const order = await createOrder(user, product)
-    await server.payment.sendCallback(order.paymentRef, {
-      ...buildPaidStatus(order),
+  test('a wrong amount leaves the order unpaid and flagged', async ({
+    server,
+    user,
+    pendingOrder,
+  }) => {
+    await server.payment.sendCallback(pendingOrder.paymentRef, {
+      ...buildPaidStatus(pendingOrder),
       amountSen: 3589,
     })
-    expect(await getOrder(user, order)).toMatchObject({
+    expect(await getOrder(user, pendingOrder)).toMatchObject({
       status: 'pending',
       attentionReasons: ['wrong_amount'],
       payments: [{ amountSen: 3589 }],
     })
   })
 
-  test('a second payment is flagged', async ({ server, user, product }) => {
-    const order = await createPaidOrder(user, product)
-    await server.payment.sendCallback(order.paymentRef, buildPaidStatus(order, 'txn_2'))
-    expect((await getOrder(user, order)).attentionReasons).toEqual(['paid_twice'])
+  test('a second payment is flagged', async ({ server, user, paidOrder }) => {
+    await server.payment.sendCallback(paidOrder.paymentRef, buildPaidStatus(paidOrder, 'txn_2'))
+    expect((await getOrder(user, paidOrder)).attentionReasons).toEqual(['paid_twice'])
   })
 
-  test('a payment for a cancelled order is flagged', async ({ server, user, product }) => {
-    const order = await cancelOrder(user, await createOrder(user, product))
+  test('a payment for a cancelled order is flagged', async ({ server, user, pendingOrder }) => {
+    const order = await cancelOrder(user, pendingOrder)
     await server.payment.sendCallback(order.paymentRef, buildPaidStatus(order))
     expect(await getOrder(user, order)).toMatchObject({
       status: 'cancelled',
@@ -138,38 +158,42 @@ describe('settlement', () => {
     return expect.poll(async () => (await getOrder(user, order)).status, { timeout: 10_000 })
   }
 
-  test('stock is held for 30 minutes', async ({ server, user, product }) => {
-    const order = await createOrder(user, product)
+  test('stock is held for 30 minutes', async ({ server, user, product, pendingOrder }) => {
     await settleAfterMinutes(server, 28)
     expect(await getStock(user, product)).toBe(4)
     await settleAfterMinutes(server, 2)
     expect(await getStock(user, product)).toBe(5)
-    expect(await getOrder(user, order)).toMatchObject({
+    expect(await getOrder(user, pendingOrder)).toMatchObject({
       status: 'failed',
       failureReason: 'expired',
     })
   })
 
-  test('the job settles an order whose callback was lost', async ({ server, user, product }) => {
-    const order = await createOrder(user, product)
-    server.payment.setStatus(order.paymentRef, buildPaidStatus(order))
+  test('the job settles an order whose callback was lost', async ({
+    server,
+    user,
+    pendingOrder,
+  }) => {
+    server.payment.setStatus(pendingOrder.paymentRef, buildPaidStatus(pendingOrder))
     await settleAfterMinutes(server, 2)
-    await pollStatus(user, order).toBe('paid')
+    await pollStatus(user, pendingOrder).toBe('paid')
   })
 
-  test('the job finds a payment made a day after expiry', async ({ server, user, product }) => {
-    const order = await createOrder(user, product)
+  test('the job finds a payment made a day after expiry', async ({
+    server,
+    user,
+    pendingOrder,
+  }) => {
     await settleAfterMinutes(server, 30)
     await settleAfterMinutes(server, 30)
-    server.payment.setStatus(order.paymentRef, buildPaidStatus(order))
+    server.payment.setStatus(pendingOrder.paymentRef, buildPaidStatus(pendingOrder))
     await settleAfterMinutes(server, 24 * 60)
-    await pollStatus(user, order).toBe('paid')
+    await pollStatus(user, pendingOrder).toBe('paid')
   })
 
-  test('the buyer can request a look-up', async ({ server, user, product }) => {
-    const order = await createOrder(user, product)
-    server.payment.setStatus(order.paymentRef, buildPaidStatus(order))
-    const { status } = await user.call(ordersApi.lookUpPayment, { params: { id: order.id } })
+  test('the buyer can request a look-up', async ({ server, user, pendingOrder }) => {
+    server.payment.setStatus(pendingOrder.paymentRef, buildPaidStatus(pendingOrder))
+    const { status } = await user.call(ordersApi.lookUpPayment, { params: { id: pendingOrder.id } })
     expect(status).toBe('paid')
   })
 

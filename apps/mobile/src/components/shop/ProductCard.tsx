@@ -1,6 +1,6 @@
 import type { Product } from '@pulang/shared/contracts/products'
 import { formatRinggit } from '@pulang/shared/rules/money'
-import { StackActions, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/theme/tokens'
@@ -13,9 +13,8 @@ import { StockBadge } from './StockBadge'
 
 export function ProductCard({ product }: { readonly product: Product }): JSX.Element {
   const navigation = useNavigation()
-  // On a Product screen, `navigate` would replace that product instead of opening above it.
-  const openProduct = (): void =>
-    navigation.dispatch(StackActions.push('Product', { id: product.id }))
+  // Related products link to each other, so this one may already be open further back.
+  const openProduct = (): void => navigation.navigate('Product', { id: product.id }, { pop: true })
   return (
     <PressableCard flush onPress={openProduct}>
       <View>
