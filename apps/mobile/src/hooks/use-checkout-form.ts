@@ -1,5 +1,5 @@
 import { receiptEmailSchema, shippingSchema } from '@pulang/shared/contracts/orders'
-import { formatMobileNumber } from '@pulang/shared/rules/shop'
+import { formatMobileNumber } from '@pulang/shared/rules/contact'
 import { useEffect } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'

@@ -45,8 +45,3 @@ export function calculateTotals(
     donationSen: lines.reduce((sum, line) => sum + line.donationSen * line.qty, 0),
   }
 }
-
-/** Formats an E.164 mobile number as "012-345 6789". Returns other text unchanged. */
-export function formatMobileNumber(text: string): string {
-  return text.replace(/^\+60(1\d)(\d{3,4})(\d{4})$/, '0$1-$2 $3')
-}

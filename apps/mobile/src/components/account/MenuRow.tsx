@@ -1,4 +1,3 @@
-import { hasRole } from '@pulang/shared/rules/roles'
 import { useNavigation } from '@react-navigation/native'
 import Ban from 'lucide-react-native/icons/ban'
 import Bell from 'lucide-react-native/icons/bell'
