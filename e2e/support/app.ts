@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { PETALING_JAYA } from '@pulang/backend/test/builders/points'
-import type { TestUser } from '@pulang/backend/test/test-server'
+import type { User } from '@pulang/shared/contracts/account'
 
 /** The output directory of `npm run build:e2e`. */
 export const WEB_DIR = 'dev/mobile/dist'
@@ -12,7 +12,7 @@ const ONBOARDED_PREFERENCES = {
 
 export interface AppState {
   /** Starts signed in as this user. */
-  user?: Pick<TestUser, 'token' | 'account'>
+  user?: { token: string; account: User }
   /** Overrides stored preferences; `null` is a fresh install. */
   preferences?: object | null
 }
@@ -29,7 +29,8 @@ export function recordConsoleProblems(page: Page, problems: string[]) {
   })
 }
 
-export async function loadApp(page: Page, serverUrl: string, path: string, state: AppState = {}) {
+/** Writes `state` to the browser's storage, from which the app reads it when it next starts. */
+export async function seedAppStorage(page: Page, serverUrl: string, state: AppState) {
   const { user, preferences } = state
   const serializeStore = (storeState: object) => JSON.stringify({ state: storeState, version: 1 })
   const storage = {
@@ -42,7 +43,11 @@ export async function loadApp(page: Page, serverUrl: string, path: string, state
     }),
   }
   await page.goto(`${serverUrl}/healthz`)
-  await page.evaluate((entries) => void Object.assign(localStorage, entries), storage)
+  await page.evaluate(`void Object.assign(localStorage, ${JSON.stringify(storage)})`)
+}
+
+export async function loadApp(page: Page, serverUrl: string, path: string, state: AppState = {}) {
+  await seedAppStorage(page, serverUrl, state)
   await page.goto(`${serverUrl}${path}`)
 }
 
