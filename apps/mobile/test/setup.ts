@@ -20,6 +20,12 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }))
 
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  openSettings: jest.fn(),
+}))
+
 jest.mock('expo-secure-store', () => {
   const items = new Map()
   return {

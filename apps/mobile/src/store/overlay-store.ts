@@ -1,4 +1,5 @@
 import { t } from 'i18next'
+import { Alert, Platform } from 'react-native'
 import { create } from 'zustand'
 import { translateError } from '@/lib/request-error'
 
@@ -61,11 +62,23 @@ export function showErrorToast(error: unknown): void {
   showToast(translateError(error))
 }
 
-/**
- * Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. On iOS
- * it cannot appear while a `Sheet` is open; `ActionSheet` runs its actions after it has closed.
- */
+function showSystemAlert(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation
+  const confirmStyle = isDestructive ? 'destructive' : 'default'
+  return new Promise((resolve) => {
+    Alert.alert(title, message, [
+      { text: cancelLabel ?? t('common.cancel'), style: 'cancel', onPress: () => resolve(false) },
+      { text: confirmLabel, style: confirmStyle, onPress: () => resolve(true) },
+    ])
+  })
+}
+
+/** Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  // iOS does not present a second modal beside one that is open or closing.
+  const hasOpenSheet = useOverlayStore.getState().sheetIds.length > 0
+  if (Platform.OS === 'ios' && hasOpenSheet) return showSystemAlert(confirmation)
+
   useOverlayStore.getState().confirmation?.resolve(false)
   return new Promise((resolvePromise) => {
     const resolve = (isConfirmed: boolean): void => {

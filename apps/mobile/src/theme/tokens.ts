@@ -13,6 +13,9 @@ export type ContentWidth = keyof typeof maxWidths
 
 export const CARD_SHADOW = '0 4px 12px rgba(31, 41, 51, 0.1)'
 
+/** Text follows the system's size up to the 200% that WCAG requires. */
+export const MAX_FONT_SCALE = 2
+
 export const typography = {
   display: { fontSize: 30, lineHeight: 38, fontWeight: '700' },
   headline: { fontSize: 24, lineHeight: 32, fontWeight: '600' },

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import type { JSX } from 'react'
 import { getVisibleData, QueryFallback } from '../ui/QueryView'
 import { ScrollScreen } from '../ui/Screen'
-import { RowsSkeleton } from '../ui/Skeleton'
+import { FormSkeleton } from '../ui/Skeleton'
 
 interface EditorLoaderProps<Data> {
   readonly title: string
@@ -23,7 +23,7 @@ export function EditorLoader<Data>({
   if (data !== undefined && (allowsCached || query.isFetchedAfterMount)) return children(data)
   return (
     <ScrollScreen title={title}>
-      <QueryFallback query={query} skeleton={<RowsSkeleton />} />
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
     </ScrollScreen>
   )
 }

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Info from 'lucide-react-native/icons/info'
-import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
+import { useEffect, type JSX } from 'react'
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native'
 import { getToneTint, type Tone } from '@/theme/colors'
 import { useColors } from '@/theme/theme'
 import { radii, spacing } from '@/theme/tokens'
@@ -22,6 +22,12 @@ interface NoticeProps {
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): JSX.Element {
   const backgroundColor = getToneTint(useColors(), tone)
   const isAlert = tone === 'danger'
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isAlert && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message)
+  }, [isAlert, message])
+
   return (
     <Row
       gap="md"

@@ -19,6 +19,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useColors } from '@/theme/theme'
 import { maxWidths, spacing, type ContentWidth } from '@/theme/tokens'
+import { FocusGroup } from '../form/FocusGroup'
 import { ConnectionBanner } from '../sync/ConnectionBanner'
 import { ScreenLayoutContext, useScreenLayout } from './screen-layout'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
@@ -78,7 +79,9 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         <ConnectionBanner />
         {toolbar && <View style={[styles.toolbar, { paddingHorizontal: gutter }]}>{toolbar}</View>}
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          <FocusGroup>{children}</FocusGroup>
+        </View>
         {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
       </KeyboardAvoidingView>
     </ScreenLayoutContext>

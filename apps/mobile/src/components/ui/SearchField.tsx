@@ -4,7 +4,7 @@ import { useState, type JSX, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput } from 'react-native'
 import { useColors } from '@/theme/theme'
-import { radii, spacing, TOUCH_TARGET, typography } from '@/theme/tokens'
+import { MAX_FONT_SCALE, radii, spacing, TOUCH_TARGET, typography } from '@/theme/tokens'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
@@ -47,6 +47,7 @@ export function SearchField({
         autoFocus={autoFocus}
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_SEARCH_LENGTH}
         style={[styles.input, { color: colors.text }]}
       />

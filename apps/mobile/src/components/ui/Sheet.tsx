@@ -11,17 +11,17 @@ import {
   StyleSheet,
   View,
 } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
+import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { registerSheet } from '@/store/overlay-store'
 import { useColors } from '@/theme/theme'
-import { maxWidths, radii, spacing, springs } from '@/theme/tokens'
+import { maxWidths, radii, spacing } from '@/theme/tokens'
+import { FocusGroup } from '../form/FocusGroup'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { Text } from './Text'
 import { ToastLayer } from './ToastLayer'
-
-const ENTRY_OFFSET = 320
+import { useSheetMotion } from './use-sheet-motion'
 
 interface SheetProps extends PropsWithChildren {
   readonly visible: boolean
@@ -40,9 +40,7 @@ function SheetPanel({ title, onClose, flush, tall, footer, children }: SheetProp
   const { t } = useTranslation()
   const colors = useColors()
   const insets = useSafeAreaInsets()
-  const offset = useSharedValue(ENTRY_OFFSET)
-  useEffect(() => offset.set(withSpring(0, springs.sheet)), [offset])
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
+  const { slideStyle, dragHandlers } = useSheetMotion(onClose)
   const panelStyle = {
     flexGrow: tall ? 1 : 0,
     marginTop: insets.top + spacing.xxxl,
@@ -51,19 +49,23 @@ function SheetPanel({ title, onClose, flush, tall, footer, children }: SheetProp
   }
 
   return (
-    <Animated.View style={[styles.panel, panelStyle, slideStyle]}>
-      <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
-      <Row justify="space-between" style={styles.header}>
-        <Text variant="title" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-      </Row>
+    <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle, slideStyle]}>
+      <View testID="sheet-header" style={styles.dragArea} {...dragHandlers}>
+        <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </Row>
+      </View>
       <ScrollView
+        // Lets a keyboard scroll content that has no control of its own.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !flush && styles.padded]}
       >
-        {children}
+        <FocusGroup>{children}</FocusGroup>
       </ScrollView>
       {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
     </Animated.View>
@@ -124,6 +126,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.pill,
     borderTopRightRadius: radii.pill,
   },
+  // A browser would otherwise cancel the drag to select the title.
+  dragArea: { userSelect: 'none' },
   handle: { alignSelf: 'center', width: 40, height: 4, marginTop: spacing.sm, borderRadius: 2 },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },

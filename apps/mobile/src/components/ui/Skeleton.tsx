@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import { useColors } from '@/theme/theme'
-import { durations, radii, spacing } from '@/theme/tokens'
+import { durations, radii, spacing, TOUCH_TARGET } from '@/theme/tokens'
 import { Column, Row } from './Layout'
 
 const SKELETON_ROW_COUNT = 6
@@ -49,6 +49,19 @@ export function RowsSkeleton(): JSX.Element {
             <Skeleton width="85%" height={14} />
           </Column>
         </Row>
+      ))}
+    </SkeletonGroup>
+  )
+}
+
+export function FormSkeleton(): JSX.Element {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_unused, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width="35%" height={16} />
+          <Skeleton height={TOUCH_TARGET} borderRadius={radii.control} />
+        </Column>
       ))}
     </SkeletonGroup>
   )

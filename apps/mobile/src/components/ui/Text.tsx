@@ -2,7 +2,7 @@ import type { JSX } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { getToneColor, type TextTone } from '@/theme/colors'
 import { useColors } from '@/theme/theme'
-import { typography } from '@/theme/tokens'
+import { MAX_FONT_SCALE, typography } from '@/theme/tokens'
 
 interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof typography
@@ -22,7 +22,7 @@ export function Text({
   const baseStyle = { color, flexShrink: 1, textAlign: centered ? 'center' : undefined } as const
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], baseStyle, style]}
       {...props}
     />

@@ -8,7 +8,7 @@ import { onlineManager } from '@tanstack/react-query'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import * as ImagePicker from 'expo-image-picker'
 import { openSettings } from 'expo-linking'
-import { DeviceEventEmitter, Modal, NativeModules, Platform } from 'react-native'
+import { Alert, DeviceEventEmitter, Modal, NativeModules, Platform } from 'react-native'
 import { MapboxCanvas } from '@/components/map/MapboxCanvas'
 import type { MapGateway } from '@/gateways/map'
 import * as favouriteHooks from '@/hooks/api/use-favourites'
@@ -16,16 +16,12 @@ import { callAiEndpoint } from '@/services/ai-calls'
 import { callApi } from '@/services/api-client'
 import { queryClient } from '@/services/query-client'
 import { useAutosaveStore, usePickerStore, useQueueStore } from '@/store/draft-store'
-import { showToast } from '@/store/overlay-store'
+import { confirmDeletion, showToast } from '@/store/overlay-store'
 import { LocalMap } from '../../../../../dev/mobile/map/LocalMap'
 import { stubCameraPhoto } from '../../../test/camera-photo'
 import { pressLabel, pressText, renderApp, signInAs } from '../../../test/render-app'
 
 jest.mock('expo-image-picker')
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openSettings: jest.fn(),
-}))
 
 const MAP_LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } }
 const picker = jest.mocked(ImagePicker)
@@ -184,7 +180,26 @@ describe('sheets', () => {
     expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen()
   })
 
+  test('dragging the header down closes a sheet', async () => {
+    renderApp('/account')
+    await pressText('Language')
+    const header = await screen.findByTestId('sheet-header')
+    fireEvent(header, 'responderGrant', { nativeEvent: { pageY: 500 } })
+    fireEvent(header, 'responderRelease', { nativeEvent: { pageY: 700 } })
+    expect(screen.queryByText('Bahasa Melayu')).toBeNull()
+  })
+
   if (Platform.OS === 'ios') {
+    test('a confirmation above an open sheet is a system alert', async () => {
+      const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined)
+      renderApp('/account')
+      await pressText('Language')
+      const confirmation = confirmDeletion('Delete Oyen?', '')
+      const [, , buttons] = alert.mock.lastCall
+      buttons.find(({ text }) => text === 'Delete').onPress()
+      expect(await confirmation).toBe(true)
+    })
+
     test('the camera opens only after its action sheet has been dismissed', async () => {
       picker.requestCameraPermissionsAsync.mockReset().mockResolvedValue({ granted: false })
       await signInAs('moderator')
