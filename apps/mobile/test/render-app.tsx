@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
 import { configure, fireEvent, render, screen } from '@testing-library/react-native'
-import { Linking } from 'react-native'
+import { getLinkingURL } from 'expo-linking'
 import { App } from '@/App'
 import type { Gateways } from '@/gateways/gateways'
 import { setServerUrl } from '@/lib/server-url'
 import { beginSession, endSession } from '@/services/session'
 import { useOverlayStore } from '@/store/overlay-store'
 import { setUserLocation } from '@/store/preferences-store'
-import { erasePrivateData } from '@/store/private-store'
 
 const { url, users } = JSON.parse(process.env.SAMPLE_SERVER)
 setServerUrl(url)
@@ -22,7 +21,7 @@ export function signInAs(accountName: string) {
 
 /** Cold-starts the whole app from a link: a full URL, or a path of the app's own scheme. */
 export function renderApp(link: string, gateways: Gateways = {}) {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(link.replace(/^\//, 'pulang://'))
+  jest.mocked(getLinkingURL).mockReturnValue(link.replace(/^\//, 'pulang://'))
   render(<App {...gateways} />)
 }
 
@@ -37,9 +36,8 @@ export async function pressLabel(label: string | RegExp) {
 beforeEach(async () => {
   onlineManager.setOnline(true)
   useOverlayStore.setState(useOverlayStore.getInitialState())
-  await endSession({ hasExpired: false })
-  await erasePrivateData()
   await AsyncStorage.clear()
+  await endSession()
   setUserLocation({
     lat: 3.1412,
     lng: 101.68653,

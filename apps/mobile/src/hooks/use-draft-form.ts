@@ -17,6 +17,7 @@ import { enqueueWrite } from '@/services/queue/draft-queue'
 import {
   buildAutosaveKey,
   deleteAutosave,
+  findAutosave,
   storeAutosave,
   useAutosaveStore,
   useQueueStore,
@@ -88,7 +89,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
     )
   }
 
-  const [autosave] = useState(() => useAutosaveStore.getState().drafts[autosaveKey])
+  const [autosave] = useState(() => findAutosave(autosaveKey))
   const [initialDraft] = useState(() => {
     const queuedDraft = knownRecordId ? findQueuedDraft(kind, knownRecordId) : undefined
     return autosave ?? queuedDraft ?? loadSavedDraft(record?.id ?? generateId())
@@ -107,7 +108,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
         formState: { values: true },
         callback: ({ values }) => {
           const isPristine = JSON.stringify(values) === JSON.stringify(draftRef.current.values)
-          if (isPristine) deleteAutosave(autosaveKey)
+          if (isPristine) deleteAutosave(draftRef.current.id)
           else storeAutosave(autosaveKey, { ...draftRef.current, values: cloneJson(values) })
         },
       }),
@@ -115,14 +116,14 @@ export function useDraftForm<Input extends FieldValues, Output>({
   )
 
   function resetForm(): void {
+    deleteAutosave(draftRef.current.id)
     draftRef.current = loadSavedDraft(recordId)
     form.reset({ ...defaultValues, ...draftRef.current.values })
-    deleteAutosave(autosaveKey)
   }
 
   // The editor opens from the cache. If the user has not typed yet, a newer version replaces it.
   const adoptVersion = useEffectEvent((version: number) => {
-    const isPristine = !(autosaveKey in useAutosaveStore.getState().drafts)
+    const isPristine = !(draftRef.current.id in useAutosaveStore.getState().drafts)
     if (isPristine && version !== draftRef.current.baseVersion) resetForm()
   })
   const recordVersion = record?.version
@@ -145,7 +146,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
     isEnqueuing.current = false
     if (!writeId) return null
 
-    deleteAutosave(autosaveKey)
+    deleteAutosave(draft.id)
     // Further input belongs to this record, and must not reappear in the next new one.
     setAutosaveKey(buildAutosaveKey(kind, recordId))
     return writeId

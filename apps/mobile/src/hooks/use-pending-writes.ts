@@ -1,16 +1,11 @@
 import { useShallow } from 'zustand/react/shallow'
 import { isSameRecord, isUnsent, type QueuedWrite, type WriteKind } from '@/lib/queued-write'
 import { useQueueStore } from '@/store/draft-store'
-import { useSessionStore } from '@/store/session-store'
 
-/** The queue outlives a 401, but an account's writes are hidden until it has signed in again. */
 export function useQueueSelector<Selection>(
   select: (writes: QueuedWrite[]) => Selection,
 ): Selection {
-  const isSignedIn = useSessionStore(({ token }) => token !== null)
-  return useQueueStore(
-    useShallow(({ writes }) => select(writes.filter((write) => isSignedIn || write.isAnonymous))),
-  )
+  return useQueueStore(useShallow(({ writes }) => select(writes)))
 }
 
 /** The unsent writes of one kind, or of all kinds, oldest first. */

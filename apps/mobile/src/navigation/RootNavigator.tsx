@@ -6,6 +6,7 @@ import { OverlayHost } from '@/components/shell/OverlayHost'
 import { ScreenBoundary } from '@/components/shell/ScreenBoundary'
 import type { StackParamList } from '@/lib/navigation'
 import { BackgroundTasks } from '@/providers/BackgroundTasks'
+import { useSessionStore } from '@/store/session-store'
 import { createLinkingOptions } from './linking'
 import { STACK_ROUTES } from './stack-routes'
 import { TabNavigator } from './TabNavigator'
@@ -19,6 +20,7 @@ function getRecordId({ params }: { params?: object }): string | undefined {
 
 export function RootNavigator({ theme }: { readonly theme: Theme }): JSX.Element {
   const [linking] = useState(createLinkingOptions)
+  const endedSessionCount = useSessionStore((session) => session.endedCount)
   return (
     <NavigationContainer
       theme={theme}
@@ -35,7 +37,13 @@ export function RootNavigator({ theme }: { readonly theme: Theme }): JSX.Element
             component={component}
             getId={getRecordId}
             layout={({ children }) => (
-              <ScreenBoundary requiredRole={requiredRole}>{children}</ScreenBoundary>
+              <ScreenBoundary
+                // Remounts the screen, so that one account's input is not shown to the next user.
+                key={name === 'SignIn' ? name : endedSessionCount}
+                requiredRole={requiredRole}
+              >
+                {children}
+              </ScreenBoundary>
             )}
           />
         ))}

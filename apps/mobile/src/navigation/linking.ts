@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
-import { createURL } from 'expo-linking'
+import { createURL, getLinkingURL } from 'expo-linking'
 import type { StackParamList } from '@/lib/navigation'
 import { getServerUrl } from '@/lib/server-url'
 import { BROWSER_RETURN_PATH } from '@/services/browser-return'
@@ -16,6 +16,8 @@ function resolveReturnPath(path: string): string {
 export function createLinkingOptions(): LinkingOptions<StackParamList> {
   return {
     prefixes: ['pulang://', createURL('/'), `${getServerUrl()}/share`],
+    // The default waits only 150 ms, and misses a link that restores a killed Android task.
+    getInitialURL: getLinkingURL,
     // The browser session that is waiting for this address handles it. A payment's return also
     // opens its order, because the app may have been killed while the buyer was paying.
     filter: (url) => !url.includes(BROWSER_RETURN_PATH) || PAYMENT_RETURN_PATTERN.test(url),

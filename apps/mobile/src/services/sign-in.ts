@@ -1,5 +1,4 @@
 import { accountApi, type Session } from '@pulang/shared/contracts/account'
-import { Linking } from 'react-native'
 import { callApi } from './api-client'
 import { BROWSER_RETURN_PATH, getBrowserReturnUri } from './browser-return'
 import { beginSession } from './session'
@@ -21,8 +20,7 @@ export function storeCodeVerifier(codeVerifier: string | null): Promise<void> {
  * Completes the sign-in whose redirect launched the app, if any. Android may kill the app while
  * the user reads their code in another one.
  */
-export async function resumeSignIn(): Promise<Session | null> {
-  const launchUrl = await Linking.getInitialURL()
+export async function resumeSignIn(launchUrl: string | null): Promise<Session | null> {
   if (!launchUrl?.includes(BROWSER_RETURN_PATH)) return null
 
   const code = new URL(launchUrl).searchParams.get('code')

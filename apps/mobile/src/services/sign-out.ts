@@ -2,7 +2,7 @@ import { accountApi } from '@pulang/shared/contracts/account'
 import { buildRequest } from '@/lib/queued-write'
 import { RequestError } from '@/lib/request-error'
 import { erasePrivateData } from '@/store/private-store'
-import { useSessionStore } from '@/store/session-store'
+import { useAccountStore, useSessionStore } from '@/store/session-store'
 import { useUploadStore } from '@/store/upload-store'
 import { requestEnvelope } from './api-client'
 import { deleteUnreferencedPhotos } from './photos/local-photos'
@@ -34,8 +34,10 @@ export async function revokeSignedOutTokens(): Promise<void> {
 /** Ends the session and erases the account's data from this device. It needs no network. */
 export async function signOut(): Promise<void> {
   const { token } = useSessionStore.getState()
+  const { user } = useAccountStore.getState()
   if (token) await updateSignedOutTokens((tokens) => [...tokens, token])
-  await Promise.all([endSession({ hasExpired: false }), erasePrivateData()])
+  await endSession()
+  if (user) await erasePrivateData(user.id)
   void revokeSignedOutTokens()
   useUploadStore.setState({}, true)
   prunePhotoCache(0)

@@ -1,13 +1,8 @@
-import { restorePrivateStores } from '@/store/private-store'
 import { restoreLanguage } from './language'
 import { restoreQueryCache } from './query-persistence'
 import { restoreSession } from './session'
 
 /** Loads what the first screen needs from the device. One unreadable part does not block the app. */
 export async function restoreAppState(): Promise<void> {
-  await Promise.allSettled([
-    restoreLanguage(),
-    restorePrivateStores().then(restoreSession),
-    restoreQueryCache(),
-  ])
+  await Promise.allSettled([restoreLanguage(), restoreQueryCache().finally(restoreSession)])
 }

@@ -10,7 +10,22 @@ interface CartState {
   orderIds: string[]
 }
 
-export const useCartStore = createPrivateStore<CartState>('cart', 1, { lines: [], orderIds: [] })
+/** A product that is in both carts keeps the larger quantity. */
+function mergeCarts(accountCart: CartState, guestCart: CartState): CartState {
+  const linesByProductId = new Map<string, CartLine>()
+  for (const line of [...accountCart.lines, ...guestCart.lines]) {
+    const existingQty = linesByProductId.get(line.productId)?.qty ?? 0
+    if (line.qty >= existingQty) linesByProductId.set(line.productId, line)
+  }
+  return { ...accountCart, lines: [...linesByProductId.values()] }
+}
+
+export const useCartStore = createPrivateStore<CartState>(
+  'cart',
+  1,
+  { lines: [], orderIds: [] },
+  { mergeGuestState: mergeCarts },
+)
 
 export function replaceCartLines(lines: CartLine[]): void {
   useCartStore.setState({ lines })

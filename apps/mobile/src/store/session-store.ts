@@ -11,8 +11,10 @@ export const useAccountStore = create<{ user: User | null }>()(
 interface SessionState {
   /** Held in memory here; only the token store persists it. */
   token: string | null
-  /** True from a 401 response until the next sign-in. */
+  /** True from a 401 response until the user signs in or leaves Sign-in. */
   hasExpired: boolean
+  /** How many sessions have ended in this process. */
+  endedCount: number
   /** The action that asked for sign-in, to run once it succeeds. */
   pendingAction: (() => void) | null
 }
@@ -20,6 +22,7 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   token: null,
   hasExpired: false,
+  endedCount: 0,
   pendingAction: null,
 }))
 

@@ -51,6 +51,8 @@ function useSharedQueryOptions(
   { enabled = true, keepsPreviousData, ...options }: QueryOptions,
 ): SharedQueryOptions {
   const isAllowed = useSessionStore(({ token }) => endpoint.access === 'public' || token !== null)
+  // A visitor's response would replace the owner's, and unmount the editor that is behind Sign-in.
+  const hasExpired = useSessionStore((session) => session.hasExpired)
 
   // Navigators keep screens mounted, so returning to one would otherwise never refresh it.
   const navigation = use(NavigationContext)
@@ -66,7 +68,7 @@ function useSharedQueryOptions(
 
   return {
     ...options,
-    enabled: enabled && isAllowed,
+    enabled: enabled && isAllowed && !hasExpired,
     placeholderData: keepsPreviousData && isAllowed ? keepPreviousData : undefined,
   }
 }

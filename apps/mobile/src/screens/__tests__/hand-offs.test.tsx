@@ -188,7 +188,7 @@ describe('push and the socket', () => {
     const push = createPushGateway()
     renderApp('/account', { push })
     await waitFor(() => expect(push.register).toHaveBeenCalledTimes(1))
-    await endSession({ hasExpired: false })
+    await endSession()
     expect(push.unregister).toHaveBeenCalledTimes(1)
   })
 })

@@ -4,12 +4,7 @@ import pTimeout from 'p-timeout'
 import { generateId } from '@/lib/id'
 import { isUnsent, type QueuedWrite, type WriteContent } from '@/lib/queued-write'
 import { getErrorCode, translateError } from '@/lib/request-error'
-import {
-  buildAutosaveKey,
-  deleteAutosave,
-  useQueueStore,
-  useSendingStore,
-} from '@/store/draft-store'
+import { deleteAutosave, useQueueStore, useSendingStore } from '@/store/draft-store'
 import { showToast } from '@/store/overlay-store'
 import { useSessionStore } from '@/store/session-store'
 import { requestEnvelope } from '../api-client'
@@ -120,7 +115,7 @@ export async function overwriteWithWrite(writeId: string): Promise<void> {
 }
 
 export async function discardWrite(write: QueuedWrite): Promise<void> {
-  if (write.draft) deleteAutosave(buildAutosaveKey(write.kind, write.recordId))
+  if (write.draft) deleteAutosave(write.draft.id)
   await engine.removeWrite(write.id)
   // Its first requests may have been applied, and the record's later writes were waiting for it.
   await Promise.all([refreshCache(write), flushQueue()])

@@ -3,10 +3,15 @@ import { Image } from 'expo-image'
 import { createPrivateStore } from '@/store/private-store'
 import { useUploadStore } from '@/store/upload-store'
 import { stubCameraPhoto } from '../../../../test/camera-photo'
+import { beginSession } from '../../session'
 import { signOut } from '../../sign-out'
 import { createLocalPhoto, deleteUnreferencedPhotos } from '../local-photos'
 import { resolvePhotoSource, retainPhoto } from '../photo-cache'
 import { getPhotoFileUri, listPhotoFileIds } from '../photo-files'
+
+const draftStore = createPrivateStore('test-photos', 1, { photo: null })
+
+beforeEach(() => beginSession({ token: 'token', user: { id: 'aina' }, isNewUser: false }))
 
 test('a photo is resized to a long edge of 2048 pixels', async () => {
   const { asset, context } = stubCameraPhoto()
@@ -26,14 +31,14 @@ test("a photo outlives the system's cache", async () => {
 test('cleanup after a restart keeps only the photos that a stored draft refers to', async () => {
   const { asset } = stubCameraPhoto()
   const [photo] = [await createLocalPhoto(asset), await createLocalPhoto(asset)]
-  await createPrivateStore('test-photos', 1, { photo: null }).setState({ photo })
+  await draftStore.setState({ photo })
   useUploadStore.setState({}, true)
   await deleteUnreferencedPhotos()
   expect(await listPhotoFileIds()).toEqual([photo.id])
 })
 
-test('sign-out deletes local photos', async () => {
-  await createLocalPhoto(stubCameraPhoto().asset)
+test("sign-out deletes the photos of the account's drafts", async () => {
+  await draftStore.setState({ photo: await createLocalPhoto(stubCameraPhoto().asset) })
   await signOut()
   expect(await listPhotoFileIds()).toEqual([])
 })
