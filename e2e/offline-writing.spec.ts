@@ -3,7 +3,7 @@ import { publishListing } from '@pulang/backend/test/builders/listings'
 import { SINGAPORE } from '@pulang/backend/test/builders/points'
 import { accountApi } from '@pulang/shared/contracts/account'
 import { listingsApi } from '@pulang/shared/contracts/listings'
-import { getButton, getVisibleText, signInThroughPopup } from './support/actions'
+import { getButton, getVisibleText, setDevicePoint, signInThroughPopup } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { disconnectFromServer, readStoredData } from './support/network'
 import { fetchOwnListings, fillListing, getNameField, PET_EDITOR_PATH } from './support/pet-editor'
@@ -125,12 +125,10 @@ test.describe('the draft queue', { tag: '@offline' }, () => {
 
   test('a refused listing blocks no other and can be corrected', async ({
     page,
-    context,
     user,
     openApp,
   }) => {
-    await context.grantPermissions(['geolocation'])
-    await context.setGeolocation({ latitude: SINGAPORE.lat, longitude: SINGAPORE.lng })
+    await setDevicePoint(page, SINGAPORE)
     await openApp(PET_EDITOR_PATH, { user })
     const reconnect = await disconnectFromServer(page)
     await getVisibleText(page, "You're offline").waitFor()
