@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os')
+
+// A worker that has loaded the app holds about 1 GB.
+const MAX_WORKER_COUNT = 4
+
 // Packages that ship untranspiled ES modules or React Native source.
 const TRANSFORMED_PACKAGES = [
   'react-native/(?!Libraries/Renderer/implementations)',
@@ -49,7 +54,7 @@ module.exports = {
   projects: [defineProject('ios', ['tsx', 'ts']), defineProject('android', ['tsx'])],
   globalSetup: '<rootDir>/test/global-setup.js',
   globalTeardown: '<rootDir>/test/global-teardown.js',
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // Restarts a worker with a large heap, which may miss the 500 ms that Jest allows it to exit.
   workerIdleMemoryLimit: '400MB',
   testTimeout: 120_000,

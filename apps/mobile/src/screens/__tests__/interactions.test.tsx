@@ -140,7 +140,8 @@ describe('photos', () => {
 
 describe('lists', () => {
   test('a favourite re-renders one card', async () => {
-    await signInAs('shelter')
+    // The two platforms' runs share a server, so each changes another account's favourites.
+    await signInAs(Platform.select({ ios: 'shelter', android: 'admin' }))
     renderApp('/pets')
     const [heart] = await screen.findAllByLabelText(/^Add .+ to favourites$/)
     await waitFor(() => expect(queryClient.isFetching()).toBe(0))
