@@ -1,6 +1,7 @@
 import type { StateName } from '@pulang/shared/geo/states'
 import {
   DAYS_PER_WEEK,
+  getOpenStatus,
   MINUTES_PER_DAY,
   MINUTES_PER_WEEK,
   type Period,
@@ -12,7 +13,7 @@ import { getISODay } from 'date-fns/getISODay'
 import { parseISO } from 'date-fns/parseISO'
 import { LRUCache } from 'lru-cache'
 import OpeningHours from 'opening_hours'
-import { isPublicHoliday } from './public-holidays'
+import { getHolidayCertainty } from './public-holidays'
 
 // The opening_hours library works in the process's time zone. Every Date given to it is therefore
 // a local one whose calendar fields are Malaysia's, and only calendar fields are read back.
@@ -42,7 +43,12 @@ const evaluationCache = new LRUCache<string, Evaluation>({ max: 2000 })
  * The library has no Malaysian holidays. Within half a week a weekday identifies a date, so PH is
  * replaced by the weekdays of the holidays, plus one weekday outside the range to keep it valid.
  */
-function replaceHolidaySelectors(hours: string, state: StateName, start: Date, end: Date): string {
+function replaceHolidaySelectors(
+  hours: string,
+  start: Date,
+  end: Date,
+  isHoliday: (day: Date) => boolean,
+): string {
   const unusedDay = addDays(start, -2)
   // The day before `start` counts, since its hours may run past midnight.
   const days = eachDayOfInterval({ start: addDays(start, -1), end: addDays(end, -1) })
@@ -50,9 +56,7 @@ function replaceHolidaySelectors(hours: string, state: StateName, start: Date, e
     selectedDays.map((day) => WEEKDAY_SELECTORS[day.getDay()]).join(',')
   return hours
     .replace(SCHOOL_HOLIDAY_PATTERN, toSelector([unusedDay]))
-    .replace(PUBLIC_HOLIDAY_PATTERN, () =>
-      toSelector([unusedDay, ...days.filter((day) => isPublicHoliday(day, state))]),
-    )
+    .replace(PUBLIC_HOLIDAY_PATTERN, () => toSelector([unusedDay, ...days.filter(isHoliday)]))
 }
 
 function toMinuteOfWeek(date: Date): number {
@@ -95,15 +99,43 @@ function evaluateRules(text: string, start: Date, end: Date): Evaluation {
   return evaluation
 }
 
+/** Returns a schedule that is uncertain wherever the two differ. */
+function combineSchedules(first: WeeklySchedule, second: WeeklySchedule): WeeklySchedule {
+  const minutes = [first, second].flatMap(({ open, uncertain }) => [...open, ...uncertain].flat())
+  const starts = [...new Set([0, ...minutes.map((minute) => minute % MINUTES_PER_WEEK)])]
+  starts.sort((left, right) => left - right)
+
+  const schedule: WeeklySchedule = { open: [], uncertain: [] }
+  for (const [index, start] of starts.entries()) {
+    const period: Period = [start, starts[index + 1] ?? MINUTES_PER_WEEK]
+    const statuses = [getOpenStatus(first, start), getOpenStatus(second, start)]
+    if (statuses.every((status) => status === 'open')) schedule.open.push(period)
+    else if (statuses.some((status) => status !== 'closed')) schedule.uncertain.push(period)
+  }
+  return schedule
+}
+
+/** Evaluates the hours both with and without the days that may be holidays. */
+function evaluateHalfWeek(hours: string, state: StateName, start: Date, end: Date): Evaluation {
+  const evaluateHours = (isHoliday: (day: Date) => boolean): Evaluation =>
+    evaluateRules(replaceHolidaySelectors(hours, start, end, isHoliday), start, end)
+  const schedule = combineSchedules(
+    evaluateHours((day) => getHolidayCertainty(day, state) === 'certain'),
+    evaluateHours((day) => getHolidayCertainty(day, state) !== undefined),
+  )
+  return { ...schedule, isWeekStable: false }
+}
+
 function evaluateWeek(hours: string, state: StateName, today: Date): CompiledHours {
   const [midweek, nextWeek] = [addDays(today, HALF_WEEK_DAY_COUNT), addDays(today, DAYS_PER_WEEK)]
-  const evaluateHalfWeek = (start: Date, end: Date): Evaluation =>
-    evaluateRules(replaceHolidaySelectors(hours, state, start, end), start, end)
   const namesHolidays = [PUBLIC_HOLIDAY_PATTERN, SCHOOL_HOLIDAY_PATTERN].some(
     (pattern) => hours.search(pattern) >= 0,
   )
   const evaluations = namesHolidays
-    ? [evaluateHalfWeek(today, midweek), evaluateHalfWeek(midweek, nextWeek)]
+    ? [
+        evaluateHalfWeek(hours, state, today, midweek),
+        evaluateHalfWeek(hours, state, midweek, nextWeek),
+      ]
     : [evaluateRules(hours, today, nextWeek)]
   return {
     schedule: {

@@ -41,6 +41,29 @@ test.each([
   expect(getStatusAt('09:00-18:00; PH off', '2027-06-01T10:00', state)).toBe(expected)
 })
 
+test.each([
+  ['Thaipusam', '2027-01-22', 'Selangor', 'closed'],
+  ['Thaipusam', '2027-01-22', 'Sabah', 'open'],
+  ['the eve of Aidilfitri', '2027-03-09', 'Selangor', 'open'],
+  ['the second day of Aidilfitri', '2027-03-11', 'Selangor', 'closed'],
+  ['Wesak', '2027-05-20', 'Sarawak', 'closed'],
+  ["the Sultan's birthday", '2027-09-29', 'Kelantan', 'closed'],
+  ["the former date of the Sultan's birthday", '2027-11-11', 'Kelantan', 'open'],
+  ['the Monday after a Sunday holiday', '2027-08-16', 'Selangor', 'unknown'],
+  ['an Aidiladha that is not gazetted yet', '2035-02-20', 'Selangor', 'unknown'],
+  ['a Deepavali that is not gazetted yet', '2035-10-30', 'Selangor', 'unknown'],
+] as const)('"PH off" on %s (%s) in %s is %s', (_name, date, state, expected) => {
+  expect(getStatusAt('09:00-18:00; PH off', `${date}T10:00`, state)).toBe(expected)
+})
+
+test.each([
+  ['10:00', 'open'],
+  ['13:00', 'unknown'],
+  ['19:00', 'closed'],
+])('on a possible holiday with shorter hours, %s is %s', (time, expected) => {
+  expect(getStatusAt('09:00-18:00; PH 09:00-12:00', `2027-08-16T${time}`)).toBe(expected)
+})
+
 test.each(['10AM', 'Mo-Sa 07-:00-11:00', 'call us', 'Mo-Fr 9-5', 'Mo-Fr 9:00-5:30'])(
   '"%s" has no schedule',
   (hours) => {
