@@ -16,7 +16,15 @@ const elementSchema = z.object({
   center: coordinatesSchema.optional(),
   geometry: z.array(coordinatesSchema.nullable()).optional(),
   nodes: z.array(z.number()).optional(),
-  tags: z.record(z.string(), z.string().transform(cleanCell).catch('')).optional(),
+  tags: z
+    .record(
+      z.string(),
+      z
+        .string()
+        .transform((text) => cleanCell(text).replace(/\s+/g, ' '))
+        .catch(''),
+    )
+    .optional(),
 })
 type Element = z.output<typeof elementSchema>
 type Tags = NonNullable<Element['tags']>

@@ -1,5 +1,5 @@
 import { OSM_SOURCE_PREFIX, type KnownService, type PlaceType } from '@pulang/shared/rules/places'
-import { createHeaderLookup, hasExtraCells, isBlankCell } from '../tables/cells'
+import { createHeaderLookup, hasExtraCells, isBlankCell, normalizeNumber } from '../tables/cells'
 import { readTable } from '../tables/read-table'
 import { createAliasLookup, splitIntoWords } from '../words'
 import { buildEntryLabel, buildSourceEntry, type SourceEntry } from './source-entry'
@@ -80,7 +80,10 @@ function readRow(
   if (!type) return { label, skipReason: `type "${getCell('type')}" is not vet or store` }
 
   const name = getCell('name')
-  const givenRef = getCell('sourceRef').replace(/^(?=(node|way|relation)\/\d+$)/, OSM_SOURCE_PREFIX)
+  const givenRef = normalizeNumber(getCell('sourceRef')).replace(
+    /^(?=(node|way|relation)\/\d+$)/,
+    OSM_SOURCE_PREFIX,
+  )
   // Three decimals (about 100 m) tell branches apart, yet survive most rounding by a spreadsheet.
   const derivedRef = `csv:${splitIntoWords(name).join('-')}@${lat.toFixed(3)},${lng.toFixed(3)}`
   return buildSourceEntry(label, {
@@ -92,7 +95,7 @@ function readRow(
     address: getCell('address'),
     city: getCell('city'),
     state: getCell('state'),
-    phone: restorePhonePrefix(getCell('phone')),
+    phone: restorePhonePrefix(getCell('phone').replace(/\.0$/, '')),
     hours: getCell('hours'),
     services: parseServices(getCell('services')),
   })

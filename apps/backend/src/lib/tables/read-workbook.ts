@@ -1,4 +1,4 @@
-import { unzipSync, zipSync, type Unzipped } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate'
 import readExcelFile, { type CellValue } from 'read-excel-file/node'
 import { ApiError } from '../api-error'
 import { buildTableRow, MAX_ROW_COUNT, type Sheet } from './sheet'
@@ -18,6 +18,13 @@ function extractXmlEntries(content: Buffer): Unzipped {
   })
 }
 
+// The library reads an error such as #DIV/0! as a blank cell, which would go unreported.
+function retypeErrorCellsAsText(entries: Unzipped): Unzipped {
+  const retypeCells = (xml: Uint8Array): Uint8Array =>
+    strToU8(strFromU8(xml).replace(/(<c [^<>]*\bt=)"e"/g, '$1"str"'))
+  return Object.fromEntries(Object.entries(entries).map(([name, xml]) => [name, retypeCells(xml)]))
+}
+
 function formatCell(value: CellValue | null): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '')
 }
@@ -25,7 +32,7 @@ function formatCell(value: CellValue | null): string {
 /** Returns the worksheets of an .xlsx file. Dates become YYYY-MM-DD. */
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   try {
-    const boundedArchive = zipSync(extractXmlEntries(content), { level: 0 })
+    const boundedArchive = zipSync(retypeErrorCellsAsText(extractXmlEntries(content)), { level: 0 })
     const worksheets = await readExcelFile(Buffer.from(boundedArchive))
     return worksheets.map(({ sheet, data }) => {
       const rows = data.flatMap((row, index) => buildTableRow(row.map(formatCell), index + 1) ?? [])

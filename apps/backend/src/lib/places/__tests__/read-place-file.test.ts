@@ -122,3 +122,11 @@ describe('CSV', () => {
     await expect(readLines('type,name', 'vet,Mesra')).rejects.toThrow('no column for lat, lng')
   })
 })
+
+test('a reference and a phone number that were saved as decimals are restored', async () => {
+  const entries = await readLines(
+    'ref,type,name,lat,lng,phone',
+    '101.0,vet,Klinik,3.1,101.6,378751234.0',
+  )
+  expect(entries).toMatchObject([{ sourceRef: '101', fields: { phone: '0378751234' } }])
+})

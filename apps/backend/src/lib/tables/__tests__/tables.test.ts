@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { zipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
 import Papa from 'papaparse'
 import { describe, expect, test } from 'vitest'
@@ -88,6 +88,16 @@ describe('readTable', () => {
       },
     ]).toBuffer()
     expect(await readCells(workbook, sheetName)).toEqual(expected)
+  })
+
+  test("a workbook's error cell is read as its text", async () => {
+    const entries = unzipSync(await writeExcelFile([['Name'], [7]]).toBuffer())
+    const sheetPath = 'xl/worksheets/sheet1.xml'
+    const errorCell = '<c r="A2" t="e"><v>#DIV/0!</v></c>'
+    entries[sheetPath] = strToU8(
+      strFromU8(entries[sheetPath]).replace(/<c r="A2".*?<\/c>/, errorCell),
+    )
+    expect(await readCells(zipSync(entries))).toEqual([['#DIV/0!']])
   })
 })
 
