@@ -59,7 +59,7 @@ export async function reserveAlerts(
       alert_day = ${today}
     WHERE ${buildRadiusCondition({ lat: areaLat, lng: areaLng }, MAX_RADIUS_KM, sql`radius_km`)}
       AND ${species} = ANY(species)
-      AND user_id <> ${ownerId} AND ${buildRestriction(sql`user_id`, ownerId)} IS NULL
+      AND user_id <> ${ownerId} AND ${buildRestriction(ownerId, sql`user_id`)} IS NULL
       AND (alert_day IS DISTINCT FROM ${today}
         OR alert_count < ${REPORT_LIMITS.maxAlertsPerSubscriberPerDay})
     RETURNING user_id`)

@@ -1,5 +1,7 @@
 import { alertsApi } from '@pulang/shared/contracts/alerts'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
+import { privacyApi } from '@pulang/shared/contracts/privacy'
+import { reportsApi } from '@pulang/shared/contracts/reports'
 import { snapToGrid } from '@pulang/shared/geo/grid'
 import { REPORT_LIMITS } from '@pulang/shared/rules/reports'
 import { expect } from 'vitest'
@@ -58,6 +60,22 @@ test('a blocked author sends no alert', async ({ server, user, stranger }) => {
   await insertBlock(server.database, user.id, stranger.id, new Date())
   await createReport(stranger)
   expect(await collectPushes(server, user)).toEqual([])
+})
+
+test('an account awaiting deletion is not counted as alerted', async ({
+  server,
+  user,
+  stranger,
+}) => {
+  const point = moveNorth(PETALING_JAYA, 100)
+  await subscribeToAlerts(user, point)
+  await user.call(privacyApi.requestDeletion)
+
+  const { id } = await createReport(stranger, point)
+  await server.waitForJobs()
+
+  const report = await stranger.call(reportsApi.getReport, { params: { id } })
+  expect(report).toMatchObject({ alertStatus: 'sent', alertedCount: 0 })
 })
 
 test("an alert holds none of the author's words", async ({ server, user, stranger }) => {
