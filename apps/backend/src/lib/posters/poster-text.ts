@@ -17,7 +17,7 @@ export function toPrintableText(text: string): string {
   return text
     .replace(STYLED_LETTER, (letter) => letter.normalize('NFKC'))
     .replaceAll(EMOJI_VARIATION_SELECTOR, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
 }
 
