@@ -88,13 +88,24 @@ export function listPhotoCandidates(
     WHERE listing_codes.owner_id = ${ownerId} AND ${IS_OPEN_LISTING}`)
 }
 
+export function measureExportedListings(
+  database: Queryable,
+  ownerId: string,
+): Promise<{ count: number; maxDescriptionBytes: number }> {
+  return database.queryOne(sql`
+    SELECT count(*), coalesce(max(octet_length(description)), 0) AS max_description_bytes
+    FROM listings WHERE owner_id = ${ownerId} AND NOT is_deleted`)
+}
+
 export function listExportedListings(
   database: Queryable,
   ownerId: string,
+  range?: { offset: number; rowCount: number },
 ): Promise<ExportedListing[]> {
   return database.queryRows(sql`
     SELECT ${LISTING_COLUMNS}, code
     FROM listings LEFT JOIN listing_codes ON listing_id = listings.id
     WHERE listings.owner_id = ${ownerId} AND NOT is_deleted
-    ORDER BY created_at, length(code), code, listings.id`)
+    ORDER BY created_at, length(code), code, listings.id
+    LIMIT ${range?.rowCount} OFFSET ${range?.offset}`)
 }

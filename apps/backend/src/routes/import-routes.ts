@@ -22,6 +22,9 @@ export function createImportRoutes(
     defineRoute(importsApi.downloadTemplate, ({ query }) =>
       listingExports.readTemplate(query.locale),
     ),
-    defineRoute(importsApi.exportListings, ({ actor }) => listingExports.exportListings(actor)),
+    defineRoute(importsApi.exportListings, ({ actor, query: { part } }) =>
+      part ? listingExports.exportPart(actor, part) : listingExports.exportListings(actor),
+    ),
+    defineRoute(importsApi.countExportParts, ({ actor }) => listingExports.countParts(actor)),
   ]
 }

@@ -12,6 +12,7 @@ import { LISTING_STATUSES } from '../rules/listing-lifecycle'
 import { MAX_PHOTO_BYTES } from '../rules/photos'
 import { defineEndpoint } from './endpoint'
 import {
+  createQueryNumberSchema,
   createTextSchema,
   idParamsSchema,
   idSchema,
@@ -122,8 +123,21 @@ export const importsApi = {
     path: '/imports/export',
     summary: "Download the caller's listings as a CSV file that imports back unchanged",
     access: 'member',
+    query: z.object({
+      part: createQueryNumberSchema(1, 100_000)
+        .int()
+        .optional()
+        .describe('One numbered part, which fits the limits of an import; else every listing'),
+    }),
     download: 'text/csv',
-    rateLimit: { requestCount: 30, windowSeconds: 3600 },
+    rateLimit: { requestCount: 60, windowSeconds: 3600 },
+  }),
+  countExportParts: defineEndpoint({
+    method: 'get',
+    path: '/imports/export/part-count',
+    summary: 'Count the parts of the export',
+    access: 'member',
+    data: z.object({ count: z.int() }),
   }),
   matchPhotos: defineEndpoint({
     method: 'post',

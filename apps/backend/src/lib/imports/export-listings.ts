@@ -1,3 +1,4 @@
+import { IMPORT_LIMITS } from '@pulang/shared/rules/imports'
 import type { ListingStatus } from '@pulang/shared/rules/listing-lifecycle'
 import type { StoredListingFields } from '../listings/listing-record'
 import { formatEpochDay } from '../malaysia-date'
@@ -8,6 +9,9 @@ export interface ExportedListing extends StoredListingFields {
   code: string | null
   visibleStatus: ListingStatus
 }
+
+// The cells other than the description, at their longest and at four bytes a character.
+const MAX_SHORT_CELLS_BYTES = 1100
 
 function formatAnswer(answer: boolean | null): string {
   if (answer === null) return 'not sure'
@@ -39,4 +43,11 @@ export function writeListingsCsv(listings: ExportedListing[]): Buffer {
   const formatters = Object.values(CELL_FORMATTERS)
   const rows = listings.map((listing) => formatters.map((formatCell) => formatCell(listing)))
   return writeCsv(Object.keys(CELL_FORMATTERS), rows)
+}
+
+/** Returns how many rows a file can have and still be imported. */
+export function computeRowsPerPart(maxDescriptionBytes: number): number {
+  const { maxAnimalCount, maxFileBytes } = IMPORT_LIMITS
+  const maxRowBytes = maxDescriptionBytes + MAX_SHORT_CELLS_BYTES
+  return Math.min(maxAnimalCount, Math.floor(maxFileBytes / maxRowBytes))
 }

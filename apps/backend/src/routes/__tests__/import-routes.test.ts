@@ -26,8 +26,8 @@ async function countListings(user: TestUser) {
   return (await user.call(listingsApi.listOwnListings, { query: {} })).data.length
 }
 
-async function exportCsv(user: TestUser) {
-  return (await user.sendRequest(importsApi.exportListings)).text()
+async function exportCsv(user: TestUser, part?: number) {
+  return (await user.sendRequest(importsApi.exportListings, { query: { part } })).text()
 }
 
 /** Photos of different widths are different files. */
@@ -272,4 +272,18 @@ test('a description that is too short gives the same problem on each import', as
   const { problems } = await importPet(user, { description: 'Shy.' })
 
   expect(problems).toMatchObject([{ code: 'too_short_to_stay_published' }])
+})
+
+test('an export of over 5,000 pets imports back in parts', async ({ user }) => {
+  await importCsv(user, `name\n${'Oyen\n'.repeat(5000)}`)
+  await importCsv(user, 'name\nTam')
+
+  const { count } = await user.call(importsApi.countExportParts, {})
+  const unchangedCounts = []
+  for (let part = 1; part <= count; part += 1) {
+    const { rows } = await importCsv(user, await exportCsv(user, part))
+    unchangedCounts.push(rows.filter(({ action }) => action === 'unchanged').length)
+  }
+
+  expect(unchangedCounts).toEqual([5000, 1])
 })

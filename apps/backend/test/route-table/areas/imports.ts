@@ -9,6 +9,7 @@ export const IMPORT_ROWS = [
     file: new File([buildPetsCsv()], 'pets.csv'),
   })),
   defineRow(importsApi.downloadTemplate, [200, 200, 200, 200, 200]),
+  defineRow(importsApi.countExportParts, [401, 200, 200, 200, 200]),
   defineRow(importsApi.exportListings, [401, 200, 200, 200, 200]),
   defineRow(importsApi.matchPhotos, [401, 200, 200, 200, 200], () => ({
     body: { fileNames: ['C1.jpg'] },

@@ -25,7 +25,7 @@ export function ImportStart({ importer }: { readonly importer: ListingImport }):
   const templatePath = buildRequestPath(importsApi.downloadTemplate, {
     query: { locale: useLocale() },
   })
-  const exportPath = buildRequestPath(importsApi.exportListings, {})
+  const exportPath = buildRequestPath(importsApi.exportListings, { query: {} })
   const downloadCsv = (path: string, fileName: string): void =>
     download.mutate({ path, fileName, mimeType: 'text/csv' })
 
