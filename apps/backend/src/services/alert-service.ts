@@ -1,5 +1,5 @@
 import type { AlertSettings, AlertSubscription } from '@pulang/shared/contracts/alerts'
-import { snapToGrid } from '@pulang/shared/geo/grid'
+import { toCellCentre } from '@pulang/shared/geo/grid'
 import type { Locale } from '@pulang/shared/rules/locale'
 import {
   deleteAlertSubscription,
@@ -48,7 +48,7 @@ export class AlertService {
 
   async saveSubscription(actor: Actor, input: AlertSettings): Promise<AlertSubscription> {
     assertInMalaysia(input)
-    const settings = { ...input, ...snapToGrid(input, 'report') }
+    const settings = { ...input, ...toCellCentre(input, 'report') }
     await upsertAlertSubscription(this.context.database, actor.id, settings)
     return toSubscription(settings)
   }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
 import {
-  areFiltersEqual,
+  isSameSearch,
   MAX_NEW_MATCH_COUNT,
   MAX_SAVED_SEARCH_COUNT,
   type SavedSearch,
@@ -34,7 +34,7 @@ export class SavedSearchService {
       await acquireLock(transaction, `saved-searches:${actor.id}`)
       const searches = await listSavedSearches(transaction, actor.id)
       const existingSearch = searches.find(
-        (search) => search.id === id || areFiltersEqual(search.filters, filters),
+        (search) => search.id === id || isSameSearch(search.filters, filters),
       )
       if (existingSearch) return existingSearch
       if (searches.length >= MAX_SAVED_SEARCH_COUNT) {

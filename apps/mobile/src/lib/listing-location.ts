@@ -1,7 +1,7 @@
 import type { Town } from '@pulang/shared/contracts/geo'
 import type { ListingFields } from '@pulang/shared/contracts/listings'
 import { computeDistanceKm, type Point } from '@pulang/shared/geo/distance'
-import { snapToGrid } from '@pulang/shared/geo/grid'
+import { toCellCentre } from '@pulang/shared/geo/grid'
 import type { StateName } from '@pulang/shared/geo/states'
 
 const NEARBY_TOWN_KM = 25
@@ -19,7 +19,7 @@ export function applyPoint(
   point: Point,
   towns: readonly Town[],
 ): ListingLocation {
-  const cell = snapToGrid(point, 'listing')
+  const cell = toCellCentre(point, 'listing')
   const [nearest] = towns
     .map((town) => ({ ...town, distanceKm: computeDistanceKm(cell, town) }))
     .sort((first, second) => first.distanceKm - second.distanceKm)

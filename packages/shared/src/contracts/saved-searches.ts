@@ -8,7 +8,7 @@ export const MAX_SAVED_SEARCH_COUNT = 10
 /** Counting stops here, so a broad search costs no more than a narrow one. */
 export const MAX_NEW_MATCH_COUNT = 100
 
-export function areFiltersEqual(first: ListingFilters, second: ListingFilters): boolean {
+export function isSameSearch(first: ListingFilters, second: ListingFilters): boolean {
   return listingFiltersSchema.keyof().options.every((name) => first[name] === second[name])
 }
 

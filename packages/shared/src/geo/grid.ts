@@ -7,7 +7,7 @@ const CELL_DEGREES = {
 } as const
 
 /** Returns the centre of the fixed grid cell that contains `point`. */
-export function snapToGrid(point: Point, grid: keyof typeof CELL_DEGREES): Point {
+export function toCellCentre(point: Point, grid: keyof typeof CELL_DEGREES): Point {
   const cellDegrees = CELL_DEGREES[grid]
   const snapCoordinate = (degrees: number): number =>
     Number(((Math.floor(degrees / cellDegrees) + 0.5) * cellDegrees).toFixed(5))

@@ -1,5 +1,5 @@
 import type { ListingFields } from '@pulang/shared/contracts/listings'
-import { snapToGrid } from '@pulang/shared/geo/grid'
+import { toCellCentre } from '@pulang/shared/geo/grid'
 import { ApiError } from '../api-error'
 import { assertInMalaysia, findNearestTown, findTownOrCapital } from '../geo/malaysia'
 
@@ -14,7 +14,7 @@ export function resolveLocation(current: Location, changes: Partial<Location>): 
     }
     assertInMalaysia({ lat, lng })
     // The town is public, so it must depend on the grid cell and not on the exact point.
-    const town = findNearestTown(snapToGrid({ lat, lng }, 'listing'))
+    const town = findNearestTown(toCellCentre({ lat, lng }, 'listing'))
     return { lat, lng, state: changes.state ?? town.state, city: changes.city || town.city }
   }
 

@@ -1,6 +1,6 @@
 import type { ListingFields } from '@pulang/shared/contracts/listings'
 import { projectToMercator, type Point } from '@pulang/shared/geo/distance'
-import { snapToGrid } from '@pulang/shared/geo/grid'
+import { toCellCentre } from '@pulang/shared/geo/grid'
 import { computeAgeMonths, estimateBirthDay } from '@pulang/shared/rules/age'
 import { buildSearchDocument } from './search-text'
 
@@ -39,7 +39,7 @@ export function buildListingRecord(
 ): ListingRecord {
   const { ageMonths, ...storedFields } = fields
   const { lat, lng } = fields
-  const area = lat === null || lng === null ? null : snapToGrid({ lat, lng }, 'listing')
+  const area = lat === null || lng === null ? null : toCellCentre({ lat, lng }, 'listing')
   const estimatedBirthDay = ageMonths === null ? null : estimateBirthDay(ageMonths, now)
   return {
     ...storedFields,

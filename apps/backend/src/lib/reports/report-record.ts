@@ -1,5 +1,5 @@
 import type { ReportFields } from '@pulang/shared/contracts/reports'
-import { snapToGrid } from '@pulang/shared/geo/grid'
+import { toCellCentre } from '@pulang/shared/geo/grid'
 import type { StateName } from '@pulang/shared/geo/states'
 import { isFutureTime } from '@pulang/shared/rules/reports'
 import { ApiError } from '../api-error'
@@ -35,7 +35,7 @@ export function buildReportRecord(
 ): ReportRecord {
   const { kind, species, lat, lng, placeLabel, description, gender, photoIds } = fields
   assertInMalaysia({ lat, lng })
-  const area = snapToGrid({ lat, lng }, 'report')
+  const area = toCellCentre({ lat, lng }, 'report')
   // The town is public, so it must depend on the grid cell and not on the exact point.
   const { state, city } = findNearestTown(area)
   return {

@@ -2,7 +2,7 @@ import { alertsApi } from '@pulang/shared/contracts/alerts'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
 import { privacyApi } from '@pulang/shared/contracts/privacy'
 import { reportsApi } from '@pulang/shared/contracts/reports'
-import { snapToGrid } from '@pulang/shared/geo/grid'
+import { toCellCentre } from '@pulang/shared/geo/grid'
 import { REPORT_LIMITS } from '@pulang/shared/rules/reports'
 import { expect } from 'vitest'
 import { startIsolatedServer, test } from '../../../test/api-test'
@@ -129,7 +129,7 @@ test('with no push gateway the alert is in the notification list', async () => {
 test('only the grid cell of the area is stored', async ({ user }) => {
   await subscribeToAlerts(user)
   const subscription = await user.call(alertsApi.getAlertSubscription)
-  expect(subscription).toMatchObject(snapToGrid(PETALING_JAYA, 'report'))
+  expect(subscription).toMatchObject(toCellCentre(PETALING_JAYA, 'report'))
 })
 
 test('an area outside Malaysia is rejected', async ({ user }) => {

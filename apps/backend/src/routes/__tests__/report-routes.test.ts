@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { ApiClient } from '@pulang/dev-backend/api-client'
 import { reportsApi } from '@pulang/shared/contracts/reports'
 import { computeDistanceKm } from '@pulang/shared/geo/distance'
-import { snapToGrid } from '@pulang/shared/geo/grid'
+import { toCellCentre } from '@pulang/shared/geo/grid'
 import { STATE_CAPITALS } from '@pulang/shared/geo/states'
 import { RADII_KM } from '@pulang/shared/rules/reports'
 import { addHours } from 'date-fns/addHours'
@@ -66,11 +66,11 @@ describe('creating', () => {
 describe('privacy', () => {
   test('a visitor receives the centre of the grid cell', async ({ server, user }) => {
     const { id } = await createReport(user)
-    expect(await getReport(server.visitor, id)).toMatchObject(snapToGrid(PETALING_JAYA, 'report'))
+    expect(await getReport(server.visitor, id)).toMatchObject(toCellCentre(PETALING_JAYA, 'report'))
   })
 
   test('moving the pin within its cell changes no public reply', async ({ user, stranger }) => {
-    const cell = snapToGrid(STATE_CAPITALS.Perlis, 'report')
+    const cell = toCellCentre(STATE_CAPITALS.Perlis, 'report')
     const { id, shareUrl } = await createReport(user, { ...cell, lat: cell.lat - 0.002 })
     const found = await createReport(stranger, { ...cell, kind: 'found' })
     const readPublicReplies = () =>
@@ -129,7 +129,7 @@ describe('searching', () => {
     for (const radiusKm of RADII_KM) {
       const expectedIds = reports
         .filter(
-          (report) => computeDistanceKm({ lat, lng }, snapToGrid(report, 'report')) <= radiusKm,
+          (report) => computeDistanceKm({ lat, lng }, toCellCentre(report, 'report')) <= radiusKm,
         )
         .map(({ id }) => id)
       const ids = await listReportIds(server.visitor, { lat, lng, radiusKm })

@@ -1,5 +1,5 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
-import { areFiltersEqual } from '@pulang/shared/contracts/saved-searches'
+import { isSameSearch } from '@pulang/shared/contracts/saved-searches'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -17,7 +17,7 @@ export function SaveSearchNotice({
   const requireSignIn = useRequireSignIn()
   const { data: searches = [] } = useSavedSearches()
   const { mutate, isPending } = useSaveSearch()
-  if (searches.some((search) => areFiltersEqual(search.filters, filters))) return null
+  if (searches.some((search) => isSameSearch(search.filters, filters))) return null
   return (
     <Notice
       icon={Bookmark}

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { computeDistanceKm } from '../distance'
-import { snapToGrid } from '../grid'
+import { toCellCentre } from '../grid'
 import { STATE_CAPITALS } from '../states'
 
 const points = fc.record({
@@ -21,7 +21,7 @@ test.each([
   fc.assert(
     fc.property(
       points,
-      (point) => computeDistanceKm(point, snapToGrid(point, grid)) <= maxDistanceKm,
+      (point) => computeDistanceKm(point, toCellCentre(point, grid)) <= maxDistanceKm,
     ),
   )
 })
@@ -29,8 +29,8 @@ test.each([
 test('snapping is idempotent', () => {
   fc.assert(
     fc.property(points, (point) => {
-      const centre = snapToGrid(point, 'report')
-      expect(snapToGrid(centre, 'report')).toEqual(centre)
+      const centre = toCellCentre(point, 'report')
+      expect(toCellCentre(centre, 'report')).toEqual(centre)
     }),
   )
 })
