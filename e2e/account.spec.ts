@@ -33,6 +33,13 @@ test('sign-in finishes in the popup when its opener was reloaded', async ({
   await expect(getButton(popup, /^Aina/)).toBeVisible()
 })
 
+test('sign-in is unavailable offline', async ({ page, context, openApp }) => {
+  await openApp('/sign-in')
+  await expect(getButton(page, 'Continue with email or mobile')).toBeEnabled()
+  await context.setOffline(true)
+  await expect(getButton(page, 'Continue with email or mobile')).toBeDisabled()
+})
+
 test('a refused token leads to sign-in and back', async ({ page, server, user, openApp }) => {
   await user.call(accountApi.deleteSession)
   await openApp('/favourites', { user })

@@ -36,8 +36,14 @@ test.describe('a restock from 5 to 15', () => {
     await page.getByLabel('Stock').fill('15')
   })
 
-  test('subtracts a sale made while editing', async ({ page, user, product }) => {
+  test('subtracts a sale made while editing', async ({ page, context, user, product }) => {
+    await context.setOffline(true)
+    await getVisibleText(page, "You're offline").waitFor()
     await createOrder(user, product)
+    // Reconnecting refetches the product, which must not change the base of the edit.
+    const refetch = page.waitForResponse(`**/products/${product.id}`)
+    await context.setOffline(false)
+    await refetch
     await getButton(page, 'Save').click()
     await expect(getVisibleText(page, '14 in stock')).toBeVisible()
   })

@@ -32,3 +32,9 @@ test('the chosen language survives a restart', async ({ page, openApp }) => {
   await page.reload()
   await expect(getVisibleText(page, '谁会跟你回家？')).toBeVisible()
 })
+
+test('the last button is in view on a small phone', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await openApp('/', { preferences: null })
+  await expect(getButton(page, 'Choose a state or town')).toBeInViewport({ ratio: 1 })
+})

@@ -118,6 +118,15 @@ test.describe('from a completed checkout form', () => {
     await expect(getVisibleText(page, '2 × RM35.90')).toBeVisible()
   })
 
+  test('cancelling an unpaid order leads back to the cart', async ({ page }) => {
+    await (await openPaymentPage(page)).close()
+    await getButton(page, 'Cancel order').click()
+    await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click()
+    await expect(getVisibleText(page, 'This order was cancelled')).toBeInViewport()
+    await getButton(page, 'View cart').click()
+    await expect(getButton(page, 'Check out')).toBeVisible()
+  })
+
   test('a blocked popup opens on the next tap', async ({ page }) => {
     await page.evaluate(() => {
       const { open } = window

@@ -1,4 +1,5 @@
 import { productsApi, type Product } from '@pulang/shared/contracts/products'
+import { useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import {
   productFormSchema,
@@ -23,6 +24,8 @@ export function useProductEditor(product: Product | undefined): ProductEditor {
   const { isDirty } = form.formState
   const editor = useContentEditor({ record: product, isDirty, invalidates: PRODUCT_READ_ENDPOINTS })
   const params = { id: editor.recordId }
+  // A refetch changes `product` but not the form, whose stock was typed against this value.
+  const [initialStock] = useState(product?.stock)
 
   function saveProduct({ photo, stock, ...values }: ProductFormOutput): void {
     editor.saveRecord(async (baseVersion) => {
@@ -32,8 +35,8 @@ export function useProductEditor(product: Product | undefined): ProductEditor {
       }
       // An overwrite has no baseStock: the conflicting edit may be this one, with its response
       // lost, and the same restock must not be added twice.
-      const baseStock = baseVersion === undefined ? undefined : product.stock
-      const stockChange = stock === product.stock ? {} : { stock, baseStock }
+      const baseStock = baseVersion === undefined ? undefined : initialStock
+      const stockChange = stock === initialStock ? {} : { stock, baseStock }
       const body = { ...fields, ...stockChange, baseVersion }
       return callApi(productsApi.updateProduct, { params, body })
     })

@@ -5,12 +5,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Divider } from 'react-native-paper'
+import { formatErasureDate } from '@/lib/erasure-date'
 import { useCurrentUser } from '@/store/session-store'
 import { Button } from '../ui/Button'
 import { Card, PressableCard } from '../ui/Card'
 import { Icon } from '../ui/Icon'
 import { Illustration } from '../ui/Illustration'
 import { Column, Row } from '../ui/Layout'
+import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { UserSummary } from './UserSummary'
 
@@ -56,6 +58,24 @@ function WelcomeCard(): JSX.Element {
 }
 
 export function AccountHeader(): JSX.Element {
+  const { t } = useTranslation()
+  const { navigate } = useNavigation()
   const user = useCurrentUser()
-  return user ? <ProfileCard user={user} /> : <WelcomeCard />
+  if (!user) return <WelcomeCard />
+  const date = user.deletionRequestedAt && formatErasureDate(user.deletionRequestedAt)
+  return (
+    <>
+      {date !== null && (
+        <Notice
+          tone="warning"
+          message={t('trust.deletion.requested', { date })}
+          action={{
+            label: t('trust.deletion.pendingTitle'),
+            onPress: () => navigate('PendingDeletion'),
+          }}
+        />
+      )}
+      <ProfileCard user={user} />
+    </>
+  )
 }

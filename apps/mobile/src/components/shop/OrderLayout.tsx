@@ -1,7 +1,7 @@
 import type { Order } from '@pulang/shared/contracts/orders'
-import type { JSX, ReactNode } from 'react'
+import { useEffect, useRef, type JSX, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ScrollView } from 'react-native'
 import { useOrder } from '@/hooks/api/use-orders'
 import { radii, spacing } from '@/theme/tokens'
 import { DetailLayout } from '../ui/DetailLayout'
@@ -32,9 +32,16 @@ export function OrderLayout({ orderId, renderFooter, children }: OrderLayoutProp
   const { t } = useTranslation()
   const query = useOrder(orderId)
   const order = getVisibleData(query)
+  const scrollRef = useRef<ScrollView>(null)
+  // A new status is explained at the top, while the button that caused it may be at the bottom.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [order?.status])
+
   return (
     <ScrollScreen
       width="wide"
+      scrollRef={scrollRef}
       title={order ? t('shop.order.number', { number: order.number }) : t('shop.order.title')}
       actions={
         order && (

@@ -65,7 +65,9 @@ export function ProductForm({ product }: { readonly product?: Product }): JSX.El
             name="stock"
             label={t('shop.manageProducts.stock')}
             hint={t('shop.manageProducts.stockHint')}
-            invalidMessage={t('shop.manageProducts.stockInvalid', { limit: SHOP_LIMITS.maxStock })}
+            invalidMessage={t('shop.manageProducts.stockInvalid', {
+              limit: SHOP_LIMITS.maxStock.toLocaleString('en'),
+            })}
             inputMode="numeric"
           />
           <FormSwitchField

@@ -8,17 +8,18 @@ import FileText from 'lucide-react-native/icons/file-text'
 import Images from 'lucide-react-native/icons/images'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useDownload } from '@/hooks/api/use-download'
 import { useOwnPhotoCount } from '@/hooks/api/use-privacy'
 import { translateError } from '@/lib/request-error'
 import { useColors } from '@/theme/theme'
+import { spacing } from '@/theme/tokens'
 import { Icon } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
+import { Notice } from '../ui/Notice'
 import { QueryView } from '../ui/QueryView'
 import { Sheet } from '../ui/Sheet'
 import { Skeleton } from '../ui/Skeleton'
-import { Text } from '../ui/Text'
 
 interface FileRowProps {
   readonly icon: LucideIcon
@@ -101,19 +102,16 @@ export function DataExportRow(): JSX.Element {
   return (
     <>
       <ListRow icon={Download} iconTone="found" title={title} onPress={() => setIsOpen(true)} />
-      <Sheet
-        flush
-        visible={isOpen}
-        title={title}
-        footer={
-          <Text variant="small" tone="secondary">
-            {t('trust.export.intro')}
-          </Text>
-        }
-        onClose={() => setIsOpen(false)}
-      >
+      <Sheet flush visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <ExportFiles />
+        <View style={styles.warning}>
+          <Notice message={t('trust.export.intro')} />
+        </View>
       </Sheet>
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  warning: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+})

@@ -2,9 +2,9 @@ export const account = {
   onboarding: {
     title: 'Help them come home',
     locationReason: 'Your location shows you pets and vets nearby.',
-    adopt: 'Adopt from rescuers across Malaysia',
+    adopt: 'Adopt from all over Malaysia',
     reunite: 'Reunite lost pets with their families',
-    care: 'Find a vet and first aid when it counts',
+    care: 'Find a vet and first aid in time',
   },
   signIn: {
     action: 'Sign in',

@@ -117,7 +117,7 @@ export const shop = {
   },
   manageOrders: {
     title: 'Orders',
-    search: 'Order number or payment reference',
+    search: 'Order number or reference',
     filter: 'Order status',
     export: 'Export as CSV',
     emptyTitle: 'No orders here',

@@ -54,7 +54,8 @@ export function AccountScreen(): JSX.Element {
   const user = useCurrentUser()
   const signOut = useSignOut()
   return (
-    <ScrollScreen isRoot width="wide" title={t('common.tabs.account')}>
+    // The key resets the scroll position when the user signs in or out.
+    <ScrollScreen key={user?.id} isRoot width="wide" title={t('common.tabs.account')}>
       <DetailLayout leading={<PersonalSections />}>
         <Section title={t('account.sections.features')}>
           <FeatureList />
@@ -65,7 +66,7 @@ export function AccountScreen(): JSX.Element {
             {user && <MenuRow screen="NotificationSettings" />}
             {user && <MenuRow screen="BlockedUsers" />}
             <MenuRow screen="Privacy" />
-            {user && <DeletionRow user={user} />}
+            {user && !user.deletionRequestedAt && <DeletionRow user={user} />}
           </ListGroup>
         </Section>
         {user && (
