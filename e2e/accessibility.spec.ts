@@ -19,6 +19,21 @@ const PUBLIC_PAGE_PATHS = [
   '/delete-account',
 ]
 
+/** By screen, the buttons that open a sheet, a menu or a confirmation. */
+const DIALOG_BUTTONS: Record<string, (string | RegExp)[]> = {
+  Browse: ['Filters', /^Change location/],
+  Stickers: ['Pick me!', 'Add to messenger'],
+  Account: [/^Language/],
+  DeleteAccount: ['Download my data', 'Delete my account'],
+  MyPets: ['Manage Oyen'],
+  PetEditor: [/^Photo 1 of/, 'Enhance photo', 'Write with AI', 'Summarise'],
+  Chat: ['More options', 'Saved replies'],
+  ReportChecklist: [/^Poster/],
+  ModerationCase: ['Hide'],
+  AccountStanding: ['Suspend'],
+  ManageOrder: ['Ship order'],
+}
+
 const test = baseTest.extend<object, { server: Awaited<ReturnType<typeof startSampleServer>> }>({
   server: [
     async ({}, use) => {
@@ -43,10 +58,11 @@ async function listRegisteredScreens() {
   return sources.join('\n').match(/(?<=^ {4})[A-Z]\w+(?=:)/gm) ?? []
 }
 
-async function expectNoSeriousViolations(page: Page, pageName: string) {
+async function expectNoSeriousViolations(page: Page, pageName: string, selector = 'html') {
   // Legacy mode skips the extra tab that axe needs only for cross-origin frames.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .include(selector)
     .options({ resultTypes: ['violations'] })
     .analyze()
   const findings = violations
@@ -55,13 +71,23 @@ async function expectNoSeriousViolations(page: Page, pageName: string) {
   expect.soft(findings, pageName).toEqual([])
 }
 
+async function auditDialog(page: Page, buttonName: string | RegExp) {
+  const dialog = page.getByRole('dialog')
+  await getButton(page, buttonName).first().click()
+  await dialog.waitFor()
+  await waitForContent(page)
+  await expectNoSeriousViolations(page, `The dialog of ${buttonName}`, '[role="dialog"]')
+  await page.keyboard.press('Escape')
+  await dialog.waitFor({ state: 'hidden' })
+}
+
 test('every registered screen has a path to audit', async () => {
   const auditedScreens = Object.values(SCREEN_PATHS).flatMap((paths) => Object.keys(paths))
   expect(auditedScreens.sort()).toEqual([...(await listRegisteredScreens()), 'NotFound'].sort())
 })
 
 for (const viewer of Object.keys(SCREEN_PATHS) as Viewer[]) {
-  test(`the ${viewer}'s screens have no serious violation`, async ({ page, server }) => {
+  test(`the ${viewer}'s screens and dialogs have no serious violation`, async ({ page, server }) => {
     const consoleProblems: string[] = []
     recordConsoleProblems(page, consoleProblems)
     const user = viewer === 'visitor' ? undefined : server.users[viewer]
@@ -76,6 +102,7 @@ for (const viewer of Object.keys(SCREEN_PATHS) as Viewer[]) {
       const isMissing = (await getVisibleText(page, 'This is no longer here').count()) > 0
       expect.soft(isMissing, `${screenName} is not found`).toBe(screenName === 'NotFound')
       await expectNoSeriousViolations(page, screenName)
+      for (const buttonName of DIALOG_BUTTONS[screenName] ?? []) await auditDialog(page, buttonName)
     }
     expect(consoleProblems).toEqual([])
   })
