@@ -87,7 +87,10 @@ test('every registered screen has a path to audit', async () => {
 })
 
 for (const viewer of Object.keys(SCREEN_PATHS) as Viewer[]) {
-  test(`the ${viewer}'s screens and dialogs have no serious violation`, async ({ page, server }) => {
+  test(`the ${viewer}'s screens and dialogs have no serious violation`, async ({
+    page,
+    server,
+  }) => {
     const consoleProblems: string[] = []
     recordConsoleProblems(page, consoleProblems)
     const user = viewer === 'visitor' ? undefined : server.users[viewer]

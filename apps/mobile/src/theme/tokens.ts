@@ -15,6 +15,8 @@ export const CARD_SHADOW = '0 4px 12px rgba(31, 41, 51, 0.1)'
 
 /** Text follows the system's size up to the 200% that WCAG requires. */
 export const MAX_FONT_SCALE = 2
+/** For a title or label that shares one row with others and cannot take more width. */
+export const MAX_COMPACT_FONT_SCALE = 1.3
 
 export const typography = {
   display: { fontSize: 30, lineHeight: 38, fontWeight: '700' },
@@ -29,10 +31,9 @@ export const typography = {
   tab: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>
 
-export const durations = { instant: 75, fast: 150, regular: 260, slow: 400 } as const
+export const durations = { fast: 150, slow: 400 } as const
 
 export const springs = {
   press: { mass: 1, stiffness: 400, damping: 25 },
-  bubble: { mass: 1, stiffness: 300, damping: 20 },
   sheet: { mass: 1, stiffness: 280, damping: 30 },
 } as const

@@ -3,7 +3,6 @@ import type { JSX, ReactNode } from 'react'
 import type { PagedQuery } from '@/hooks/api/use-api'
 import type { EmptyStateProps } from '../ui/EmptyState'
 import { QueryList } from '../ui/QueryList'
-import { useColumnCount } from '../ui/screen-layout'
 import { OsmCredit } from './OsmCredit'
 import { PlaceCard } from './PlaceCard'
 
@@ -21,7 +20,7 @@ interface PlaceListProps {
 export function PlaceList({ footer, ...props }: PlaceListProps): JSX.Element {
   return (
     <QueryList
-      columnCount={useColumnCount(MIN_CARD_WIDTH)}
+      minColumnWidth={MIN_CARD_WIDTH}
       renderItem={(place) => <PlaceCard place={place} />}
       footer={
         <>

@@ -1,9 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import type { JSX } from 'react'
-import { StyleSheet } from 'react-native'
 import { Chip } from '../ui/Chip'
-import { ChipGroup } from '../ui/ChipGroup'
-import { Row } from '../ui/Layout'
+import { ChipGroup, ChipRow } from '../ui/ChipGroup'
 import type { Option, SingleChoiceProps } from '../ui/option'
 import { Field, type FieldProps } from './Field'
 
@@ -43,7 +41,7 @@ export function MultiChoiceField<Value>({
 }: MultiChoiceFieldProps<Value>): JSX.Element {
   return (
     <Field {...fieldProps}>
-      <Row wrap role="group" aria-label={fieldProps.label} style={styles.chips}>
+      <ChipRow wrap role="group" aria-label={fieldProps.label}>
         {options.map(({ value, label, icon }) => {
           const isSelected = values.includes(value)
           const toggledValues = isSelected
@@ -61,12 +59,7 @@ export function MultiChoiceField<Value>({
             />
           )
         })}
-      </Row>
+      </ChipRow>
     </Field>
   )
 }
-
-const styles = StyleSheet.create({
-  // Each chip's touch target already separates the rows.
-  chips: { rowGap: 0 },
-})

@@ -2,7 +2,6 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFeeds } from '@/hooks/api/use-news'
 import { QueryList } from '../ui/QueryList'
-import { useColumnCount } from '../ui/screen-layout'
 import { FeedCard } from './FeedCard'
 
 const MIN_COLUMN_WIDTH = 380
@@ -12,7 +11,7 @@ export function FeedList(): JSX.Element {
   return (
     <QueryList
       query={useFeeds()}
-      columnCount={useColumnCount(MIN_COLUMN_WIDTH)}
+      minColumnWidth={MIN_COLUMN_WIDTH}
       empty={{
         illustration: 'news',
         title: t('learn.manage.feeds.emptyTitle'),

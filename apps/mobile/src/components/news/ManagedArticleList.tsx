@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next'
 import { useManagedArticles } from '@/hooks/api/use-news'
 import { Badge } from '../ui/Badge'
 import { QueryList } from '../ui/QueryList'
-import { useColumnCount } from '../ui/screen-layout'
 import { ArticleRow } from './ArticleCards'
 
 const MIN_COLUMN_WIDTH = 380
@@ -30,7 +29,7 @@ export function ManagedArticleList(): JSX.Element {
   return (
     <QueryList
       query={useManagedArticles()}
-      columnCount={useColumnCount(MIN_COLUMN_WIDTH)}
+      minColumnWidth={MIN_COLUMN_WIDTH}
       empty={{
         illustration: 'news',
         title: t('learn.manage.articles.emptyTitle'),

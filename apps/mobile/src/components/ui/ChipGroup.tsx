@@ -1,4 +1,4 @@
-import type { JSX } from 'react'
+import type { ComponentProps, JSX } from 'react'
 import { StyleSheet } from 'react-native'
 import { Chip } from './Chip'
 import { Row } from './Layout'
@@ -10,6 +10,10 @@ interface ChipGroupProps<Value> extends SingleChoiceProps<Value> {
   readonly wrap?: boolean
 }
 
+export function ChipRow(props: Omit<ComponentProps<typeof Row>, 'style'>): JSX.Element {
+  return <Row style={styles.chips} {...props} />
+}
+
 /** One choice from a few, as a row of radio chips. */
 export function ChipGroup<Value>({
   label,
@@ -19,7 +23,7 @@ export function ChipGroup<Value>({
   onChange,
 }: ChipGroupProps<Value>): JSX.Element {
   return (
-    <Row wrap={wrap} role="radiogroup" aria-label={label} style={styles.chips}>
+    <ChipRow wrap={wrap} role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -30,7 +34,7 @@ export function ChipGroup<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </ChipRow>
   )
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import type { Tone } from '@/theme/colors'
 import { IconTile } from './IconTile'
 import { Column, Row } from './Layout'
+import { useNeedsFewerColumns } from './screen-layout'
 import { Text } from './Text'
 
 interface FactProps {
@@ -17,8 +18,9 @@ interface FactProps {
 
 /** A labelled value. In a wrapping `Row`, facts form two columns. */
 export function Fact({ label, value, icon, tone = 'neutral', isWide }: FactProps): JSX.Element {
+  const fillsRow = useNeedsFewerColumns() || isWide
   return (
-    <Row accessible style={[styles.fact, isWide && styles.wide]}>
+    <Row accessible style={[styles.fact, fillsRow && styles.wide]}>
       <IconTile icon={icon} tone={tone} size={36} />
       <Column gap="none" fill>
         <Text variant="caption" tone="secondary">

@@ -1,5 +1,5 @@
 import type { JSX } from 'react'
-import { View, type ViewProps, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native'
 import { spacing, type Spacing } from '@/theme/tokens'
 
 interface LayoutProps extends ViewProps {
@@ -18,8 +18,11 @@ export function Column({
   style,
   ...props
 }: LayoutProps): JSX.Element {
+  const gapSize = StyleSheet.flatten(style)?.gap ?? (gap === 'none' ? 0 : spacing[gap])
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    // In a browser, an inline `gap` would override a `rowGap` or `columnGap` in `style`.
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,

@@ -10,7 +10,7 @@ import { Button } from './Button'
 import { EmptyState, type EmptyStateProps } from './EmptyState'
 import { Column } from './Layout'
 import { getVisibleData, QueryFallback, StaleDataNotice, type QueryState } from './QueryView'
-import { useScreenLayout } from './screen-layout'
+import { useColumnCount, useScreenLayout } from './screen-layout'
 import { RowsSkeleton } from './Skeleton'
 
 const CELL_PADDING = spacing.md / 2
@@ -28,7 +28,9 @@ interface QueryListProps<Item> {
   readonly header?: ReactNode
   readonly footer?: ReactNode
   readonly skeleton?: ReactNode
-  /** See `useColumnCount`. */
+  /** The list gains columns of at least this width on a wide window. */
+  readonly minColumnWidth?: number
+  /** Replaces `minColumnWidth`, for a caller that has the result of `useColumnCount`. */
   readonly columnCount?: number
   /** The list scrolls to the top when this changes, as it should for new filters. */
   readonly scrollResetKey?: string
@@ -42,13 +44,16 @@ export function QueryList<Item extends { id: string }>({
   header,
   footer,
   skeleton = <RowsSkeleton />,
-  columnCount = 1,
+  minColumnWidth = Infinity,
+  columnCount,
   scrollResetKey,
 }: QueryListProps<Item>): JSX.Element {
   const { t } = useTranslation()
   const colors = useColors()
   const isOnline = useIsOnline()
   const { gutter, bottomPadding } = useScreenLayout()
+  const fittingColumnCount = useColumnCount(minColumnWidth)
+  const numColumns = columnCount ?? fittingColumnCount
   const [isRefreshing, setIsRefreshing] = useState(false)
   const listRef = useRef<FlashListRef<Item>>(null)
   const items = getVisibleData(query)
@@ -70,10 +75,10 @@ export function QueryList<Item extends { id: string }>({
   return (
     <FlashList
       // FlashList cannot change its column count in place.
-      key={columnCount}
+      key={numColumns}
       ref={listRef}
       data={items}
-      numColumns={columnCount}
+      numColumns={numColumns}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       contentContainerStyle={{

@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { useLayoutEffect, type JSX, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
-import { spacing } from '@/theme/tokens'
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme/tokens'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { useScreenLayout } from './screen-layout'
@@ -42,7 +42,7 @@ export function ScreenHeader({ title, isRoot, leading, actions }: ScreenHeaderPr
           variant={isRoot ? 'headline' : 'title'}
           role="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {title}
         </Text>

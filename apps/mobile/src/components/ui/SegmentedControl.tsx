@@ -3,7 +3,14 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { playHaptic } from '@/lib/haptics'
 import { useColors } from '@/theme/theme'
-import { CARD_SHADOW, durations, radii, spacing, TOUCH_TARGET } from '@/theme/tokens'
+import {
+  CARD_SHADOW,
+  durations,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  spacing,
+  TOUCH_TARGET,
+} from '@/theme/tokens'
 import { Icon } from './Icon'
 import type { Option } from './option'
 import { Text } from './Text'
@@ -55,7 +62,12 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment}
           >
             {option.icon && <Icon source={option.icon} tone={tone} size={16} />}
-            <Text variant="label" tone={tone} centered>
+            <Text
+              variant="label"
+              tone={tone}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              centered
+            >
               {option.label}
             </Text>
           </Touchable>

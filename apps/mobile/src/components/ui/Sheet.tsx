@@ -15,7 +15,7 @@ import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { registerSheet } from '@/store/overlay-store'
 import { useColors } from '@/theme/theme'
-import { maxWidths, radii, spacing } from '@/theme/tokens'
+import { MAX_COMPACT_FONT_SCALE, maxWidths, radii, spacing } from '@/theme/tokens'
 import { FocusGroup } from '../form/FocusGroup'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
@@ -53,7 +53,12 @@ function SheetPanel({ title, onClose, flush, tall, footer, children }: SheetProp
       <View testID="sheet-header" style={styles.dragArea} {...dragHandlers}>
         <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
         <Row justify="space-between" style={styles.header}>
-          <Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />

@@ -1,4 +1,5 @@
 import type { JSX } from 'react'
+import { MAX_COMPACT_FONT_SCALE } from '@/theme/tokens'
 import { Column } from './Layout'
 import { Text } from './Text'
 
@@ -13,7 +14,12 @@ export function Statistic({ value, label }: StatisticProps): JSX.Element {
       <Text variant="title" centered>
         {value}
       </Text>
-      <Text variant="caption" tone="secondary" centered>
+      <Text
+        variant="caption"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        centered
+      >
         {label}
       </Text>
     </Column>

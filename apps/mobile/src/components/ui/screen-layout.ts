@@ -1,5 +1,8 @@
 import { createContext, use } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { spacing } from '@/theme/tokens'
+
+const MIN_SCALED_WINDOW_WIDTH = 270
 
 interface ScreenLayout {
   /** The width between the gutters. */
@@ -21,9 +24,16 @@ export function useScreenLayout(): ScreenLayout {
   return use(ScreenLayoutContext)
 }
 
-/** Returns how many grid columns of at least `minColumnWidth` fit the screen. */
+/** True when the user's text size would break words across lines in a phone's usual columns. */
+export function useNeedsFewerColumns(): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale < MIN_SCALED_WINDOW_WIDTH
+}
+
+/** Returns how many grid columns fit the screen. `minColumnWidth` grows with the text size. */
 export function useColumnCount(minColumnWidth: number, minColumnCount = 1): number {
   const { contentWidth } = useScreenLayout()
-  const fittingCount = Math.floor((contentWidth + spacing.md) / (minColumnWidth + spacing.md))
-  return Math.max(minColumnCount, fittingCount)
+  const columnWidth = minColumnWidth * Math.max(1, useWindowDimensions().fontScale)
+  const fittingCount = Math.floor((contentWidth + spacing.md) / (columnWidth + spacing.md))
+  return Math.max(1, fittingCount, useNeedsFewerColumns() ? minColumnCount - 1 : minColumnCount)
 }

@@ -122,7 +122,7 @@ export const commonErrors = {
   INVALID_TRANSITION: 'Its status has changed, so this is no longer possible.',
   ITEM_HIDDEN: "This is hidden for review and can't be changed.",
   PAYLOAD_TOO_LARGE: 'That file is too large.',
-  PHOTO_TOO_MANY_PIXELS: 'That photo’s resolution is too high. Choose a smaller one.',
+  PHOTO_TOO_MANY_PIXELS: 'That photo’s resolution is too high. Save it as a JPEG and add it again.',
   PHOTO_UNREADABLE: 'Choose a JPEG, PNG or HEIC photo.',
   OUTSIDE_MALAYSIA: 'Only pets in Malaysia can be listed.',
   RATE_LIMITED: 'That was a lot at once. Wait a little and try again.',

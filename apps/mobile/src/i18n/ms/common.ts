@@ -122,7 +122,8 @@ export const commonErrors = {
   INVALID_TRANSITION: 'Statusnya telah berubah, jadi ini tidak lagi boleh dilakukan.',
   ITEM_HIDDEN: 'Ini disembunyikan untuk semakan dan tidak boleh diubah.',
   PAYLOAD_TOO_LARGE: 'Fail itu terlalu besar.',
-  PHOTO_TOO_MANY_PIXELS: 'Resolusi foto itu terlalu tinggi. Pilih yang lebih kecil.',
+  PHOTO_TOO_MANY_PIXELS:
+    'Resolusi foto itu terlalu tinggi. Simpan sebagai JPEG, kemudian tambahkannya semula.',
   PHOTO_UNREADABLE: 'Pilih foto JPEG, PNG atau HEIC.',
   OUTSIDE_MALAYSIA: 'Hanya haiwan di Malaysia boleh disenaraikan.',
   RATE_LIMITED: 'Terlalu banyak sekali gus. Tunggu sebentar dan cuba lagi.',

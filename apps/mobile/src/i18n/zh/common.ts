@@ -122,7 +122,7 @@ export const commonErrors = {
   INVALID_TRANSITION: '状态已改变，无法执行此操作。',
   ITEM_HIDDEN: '此内容已被隐藏待审核，无法修改。',
   PAYLOAD_TOO_LARGE: '文件太大。',
-  PHOTO_TOO_MANY_PIXELS: '照片分辨率过高，请选择较小的照片。',
+  PHOTO_TOO_MANY_PIXELS: '照片分辨率过高，请另存为 JPEG 后重新添加。',
   PHOTO_UNREADABLE: '请选择 JPEG、PNG 或 HEIC 照片。',
   OUTSIDE_MALAYSIA: '只能发布位于马来西亚的宠物。',
   RATE_LIMITED: '操作太频繁，请稍后再试。',

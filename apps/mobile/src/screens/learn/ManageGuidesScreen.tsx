@@ -5,7 +5,6 @@ import { ManagedGuideRow } from '@/components/guides/ManagedGuideRow'
 import { Button } from '@/components/ui/Button'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
-import { useColumnCount } from '@/components/ui/screen-layout'
 import { useManagedGuides } from '@/hooks/api/use-guides'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -16,7 +15,7 @@ function ManagedGuideList(): JSX.Element {
   return (
     <QueryList
       query={useManagedGuides()}
-      columnCount={useColumnCount(MIN_COLUMN_WIDTH)}
+      minColumnWidth={MIN_COLUMN_WIDTH}
       empty={{
         illustration: 'learn',
         title: t('learn.manage.guides.emptyTitle'),

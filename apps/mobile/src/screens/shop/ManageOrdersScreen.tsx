@@ -4,16 +4,18 @@ import Download from 'lucide-react-native/icons/download'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { OrderCard } from '@/components/shop/OrderCard'
-import { RowGrid } from '@/components/shop/RowGrid'
 import { Carousel } from '@/components/ui/Carousel'
 import { ChipGroup } from '@/components/ui/ChipGroup'
 import { IconButton } from '@/components/ui/IconButton'
+import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
 import { buildOptions } from '@/components/ui/option'
 import { useDownload } from '@/hooks/api/use-download'
 import { useManagedOrderCounts, useManagedOrders } from '@/hooks/api/use-orders'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
+
+const MIN_COLUMN_WIDTH = 340
 
 export function ManageOrdersScreen(): JSX.Element {
   const { t } = useTranslation()
@@ -71,7 +73,8 @@ export function ManageOrdersScreen(): JSX.Element {
         />
       }
     >
-      <RowGrid
+      <QueryList
+        minColumnWidth={MIN_COLUMN_WIDTH}
         query={query}
         scrollResetKey={view}
         renderItem={(order: Order) => <OrderCard order={order} isManaged />}

@@ -3,15 +3,17 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import Plus from 'lucide-react-native/icons/plus'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { RowGrid } from '@/components/shop/RowGrid'
 import { StockBadge } from '@/components/shop/StockBadge'
 import { ThumbnailRow } from '@/components/shop/ThumbnailRow'
 import { Badge } from '@/components/ui/Badge'
 import { Button } from '@/components/ui/Button'
 import { PressableCard } from '@/components/ui/Card'
+import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { useManagedProducts } from '@/hooks/api/use-products'
 import type { ScreenProps } from '@/lib/navigation'
+
+const MIN_COLUMN_WIDTH = 340
 
 export function ManageProductsScreen({ navigation }: ScreenProps<'ManageProducts'>): JSX.Element {
   const { t } = useTranslation()
@@ -48,7 +50,8 @@ export function ManageProductsScreen({ navigation }: ScreenProps<'ManageProducts
         />
       }
     >
-      <RowGrid
+      <QueryList
+        minColumnWidth={MIN_COLUMN_WIDTH}
         query={query}
         renderItem={renderProduct}
         empty={{

@@ -1,6 +1,7 @@
 import { conversationsApi } from '@pulang/shared/contracts/conversations'
 import type { Endpoint } from '@pulang/shared/contracts/endpoint'
-import { notificationsApi } from '@pulang/shared/contracts/notifications'
+import { notificationsApi, type NotificationCategory } from '@pulang/shared/contracts/notifications'
+import { ordersApi } from '@pulang/shared/contracts/orders'
 import { reportsApi } from '@pulang/shared/contracts/reports'
 import { sightingsApi } from '@pulang/shared/contracts/sightings'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
@@ -20,11 +21,11 @@ const NOTIFICATION_ENDPOINTS = [
   notificationsApi.listNotifications,
   notificationsApi.countUnreadNotifications,
 ]
-const LOST_FOUND_ENDPOINTS = [
-  reportsApi.listReports,
-  reportsApi.listMatches,
-  sightingsApi.listSightings,
-]
+/** By notification category, the responses that such a notification makes stale. */
+const SUBJECT_ENDPOINTS: Partial<Record<NotificationCategory, Endpoint[]>> = {
+  lostFound: [reportsApi.listReports, reportsApi.listMatches, sightingsApi.listSightings],
+  orders: [ordersApi.getOrder, ordersApi.listOwnOrders],
+}
 
 const staleEndpoints = new Set<Endpoint>()
 
@@ -69,7 +70,7 @@ export function applyServerEvent(event: ServerEvent): void {
       return scheduleInvalidation([...INBOX_ENDPOINTS, ...NOTIFICATION_ENDPOINTS])
     case 'notification.new':
       announceNotification(event.notification)
-      if (event.notification.category === 'lostFound') scheduleInvalidation(LOST_FOUND_ENDPOINTS)
+      scheduleInvalidation(SUBJECT_ENDPOINTS[event.notification.category] ?? [])
       return scheduleInvalidation(NOTIFICATION_ENDPOINTS)
     case 'sync.required':
       return refreshLiveData()
