@@ -8,15 +8,13 @@ import {
   updateProduct,
 } from '@pulang/backend/test/builders/shop'
 import { productsApi } from '@pulang/shared/contracts/products'
-import { getButton, getVisibleText } from './support/actions'
+import { downloadFile, getButton, getVisibleText, uploadFiles } from './support/actions'
 import { expect, test } from './support/shop-fixtures'
 
 test('an admin adds a product', async ({ page, openApp, admin }) => {
   await openApp('/manage/products', { user: admin })
   await getButton(page, 'Add a product').click()
-  const fileChooserEvent = page.waitForEvent('filechooser')
-  await getButton(page, 'Add a photo').click()
-  await (await fileChooserEvent).setFiles(resolveFixturePath('coffee.jpg'))
+  await uploadFiles(page, 'Add a photo', resolveFixturePath('coffee.jpg'))
   await getButton(page, 'Photo 1 of 1').waitFor()
   await page.getByLabel('Name', { exact: true }).fill('Kopi mug')
   await page.getByLabel('Stock').fill('12')
@@ -84,7 +82,6 @@ test('an admin resolves, ships and exports an order', async ({
 
   await getButton(page, 'Back').click()
   await page.getByRole('radio', { name: 'Shipped' }).click()
-  const downloadEvent = page.waitForEvent('download')
-  await getButton(page, 'Export as CSV').click()
-  expect(await readFile(await (await downloadEvent).path(), 'utf8')).toContain('EP123456789MY')
+  const download = await downloadFile(page, 'Export as CSV')
+  expect(await readFile(await download.path(), 'utf8')).toContain('EP123456789MY')
 })

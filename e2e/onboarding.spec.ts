@@ -1,19 +1,17 @@
 import { GEORGE_TOWN, SINGAPORE } from '@pulang/backend/test/builders/points'
-import { getButton, getVisibleText } from './support/actions'
+import { getButton, getVisibleText, setDevicePoint } from './support/actions'
 import { expect, test } from './support/fixtures'
 
-test('allowing location sets the nearest town', async ({ page, context, openApp }) => {
-  await context.grantPermissions(['geolocation'])
-  await context.setGeolocation({ latitude: GEORGE_TOWN.lat, longitude: GEORGE_TOWN.lng })
+test('allowing location sets the nearest town', async ({ page, openApp }) => {
+  await setDevicePoint(page, GEORGE_TOWN)
   await openApp('/', { preferences: null })
   await getButton(page, 'Use my location').click()
   await getButton(page, 'Browse all').click()
   await expect(getButton(page, 'Change location: George Town')).toBeVisible()
 })
 
-test('a GPS fix abroad falls back to the town picker', async ({ page, context, openApp }) => {
-  await context.grantPermissions(['geolocation'])
-  await context.setGeolocation({ latitude: SINGAPORE.lat, longitude: SINGAPORE.lng })
+test('a GPS fix abroad falls back to the town picker', async ({ page, openApp }) => {
+  await setDevicePoint(page, SINGAPORE)
   await openApp('/', { preferences: null })
   await getButton(page, 'Use my location').click()
   await expect(getVisibleText(page, /outside Malaysia/)).toBeVisible()

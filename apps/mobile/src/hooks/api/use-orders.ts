@@ -42,7 +42,8 @@ export function useOwnOrders({ enabled = true } = {}): PagedQuery<Order> {
 /** Polls a pending order, and updates the cart once its payment has a result. */
 export function useOrder(id: string | undefined): ApiQuery<typeof ordersApi.getOrder> {
   const input = { params: { id: id ?? '' } }
-  const query = useApiQuery(ordersApi.getOrder, input, { enabled: id !== undefined })
+  // Never fresh, because an order is often opened from a notification of its change.
+  const query = useApiQuery(ordersApi.getOrder, input, { enabled: id !== undefined, staleTime: 0 })
   const order = query.data
   // A second observer of the same query, because the interval depends on the first one's data.
   useApiQuery(ordersApi.getOrder, input, {
