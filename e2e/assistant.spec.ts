@@ -10,16 +10,14 @@ import { createDraft, publishListing } from '@pulang/backend/test/builders/listi
 import { resolveFixturePath } from '@pulang/backend/test/builders/photos'
 import { assistantApi } from '@pulang/shared/contracts/assistant'
 import { photosApi } from '@pulang/shared/contracts/photos'
-import { getButton, getVisibleText } from './support/actions'
+import { getButton, getVisibleText, uploadFiles } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { fetchOwnListings } from './support/pet-editor'
 
 async function scoreFixture(page: Page, fileName: string) {
   await getButton(page, /^Score (a|another) photo$/).click()
-  const chooserEvent = page.waitForEvent('filechooser')
-  await getButton(page, 'Choose from library').click()
   const response = page.waitForResponse(/\/ai\/cuteness$/)
-  await (await chooserEvent).setFiles(resolveFixturePath(fileName))
+  await uploadFiles(page, 'Choose from library', resolveFixturePath(fileName))
   await response
 }
 

@@ -1,22 +1,13 @@
-import type { FileChooser, Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import { buildPetsCsv, importPet } from '@pulang/backend/test/builders/imports'
+import { insertDrafts } from '@pulang/backend/test/builders/listings'
 import { createSolidImage } from '@pulang/backend/test/builders/photos'
-import { getButton, getVisibleText } from './support/actions'
+import { downloadFile, getButton, getVisibleText, uploadFiles } from './support/actions'
 import { expect, test } from './support/fixtures'
-
-async function chooseFiles(
-  page: Page,
-  buttonName: string,
-  files: Parameters<FileChooser['setFiles']>[0],
-) {
-  const chooserEvent = page.waitForEvent('filechooser')
-  await getButton(page, buttonName).click()
-  await (await chooserEvent).setFiles(files)
-}
 
 function chooseCsv(page: Page, csv: string) {
   const file = { name: 'pets.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) }
-  return chooseFiles(page, 'Choose a file', file)
+  return uploadFiles(page, 'Choose a file', file)
 }
 
 test('a shelter imports 300 animals, adds photos, publishes them and re-imports a changed file', async ({
@@ -43,7 +34,7 @@ test('a shelter imports 300 animals, adds photos, publishes them and re-imports 
 
   await test.step('add photos', async () => {
     await getButton(page, 'Add photos in bulk').click()
-    await chooseFiles(page, 'Choose photos', photos)
+    await uploadFiles(page, 'Choose photos', photos)
     await getButton(page, 'Add 300 photos').click()
     await expect(getVisibleText(page, '300 of 300 photos added')).toBeVisible({ timeout: 240_000 })
   })
@@ -90,8 +81,20 @@ test('a file with unknown headers and bare ages imports after remapping', async 
 test('a downloaded export previews as unchanged', async ({ page, user, openApp }) => {
   await importPet(user)
   await openApp('/import', { user })
-  const downloadEvent = page.waitForEvent('download')
-  await getButton(page, /^Export my pets/).click()
-  await chooseFiles(page, 'Choose a file', await (await downloadEvent).path())
+  const download = await downloadFile(page, /^Export my pets/)
+  await uploadFiles(page, 'Choose a file', await download.path())
   await expect(page.getByRole('radio', { name: 'Unchanged 1' })).toBeVisible()
+})
+
+test('an export of 5,001 pets has a second part with one pet', async ({
+  page,
+  server,
+  user,
+  openApp,
+}) => {
+  await insertDrafts(server, user, 5001)
+  await openApp('/import', { user })
+  const download = await downloadFile(page, /^Export my pets \(part 2 of 2\)/)
+  await uploadFiles(page, 'Choose a file', await download.path())
+  await expect(page.getByRole('radio', { name: 'All 1', exact: true })).toBeVisible()
 })

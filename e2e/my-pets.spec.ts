@@ -113,19 +113,35 @@ test('a hidden pet says so and can only be deleted', async ({ page, server, user
   await expect(actions).toHaveText(['Delete'])
 })
 
-test(
-  'a status change made offline is sent on reconnect',
-  { tag: '@offline' },
-  async ({ page, context, user, openApp }) => {
+test.describe('offline', { tag: '@offline' }, () => {
+  test.beforeEach(async ({ page, context, user, openApp }) => {
     await publishListing(user)
     await openApp('/my-pets', { user })
     await getButton(page, 'Manage Milo').waitFor()
-
+    await getButton(page, 'Select').waitFor()
     await context.setOffline(true)
+    await getVisibleText(page, "You're offline").waitFor()
+  })
+
+  test('a status change is sent on reconnect', async ({ page, context }) => {
     await chooseAction(page, 'Milo', 'Mark reserved')
     await expect(page.getByRole('group', { name: 'Milo' })).toContainText('Waiting to send')
 
     await context.setOffline(false)
     await expect(getStatusChips(page)).toHaveText(['All 1', 'Reserved 1'])
-  },
-)
+  })
+
+  test('deleting says that it needs a connection', async ({ page }) => {
+    await chooseAction(page, 'Milo', 'Delete')
+    await expect(getVisibleText(page, /^Deleting needs a connection/)).toBeVisible()
+  })
+
+  test('a selection is kept until bulk changes are possible again', async ({ page, context }) => {
+    await getButton(page, 'Select').click()
+    await getButton(page, 'Select all').click()
+    await expect(getVisibleText(page, /^These changes need a connection/)).toBeVisible()
+
+    await context.setOffline(false)
+    await expect(getButton(page, 'Archive')).toBeEnabled()
+  })
+})

@@ -24,6 +24,7 @@ test('check 2: a published listing appears in My Pets as available and in Browse
   await fillListing(page, 'Oyen')
   await getButton(page, 'Publish').click()
 
+  await expect(getVisibleText(page, 'Oyen is now listed for adoption')).toBeVisible()
   await expect(page.getByRole('heading', { name: 'Available' })).toBeVisible()
   await expect(getButton(page, /^Oyen/)).toBeVisible()
   await page.goto('/pets')

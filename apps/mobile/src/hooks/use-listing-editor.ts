@@ -10,6 +10,8 @@ import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { listingFormSchema, toListingFormValues, type ListingFormValues } from '@/lib/listing-form'
 import { buildRequest } from '@/lib/queued-write'
+import { waitForWrite } from '@/services/queue/draft-queue'
+import { showToast } from '@/store/overlay-store'
 import { useUserLocation } from '@/store/preferences-store'
 import { useCurrentUser } from '@/store/session-store'
 import { useDraftForm, type DraftForm } from './use-draft-form'
@@ -67,8 +69,9 @@ export function useListingEditor({
   async function enqueueListing(fields: ListingFields, action: SubmitAction): Promise<void> {
     const params = { id: draft.recordId }
     const body = { status: 'available' } as const
+    const title = fields.name || t('listings.unnamed')
     const writeId = await draft.enqueueDraft({
-      title: fields.name || t('listings.unnamed'),
+      title,
       photos: draft.form.getValues('photos'),
       create: buildRequest(listingsApi.createListing, { body: { ...params, ...fields } }),
       update: buildRequest(listingsApi.updateListing, { params, body: fields }),
@@ -78,7 +81,12 @@ export function useListingEditor({
           : [],
       invalidates: LISTING_READ_ENDPOINTS,
     })
-    if (writeId) onSaved()
+    if (!writeId) return
+    onSaved()
+    // My Pets shows a write that is still waiting, and the queue reports a refusal.
+    if ((await waitForWrite(writeId)) === 'sent') {
+      showToast(t(`listingEditor.done.${action}`, { name: title }))
+    }
   }
 
   function submitListing(action: SubmitAction): void {

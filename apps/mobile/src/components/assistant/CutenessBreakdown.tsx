@@ -31,7 +31,7 @@ function FactorBar({ factor, points }: FactorBarProps): JSX.Element {
 
   return (
     <Column accessible gap="xs">
-      <Row justify="space-between">
+      <Row wrap gap="none" justify="space-between">
         <Text variant="caption">{t(`assistant.cuteness.factors.${factor}`)}</Text>
         <Text variant="caption" tone="secondary">{`${points}/${maxPoints}`}</Text>
       </Row>

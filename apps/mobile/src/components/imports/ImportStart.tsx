@@ -8,7 +8,7 @@ import Images from 'lucide-react-native/icons/images'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDownload } from '@/hooks/api/use-download'
-import type { ListingImport } from '@/hooks/api/use-listing-import'
+import { useExportPartCount, type ListingImport } from '@/hooks/api/use-listing-import'
 import { useLocale } from '@/store/preferences-store'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
@@ -25,9 +25,28 @@ export function ImportStart({ importer }: { readonly importer: ListingImport }):
   const templatePath = buildRequestPath(importsApi.downloadTemplate, {
     query: { locale: useLocale() },
   })
-  const exportPath = buildRequestPath(importsApi.exportListings, { query: {} })
+  const partCount = useExportPartCount()
   const downloadCsv = (path: string, fileName: string): void =>
     download.mutate({ path, fileName, mimeType: 'text/csv' })
+
+  function renderExportRow(part: number): JSX.Element {
+    const isSplit = partCount > 1
+    const path = buildRequestPath(importsApi.exportListings, { query: isSplit ? { part } : {} })
+    return (
+      <ListRow
+        key={part}
+        icon={FileDown}
+        title={
+          isSplit
+            ? t('imports.start.exportPart', { part, total: partCount })
+            : t('imports.start.export')
+        }
+        subtitle={t('imports.start.exportHint')}
+        disabled={download.isPending}
+        onPress={() => downloadCsv(path, isSplit ? `pulang-pets-${part}.csv` : 'pulang-pets.csv')}
+      />
+    )
+  }
 
   const footer = (
     <>
@@ -59,13 +78,7 @@ export function ImportStart({ importer }: { readonly importer: ListingImport }):
           disabled={download.isPending}
           onPress={() => downloadCsv(templatePath, 'pulang-template.csv')}
         />
-        <ListRow
-          icon={FileDown}
-          title={t('imports.start.export')}
-          subtitle={t('imports.start.exportHint')}
-          disabled={download.isPending}
-          onPress={() => downloadCsv(exportPath, 'pulang-pets.csv')}
-        />
+        {Array.from({ length: partCount }, (_unused, index) => renderExportRow(index + 1))}
         <ListRow
           icon={Images}
           title={t('imports.photos.title')}

@@ -9,6 +9,7 @@ import type { ImportedPhoto } from '@/hooks/api/use-photo-import'
 import { joinFacts } from '@/lib/format'
 import { translateErrorCode } from '@/lib/request-error'
 import type { Tone } from '@/theme/colors'
+import { Card } from '../ui/Card'
 import { IconTile } from '../ui/IconTile'
 import { Column, Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
@@ -40,14 +41,16 @@ export const ImportedPhotoRow = memo(function ImportedPhotoRow({
 }): JSX.Element {
   const { icon, tone, text } = describeStatus(photo)
   return (
-    <Row accessible gap="md">
-      <IconTile icon={icon} tone={tone} />
-      <Column gap="none" fill>
-        <Text numberOfLines={1}>{photo.fileName}</Text>
-        <Text variant="small" tone="secondary">
-          {text}
-        </Text>
-      </Column>
-    </Row>
+    <Card accessible>
+      <Row gap="md">
+        <IconTile icon={icon} tone={tone} />
+        <Column gap="none" fill>
+          <Text numberOfLines={1}>{photo.fileName}</Text>
+          <Text variant="small" tone="secondary">
+            {text}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
   )
 })

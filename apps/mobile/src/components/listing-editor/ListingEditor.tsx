@@ -26,8 +26,8 @@ interface ListingEditorProps extends Readonly<ListingEditorSource> {
 export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.Element {
   const { t } = useTranslation()
   const scrollRef = useRef<ScrollView>(null)
-  const aboutOffset = useRef(0)
-  const locationOffset = useRef(0)
+  const aboutRef = useRef<View>(null)
+  const locationRef = useRef<View>(null)
   const { draft, missingRequirements, submitListing } = useListingEditor({
     ...options,
     onIncomplete: revealRequirement,
@@ -35,9 +35,10 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
   const { form } = draft
 
   function revealRequirement(requirement: PublishRequirement): void {
-    const sectionOffset = requirement === 'location' ? locationOffset : aboutOffset
-    const y = requirement === 'photo' ? 0 : sectionOffset.current
-    scrollRef.current?.scrollTo({ y, animated: false })
+    const scrollToOffset = (y: number): void => scrollRef.current?.scrollTo({ y, animated: false })
+    if (requirement === 'photo') return scrollToOffset(0)
+    const sectionRef = requirement === 'location' ? locationRef : aboutRef
+    sectionRef.current?.measure((_x, y) => scrollToOffset(y))
   }
 
   function getMissingError(name: Exclude<PublishRequirement, 'description'>): string | undefined {
@@ -79,7 +80,7 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
           </>
         )}
       />
-      <View onLayout={({ nativeEvent }) => (aboutOffset.current = nativeEvent.layout.y)}>
+      <View ref={aboutRef}>
         <Section title={t('listingEditor.aboutTitle')}>
           <FormTextField
             control={form.control}
@@ -105,7 +106,7 @@ export function ListingEditor({ title, ...options }: ListingEditorProps): JSX.El
           <SummaryPointsField form={form} />
         </Section>
       </View>
-      <View onLayout={({ nativeEvent }) => (locationOffset.current = nativeEvent.layout.y)}>
+      <View ref={locationRef}>
         <Section title={t('listingEditor.location.title')}>
           <LocationFields
             form={form}

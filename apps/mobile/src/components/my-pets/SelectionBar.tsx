@@ -10,6 +10,7 @@ import { requestConfirmation, showToast } from '@/store/overlay-store'
 import { Button, type ButtonProps } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { Row } from '../ui/Layout'
+import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 
 type BulkStatus = BulkStatusChange['status']
@@ -52,7 +53,7 @@ export function SelectionBar({
 
   function buildButtonProps(status: BulkStatus): Omit<ButtonProps, 'label'> {
     return {
-      disabled: !isOnline || selectedCount === 0 || bulkChange.isPending,
+      disabled: selectedCount === 0 || bulkChange.isPending,
       loading: bulkChange.isPending && bulkChange.variables.body.status === status,
       onPress: () => void changeStatuses(status),
     }
@@ -70,26 +71,25 @@ export function SelectionBar({
           onPress={isEverythingSelected ? selector.selectNone : selector.selectAll}
         />
       </Row>
-      {!isOnline && (
-        <Text variant="small" tone="warning">
-          {t('myPets.bulk.offline')}
-        </Text>
-      )}
-      <ButtonRow>
-        <Button
-          variant="outline"
-          icon={Archive}
-          label={t('myPets.actions.archive')}
-          {...buildButtonProps('archived')}
-        />
-        {draftCount > 0 && (
+      {isOnline ? (
+        <ButtonRow>
           <Button
-            icon={Send}
-            label={t('myPets.actions.publish')}
-            {...buildButtonProps('available')}
+            variant="outline"
+            icon={Archive}
+            label={t('myPets.actions.archive')}
+            {...buildButtonProps('archived')}
           />
-        )}
-      </ButtonRow>
+          {draftCount > 0 && (
+            <Button
+              icon={Send}
+              label={t('myPets.actions.publish')}
+              {...buildButtonProps('available')}
+            />
+          )}
+        </ButtonRow>
+      ) : (
+        <Notice tone="warning" message={t('myPets.bulk.offline')} />
+      )}
     </>
   )
 }

@@ -1,6 +1,6 @@
 import type { EndpointInput } from '@pulang/shared/contracts/endpoint'
 import { importsApi, type ImportResult } from '@pulang/shared/contracts/imports'
-import { listingsApi } from '@pulang/shared/contracts/listings'
+import { LISTING_READ_ENDPOINTS } from '@pulang/shared/contracts/listers'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { uploadFile } from '@/services/api-client'
@@ -8,6 +8,7 @@ import type { LocalFile } from '@/services/form-file'
 import { pickSpreadsheet } from '@/services/import-files'
 import { invalidateEndpoints } from '@/services/query-client'
 import { showErrorToast } from '@/store/overlay-store'
+import { useApiQuery } from './use-api'
 
 export type ImportSettings = EndpointInput<typeof importsApi.importListings>['body']
 
@@ -32,9 +33,10 @@ export interface ListingImport {
   saveImport: () => void
 }
 
-export function invalidateListings(): Promise<void> {
-  const { listOwnListings, countOwnListings, getListing, browseListings } = listingsApi
-  return invalidateEndpoints([listOwnListings, countOwnListings, getListing, browseListings])
+/** The number of files that the export needs, so that each fits the limits of an import. */
+export function useExportPartCount(): number {
+  const { data } = useApiQuery(importsApi.countExportParts, {}, { staleTime: 0 })
+  return Math.max(1, data?.count ?? 1)
 }
 
 function sendImport({ file, settings }: ImportRequest, dryRun: boolean): Promise<ImportResult> {
@@ -47,7 +49,7 @@ export function useListingImport(initialSettings: ImportSettings): ListingImport
   const dryRun = useMutation({ mutationFn: (request: ImportRequest) => sendImport(request, true) })
   const save = useMutation({
     mutationFn: (request: ImportRequest) => sendImport(request, false),
-    onSuccess: () => void invalidateListings(),
+    onSuccess: () => void invalidateEndpoints(LISTING_READ_ENDPOINTS),
     onError: showErrorToast,
   })
 

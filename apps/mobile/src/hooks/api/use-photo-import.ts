@@ -1,4 +1,5 @@
 import { importsApi, type PhotoMatch } from '@pulang/shared/contracts/imports'
+import { LISTING_READ_ENDPOINTS } from '@pulang/shared/contracts/listers'
 import { IMPORT_LIMITS } from '@pulang/shared/rules/imports'
 import { useMutation } from '@tanstack/react-query'
 import { t } from 'i18next'
@@ -6,8 +7,8 @@ import { useState } from 'react'
 import { getErrorCode, RequestError, type RequestErrorCode } from '@/lib/request-error'
 import { callApi } from '@/services/api-client'
 import { addPhotoFile, pickPhotoFiles, type PhotoFile } from '@/services/import-files'
+import { invalidateEndpoints } from '@/services/query-client'
 import { showErrorToast, showToast } from '@/store/overlay-store'
-import { invalidateListings } from './use-listing-import'
 
 // Each upload decodes a full-size photo, so more would exhaust a cheap phone's memory.
 const CONCURRENT_UPLOAD_COUNT = 2
@@ -81,7 +82,7 @@ export function usePhotoImport(): PhotoImport {
     await Promise.all(
       Array.from({ length: CONCURRENT_UPLOAD_COUNT }, () => drainQueue().catch(showErrorToast)),
     )
-    void invalidateListings()
+    void invalidateEndpoints(LISTING_READ_ENDPOINTS)
   }
 
   const match = useMutation({

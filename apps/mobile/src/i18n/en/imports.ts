@@ -8,6 +8,7 @@ export const imports = {
     template: 'Download a template',
     templateHint: 'The columns we know, with two examples',
     export: 'Export my pets',
+    exportPart: 'Export my pets (part {{part}} of {{total}})',
     exportHint: 'Edit the file, then import it to update them',
     photosHint: 'Matched to imported pets by file name',
   },

@@ -51,6 +51,10 @@ export const listingEditor = {
   saveDraft: 'Save draft',
   saveChanges: 'Save changes',
   publish: 'Publish',
+  done: {
+    save: '{{name}} is saved',
+    publish: '{{name}} is now listed for adoption',
+  },
   notOwner: {
     title: 'This is not your listing',
     body: 'Sign in with the account that listed this pet to edit it.',

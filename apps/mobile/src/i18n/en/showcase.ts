@@ -19,6 +19,10 @@ export const showcase = {
   delete: 'Delete profile',
   deleteTitle: "Delete {{name}}'s profile?",
   deleteBody: "Its photos, story and cuteness history go with it. This can't be undone.",
+  notOwner: {
+    title: "This is not your pet's profile",
+    body: 'Sign in with the account that made this profile to edit it.',
+  },
   fields: {
     photos: 'Photos',
     name: 'Name',

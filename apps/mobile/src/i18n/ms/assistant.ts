@@ -20,8 +20,8 @@ export const assistant = {
   summary: {
     title: 'Ringkaskan',
     needsDescription: 'Tulis dahulu penerangan sepanjang {{min}} hingga {{max}} aksara.',
-    point: 'Poin {{position}}',
-    accept: 'Guna poin ini',
+    point: 'Isi penting {{position}}',
+    accept: 'Guna isi penting ini',
   },
   enhance: {
     title: 'Cantikkan foto',

@@ -8,6 +8,7 @@ export const imports = {
     template: 'Muat turun templat',
     templateHint: 'Lajur yang dikenali, dengan dua contoh',
     export: 'Eksport haiwan saya',
+    exportPart: 'Eksport haiwan saya (bahagian {{part}} daripada {{total}})',
     exportHint: 'Sunting fail, kemudian import untuk mengemas kini',
     photosHint: 'Dipadankan dengan haiwan yang diimport mengikut nama fail',
   },

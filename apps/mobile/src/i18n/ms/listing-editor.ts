@@ -51,6 +51,10 @@ export const listingEditor = {
   saveDraft: 'Simpan draf',
   saveChanges: 'Simpan perubahan',
   publish: 'Terbitkan',
+  done: {
+    save: '{{name}} telah disimpan',
+    publish: '{{name}} kini disenaraikan untuk adopsi',
+  },
   notOwner: {
     title: 'Ini bukan iklan anda',
     body: 'Log masuk dengan akaun yang menyenaraikan haiwan ini untuk menyuntingnya.',

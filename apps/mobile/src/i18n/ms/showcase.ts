@@ -19,6 +19,10 @@ export const showcase = {
   delete: 'Padam profil',
   deleteTitle: 'Padam profil {{name}}?',
   deleteBody: 'Foto, kisah dan sejarah skor comelnya turut dipadam. Ini tidak boleh dibatalkan.',
+  notOwner: {
+    title: 'Ini bukan profil haiwan anda',
+    body: 'Log masuk dengan akaun yang mencipta profil ini untuk menyuntingnya.',
+  },
   fields: {
     photos: 'Foto',
     name: 'Nama',

@@ -8,6 +8,7 @@ export const imports = {
     template: '下载模板',
     templateHint: '包含可识别的列和两个示例',
     export: '导出我的宠物',
+    exportPart: '导出我的宠物（第 {{part}} 部分，共 {{total}} 部分）',
     exportHint: '修改文件后再导入即可更新',
     photosHint: '按文件名配对已导入的宠物',
   },

@@ -51,6 +51,10 @@ export const listingEditor = {
   saveDraft: '保存草稿',
   saveChanges: '保存更改',
   publish: '发布',
+  done: {
+    save: '已保存{{name}}',
+    publish: '{{name}}已发布，等待领养',
+  },
   notOwner: {
     title: '这不是你刊登的信息',
     body: '请使用刊登这只宠物的账户登录后再编辑。',

@@ -18,6 +18,10 @@ export const showcase = {
   delete: '删除档案',
   deleteTitle: '删除{{name}}的档案？',
   deleteBody: '照片、故事和萌度记录会一并删除，且无法恢复。',
+  notOwner: {
+    title: '这不是你的宠物档案',
+    body: '请用创建此档案的账户登录后再编辑。',
+  },
   fields: {
     photos: '照片',
     name: '名字',

@@ -4,6 +4,7 @@ import { ListingEditor } from '@/components/listing-editor/ListingEditor'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { FormSkeleton } from '@/components/ui/Skeleton'
 import { useListing } from '@/hooks/api/use-listings'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -28,7 +29,7 @@ function StoredListingEditor({
   }
   return (
     <ScrollScreen title={editorProps.title}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             illustration="shield"

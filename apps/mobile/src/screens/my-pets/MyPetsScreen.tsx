@@ -95,7 +95,13 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
   )
 
   return (
-    <Screen title={t('myPets.title')} actions={actions} toolbar={toolbar} footer={footer}>
+    <Screen
+      width="wide"
+      title={t('myPets.title')}
+      actions={actions}
+      toolbar={toolbar}
+      footer={footer}
+    >
       <OwnPetList
         filters={{ status, q }}
         selector={selector}

@@ -1,9 +1,10 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ShowcaseEditor } from '@/components/showcases/ShowcaseEditor'
-import { Notice } from '@/components/ui/Notice'
+import { EmptyState } from '@/components/ui/EmptyState'
 import { QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { FormSkeleton } from '@/components/ui/Skeleton'
 import { useShowcase } from '@/hooks/api/use-showcases'
 import type { ScreenProps } from '@/lib/navigation'
 import { useCurrentUser } from '@/store/session-store'
@@ -23,7 +24,15 @@ function StoredShowcaseEditor({ id, onSaved }: StoredShowcaseEditorProps): JSX.E
   }
   return (
     <ScrollScreen title={title}>
-      <QueryView query={query}>{() => <Notice message={t('errors.FORBIDDEN')} />}</QueryView>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
+        {() => (
+          <EmptyState
+            illustration="shield"
+            title={t('showcase.notOwner.title')}
+            message={t('showcase.notOwner.body')}
+          />
+        )}
+      </QueryView>
     </ScrollScreen>
   )
 }
