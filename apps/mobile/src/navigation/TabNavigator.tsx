@@ -20,13 +20,13 @@ import type { ScreenParams } from '@/lib/navigation'
 import { AccountScreen } from '@/screens/account/AccountScreen'
 import { DirectoryScreen } from '@/screens/directory/DirectoryScreen'
 import { HomeScreen } from '@/screens/home/HomeScreen'
-import { LearnScreen } from '@/screens/learn/LearnScreen'
 import { BrowseScreen } from '@/screens/listings/BrowseScreen'
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen'
 import { LostFoundScreen } from '@/screens/reports/LostFoundScreen'
 import { usePreferencesStore } from '@/store/preferences-store'
 import { useColors } from '@/theme/theme'
 import { spacing, typography } from '@/theme/tokens'
+import { createLazyScreen } from './lazy-screen'
 
 const TAB_BAR_HEIGHT = 60
 const MIN_SIDEBAR_WINDOW_WIDTH = 900
@@ -44,6 +44,11 @@ declare module '@/lib/navigation' {
 
 const Tabs = createBottomTabNavigator<TabParamList>()
 const AdoptStack = createNativeStackNavigator<AdoptParamList>()
+
+// Unlike the other tab roots this one is deferred, because it holds the first-aid texts.
+const LearnScreen = createLazyScreen(
+  async () => (await import('@/screens/learn/learn-screens')).LearnTabScreen,
+)
 
 function renderScreenLayout({ children }: PropsWithChildren): JSX.Element {
   return <ScreenBoundary>{children}</ScreenBoundary>
