@@ -87,6 +87,19 @@ describe('browser sessions', () => {
     close({ type: 'dismiss' })
   })
 
+  if (Platform.OS === 'android') {
+    test('a sign-in completes although the user returned to the app meanwhile', async () => {
+      openBrowser.mockClear().mockResolvedValue({ type: 'dismiss' })
+      await startSignIn()
+      await waitFor(() => expect(openBrowser).toHaveBeenCalled())
+      const url = await completeSignInPage(openBrowser.mock.lastCall[0])
+
+      const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall
+      handleUrl({ url })
+      expect(await screen.findByLabelText('Your name')).toBeOnTheScreen()
+    })
+  }
+
   test("the gateway's redirect opens the order on a cold start", async () => {
     await signInAs('adopter')
     const { data } = await callApi(ordersApi.listOwnOrders, { query: {} })
