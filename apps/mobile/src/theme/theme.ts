@@ -31,7 +31,11 @@ function buildTheme(palette: Colors, navigation: NavigationTheme): AppTheme {
     navigation: {
       ...navigation,
       // Tab labels use the same typeface as the rest of the app.
-      fonts: { ...navigation.fonts, medium: { fontFamily: 'System', fontWeight: '600' } },
+      fonts: {
+        ...navigation.fonts,
+        regular: { fontFamily: 'System', fontWeight: '400' },
+        medium: { fontFamily: 'System', fontWeight: '600' },
+      },
       colors: {
         primary: palette.action,
         background: palette.page,

@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string>({
       style={[styles.track, { backgroundColor: colors.tint }]}
     >
       <Animated.View style={[styles.thumbSlot, { width: `${segmentPercent}%` }, thumbPosition]}>
-        <View style={[styles.thumb, { backgroundColor: colors.card }]} />
+        <View style={[styles.thumb, { backgroundColor: colors.thumb }]} />
       </Animated.View>
       {options.map((option) => {
         const tone = option.value === value ? 'action' : 'neutral'

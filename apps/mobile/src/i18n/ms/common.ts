@@ -49,7 +49,7 @@ export const common = {
     adopt: 'Adopsi',
     lostFound: 'Hilang/Jumpa',
     directory: 'Direktori',
-    learn: 'Panduan',
+    learn: 'Ilmu',
     account: 'Akaun',
   },
   validation: {

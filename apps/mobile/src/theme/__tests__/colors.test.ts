@@ -13,6 +13,7 @@ const TEXT_PAIRS = [
   ['text', 'tint'],
   ['secondary', 'tint'],
   ['action', 'tint'],
+  ['action', 'thumb'],
   ['action', 'warningTint'],
   ['text', 'accentTint'],
   ['onAction', 'actionFill'],
