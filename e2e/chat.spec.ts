@@ -10,8 +10,14 @@ import { publishListing } from '@pulang/backend/test/builders/listings'
 import { resolveFixturePath } from '@pulang/backend/test/builders/photos'
 import { accountApi } from '@pulang/shared/contracts/account'
 import { SOCKET_PATH } from '@pulang/shared/contracts/socket'
-import { getButton, getVisibleText } from './support/actions'
-import { expect, test } from './support/fixtures'
+import { getButton, getVisibleText, uploadFiles } from './support/actions'
+import { expect, test as appTest } from './support/fixtures'
+
+/** `conversationId` is an enquiry from `stranger` about a pet of `user`. */
+const test = appTest.extend<{ conversationId: string }>({
+  conversationId: async ({ user, stranger }, use) =>
+    use((await createConversation(user, stranger)).id),
+})
 
 function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message' })
@@ -19,6 +25,11 @@ function getComposer(page: Page) {
 
 function getMessage(page: Page, text: string) {
   return page.getByRole('log').getByText(text, { exact: true })
+}
+
+/** Resolves once the device has registered for pushes. */
+function waitForRegistration(page: Page) {
+  return page.waitForResponse('**/me/devices')
 }
 
 async function sendText(page: Page, text: string) {
@@ -34,7 +45,7 @@ test("check 5: Enquire opens a conversation, and the owner's device receives a p
   openSecondDevice,
 }) => {
   const listing = await publishListing(user)
-  await Promise.all([page.waitForResponse('**/me/devices'), openApp('/', { user })])
+  await Promise.all([waitForRegistration(page), openApp('/', { user })])
 
   const adopterPage = await openSecondDevice(`/pets/${listing.id}`, { user: stranger })
   await getButton(adopterPage, 'Enquire').click()
@@ -60,10 +71,10 @@ test('an unsent message and typed text survive a restart @offline', async ({
   context,
   user,
   stranger,
+  conversationId,
   openApp,
 }) => {
-  const { id } = await createConversation(user, stranger)
-  await openApp(`/chats/${id}`, { user })
+  await openApp(`/chats/${conversationId}`, { user })
   await expect(getMessage(page, ENQUIRY_TEXT)).toBeVisible()
 
   await context.setOffline(true)
@@ -77,7 +88,7 @@ test('an unsent message and typed text survive a restart @offline', async ({
   await expect(getComposer(page)).toHaveValue('When can you')
   await getButton(page, 'Retry').click()
   await expect
-    .poll(() => listMessages(stranger, id, { after: 1 }))
+    .poll(() => listMessages(stranger, conversationId, { after: 1 }))
     .toMatchObject([{ text: 'Yes, he is' }])
 })
 
@@ -85,28 +96,28 @@ test('a reconnect catches up, and a lost acknowledgement doubles nothing', async
   page,
   user,
   stranger,
+  conversationId,
   openApp,
 }) => {
-  const { id } = await createConversation(user, stranger)
   const sockets: WebSocketRoute[] = []
   await page.routeWebSocket(`**${SOCKET_PATH}`, (socket) => {
     const serverSide = socket.connectToServer()
     // The first socket loses everything that the server sends.
     if (sockets.push(socket) === 1) serverSide.onMessage(() => undefined)
   })
-  await openApp(`/chats/${id}`, { user })
+  await openApp(`/chats/${conversationId}`, { user })
   await sendText(page, 'Yes, he is')
-  await expect.poll(() => listMessages(stranger, id)).toHaveLength(2)
-  await sendMessage(stranger, { conversationId: id, text: 'On my way' })
+  await expect.poll(() => listMessages(stranger, conversationId)).toHaveLength(2)
+  await sendMessage(stranger, { conversationId, text: 'On my way' })
 
   await sockets[0].close()
   await expect(getMessage(page, 'On my way')).toBeVisible()
   await expect(getMessage(page, 'Yes, he is')).toHaveCount(1)
-  expect(await listMessages(stranger, id)).toHaveLength(3)
+  expect(await listMessages(stranger, conversationId)).toHaveLength(3)
 })
 
 test('a refused handshake leads to Sign in', async ({ page, user, openApp }) => {
-  await Promise.all([page.waitForResponse('**/me/devices'), openApp('/inbox', { user })])
+  await Promise.all([waitForRegistration(page), openApp('/inbox', { user })])
   await user.call(accountApi.deleteSession)
   await expect(getButton(page, 'Continue with email or mobile')).toBeVisible()
 })
@@ -117,16 +128,30 @@ test('a banner opens the chat, where a photo can be sent', async ({
   stranger,
   openApp,
 }) => {
-  await Promise.all([page.waitForResponse('**/me/devices'), openApp('/notifications', { user })])
+  await Promise.all([waitForRegistration(page), openApp('/notifications', { user })])
   const { id } = await createConversation(user, stranger)
   await page.getByRole('status').getByText('Daniel is asking about Milo').click()
 
   await getButton(page, 'Send a photo').click()
-  const fileChooser = page.waitForEvent('filechooser')
-  await getButton(page, /library|Choose/).click()
-  await (await fileChooser).setFiles(resolveFixturePath('cat.jpg'))
+  await uploadFiles(page, /library|Choose/, resolveFixturePath('cat.jpg'))
   await expect(getButton(page, 'Open photo')).toBeVisible()
   expect((await listMessages(stranger, id))[0].photo).not.toBeNull()
+})
+
+test('a banner is dismissed when its chat is opened from the inbox', async ({
+  page,
+  user,
+  stranger,
+  openApp,
+}) => {
+  await Promise.all([waitForRegistration(page), openApp('/inbox', { user })])
+  await createConversation(user, stranger)
+  await getButton(page, 'Dismiss notification').waitFor()
+
+  await getButton(page, /^Daniel.*Needs reply/).click()
+  await getComposer(page).waitFor()
+  // Not a retrying assertion, which the banner's timeout would satisfy.
+  expect(await getButton(page, 'Dismiss notification').count()).toBe(0)
 })
 
 test('a request for a deposit shows a warning, and its sender can be blocked', async ({
@@ -175,7 +200,9 @@ test("a rescuer answers one pet's waiting enquiry with a saved reply", async ({
 
   await getButton(page, 'Saved replies').click()
   await getButton(page, 'New saved reply').click()
-  await page.getByRole('textbox', { name: 'Reply' }).fill('Hi {name}, come and meet {pet}!')
+  await page.getByRole('textbox', { name: 'Reply' }).fill('Hi {name}, come and meet !')
+  await page.keyboard.press('ArrowLeft')
+  await getButton(page, "Pet's name").click()
   await getButton(page, 'Save').click()
   await getButton(page, 'Saved replies').click()
   await getButton(page, 'Hi Daniel, come and meet Milo!').click()
@@ -188,17 +215,20 @@ test("an adopter's card is shown in the lister's language", async ({
   page,
   user,
   stranger,
+  conversationId,
   openApp,
   openSecondDevice,
 }) => {
-  const { id } = await createConversation(user, stranger)
-  await openApp(`/chats/${id}`, { user: stranger })
+  await openApp(`/chats/${conversationId}`, { user: stranger })
   await getButton(page, 'Fill in your card').click()
   for (const name of ['Flat or condo', 'First pet', 'Yes'])
     await page.getByRole('radio', { name }).click()
   await getButton(page, 'Save').click()
   await expect(getMessage(page, 'Flat or condo')).toBeVisible()
 
-  const listerPage = await openSecondDevice(`/chats/${id}`, { user, preferences: { locale: 'ms' } })
+  const listerPage = await openSecondDevice(`/chats/${conversationId}`, {
+    user,
+    preferences: { locale: 'ms' },
+  })
   await expect(getVisibleText(listerPage, 'Pangsapuri atau kondo')).toBeVisible()
 })

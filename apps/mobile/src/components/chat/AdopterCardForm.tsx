@@ -4,9 +4,13 @@ import {
   HOME_TYPES,
   type AdopterCard,
 } from '@pulang/shared/contracts/adopter-card'
+import Building from 'lucide-react-native/icons/building'
+import DoorOpen from 'lucide-react-native/icons/door-open'
+import House from 'lucide-react-native/icons/house'
 import IdCard from 'lucide-react-native/icons/id-card'
+import TreePalm from 'lucide-react-native/icons/tree-palm'
 import type { JSX } from 'react'
-import { Controller } from 'react-hook-form'
+import { Controller, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useDeleteAdopterCard, useSaveAdopterCard } from '@/hooks/api/use-adopter-card'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
@@ -17,9 +21,14 @@ import { FormChoiceField } from '../form/FormChoiceField'
 import { buildAnswerOptions } from '../form/common-options'
 import { buildSpeciesOptions } from '../listings/pet-options'
 import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { ScrollScreen } from '../ui/Screen'
+import { Section } from '../ui/Section'
 import { buildOptions } from '../ui/option'
+import { AdopterCardView } from './AdopterCardView'
+
+const HOME_ICONS = { landed: House, highRise: Building, kampung: TreePalm, room: DoorOpen }
 
 interface AdopterCardFormProps {
   readonly card: AdopterCard | null
@@ -32,6 +41,7 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
     adopterCardSchema,
     card ?? { otherPets: [] },
   )
+  const completedCard = adopterCardSchema.safeParse(useWatch({ control })).data
   const leaveWithoutPrompt = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0)
   const saveCard = useSaveAdopterCard()
   const deleteCard = useDeleteAdopterCard()
@@ -57,7 +67,11 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
         control={control}
         name="home"
         label={t('chat.card.home')}
-        options={buildOptions(HOME_TYPES, (home) => t(`chat.card.homes.${home}`))}
+        options={HOME_TYPES.map((value) => ({
+          value,
+          label: t(`chat.card.homes.${value}`),
+          icon: HOME_ICONS[value],
+        }))}
       />
       <Controller
         control={control}
@@ -84,6 +98,13 @@ export function AdopterCardForm({ card, onDone }: AdopterCardFormProps): JSX.Ele
         label={t('chat.card.willNeuter')}
         options={buildAnswerOptions()}
       />
+      {completedCard && (
+        <Section title={t('chat.card.preview')}>
+          <Card>
+            <AdopterCardView card={completedCard} />
+          </Card>
+        </Section>
+      )}
       {card && (
         <Button
           variant="text"

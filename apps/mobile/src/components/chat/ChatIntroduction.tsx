@@ -4,6 +4,7 @@ import IdCard from 'lucide-react-native/icons/id-card'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { getAdvisedRole } from '@/lib/chat/safety-advice'
 import { UserSummary } from '../account/UserSummary'
 import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
@@ -16,6 +17,7 @@ export function ChatIntroduction({ chat }: { readonly chat: Enquiry }): JSX.Elem
   const navigation = useNavigation()
   const { subjectType, peer, isOwner, adopterCard, restriction } = chat
   const name = peer.displayName
+  const advisedRole = getAdvisedRole(chat)
   const canAddCard = subjectType === 'listing' && !isOwner && !adopterCard && !restriction
   return (
     <>
@@ -24,9 +26,7 @@ export function ChatIntroduction({ chat }: { readonly chat: Enquiry }): JSX.Elem
           <UserSummary user={peer} />
         </Card>
       )}
-      {(!isOwner || subjectType === 'report') && (
-        <Notice icon={ShieldCheck} message={t(`chat.safety.${subjectType}`)} />
-      )}
+      {advisedRole && <Notice icon={ShieldCheck} message={t(`chat.safety.${advisedRole}`)} />}
       {adopterCard && (
         <Card>
           <Text variant="strong" role="heading" aria-level={2}>

@@ -17,11 +17,6 @@ import { RestrictionNotice } from './RestrictionNotice'
 // A reconnect that succeeds at once needs no notice.
 const RECONNECT_NOTICE_DELAY_MS = 3000
 
-interface ChatViewProps {
-  readonly query: QueryState<Enquiry>
-  readonly suggestedText?: string
-}
-
 function ReconnectingNotice(): JSX.Element | null {
   const { t } = useTranslation()
   const isSocketOpen = useChatActivityStore((activity) => activity.isSocketOpen)
@@ -39,7 +34,7 @@ function ReconnectingNotice(): JSX.Element | null {
   )
 }
 
-export function ChatView({ query, suggestedText }: ChatViewProps): JSX.Element {
+export function ChatView({ query }: { readonly query: QueryState<Enquiry> }): JSX.Element {
   const { t } = useTranslation()
   const chat = getVisibleData(query)
   if (!chat) {
@@ -65,7 +60,7 @@ export function ChatView({ query, suggestedText }: ChatViewProps): JSX.Element {
         restriction ? (
           <RestrictionNotice restriction={restriction} peer={peer} />
         ) : (
-          <Composer chat={chat} suggestedText={suggestedText} />
+          <Composer chat={chat} />
         )
       }
     >

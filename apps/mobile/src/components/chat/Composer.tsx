@@ -4,20 +4,14 @@ import { countCodePoints } from '@pulang/shared/rules/text'
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  Platform,
-  StyleSheet,
-  TextInput,
-  View,
-  type TextInputKeyPressEvent,
-  type TextStyle,
-} from 'react-native'
+import { Platform, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native'
+import { formatFirstMessage } from '@/lib/chat/format'
 import { playHaptic } from '@/lib/haptics'
 import { sendMessage } from '@/services/realtime/message-outbox'
 import { buildChatKey, saveChatDraft, useChatDraftStore, useOutboxStore } from '@/store/chat-store'
 import { useColors } from '@/theme/theme'
-import { radii, spacing, TOUCH_TARGET, typography } from '@/theme/tokens'
-import { useInputStyle } from '../form/use-input-style'
+import { MAX_FONT_SCALE, radii, spacing, TOUCH_TARGET, typography } from '@/theme/tokens'
+import { AUTO_HEIGHT_STYLE, useInputStyle } from '../form/use-input-style'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
@@ -28,21 +22,16 @@ import { SendPhotoButton } from './SendPhotoButton'
 const SEND_BUTTON_SIZE = 44
 // Safari reports the confirming key with `isComposing` unset, but every browser gives this code.
 const INPUT_METHOD_KEY_CODE = 229
-// A native input grows with its text; a browser's needs this property.
-const AUTO_HEIGHT_STYLE = Platform.select({ web: { fieldSizing: 'content' } as TextStyle })
 
-interface ComposerProps {
-  readonly chat: Enquiry
-  /** Offered as the first message. */
-  readonly suggestedText?: string
-}
-
-function getInitialText({ chat, suggestedText = '' }: ComposerProps): string {
+function getInitialText(chat: Enquiry): string {
   const chatKey = buildChatKey(chat)
   const hasWritten =
     chat.id !== null ||
     useOutboxStore.getState().messages.some((message) => message.chatKey === chatKey)
-  return useChatDraftStore.getState().texts[chatKey] ?? (hasWritten ? '' : suggestedText)
+  return (
+    useChatDraftStore.getState().texts[chatKey] ??
+    (hasWritten ? '' : formatFirstMessage(chat.subject))
+  )
 }
 
 /** In a browser Enter sends, unless it confirms an input method's candidate, as for Chinese. */
@@ -51,16 +40,17 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return Platform.OS === 'web' && key === 'Enter' && !shiftKey && keyCode !== INPUT_METHOD_KEY_CODE
 }
 
-export function Composer(props: ComposerProps): JSX.Element {
+export function Composer({ chat }: { readonly chat: Enquiry }): JSX.Element {
   const { t } = useTranslation()
-  const { chat } = props
   const colors = useColors()
-  const [text, setText] = useState(() => getInitialText(props))
+  const [text, setText] = useState(() => getInitialText(chat))
   const [isFocused, setIsFocused] = useState(false)
   const limit = CHAT_LIMITS.maxMessageLength
   const length = countCodePoints(text.trim())
   const error = length > limit ? t('common.validation.tooLong', { limit }) : undefined
   const canSend = length > 0 && !error
+  // Beside two tools, a small phone has too little width for typed text.
+  const showsPhotoButton = chat.id !== null && !(chat.isOwner && length > 0)
   const inputStyle = useInputStyle(error, isFocused)
 
   function changeText(newText: string): void {
@@ -88,7 +78,7 @@ export function Composer(props: ComposerProps): JSX.Element {
         </Text>
       )}
       <Row gap="none" align="flex-end" style={chat.id !== null && styles.withTools}>
-        {chat.id !== null && <SendPhotoButton chat={chat} />}
+        {showsPhotoButton && <SendPhotoButton chat={chat} />}
         {chat.isOwner && (
           <SavedReplyPicker
             chat={chat}
@@ -100,6 +90,7 @@ export function Composer(props: ComposerProps): JSX.Element {
           aria-label={t('chat.composer.label')}
           placeholder={t('chat.composer.label')}
           placeholderTextColor={colors.secondary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={changeText}
           onKeyPress={handleKeyPress}

@@ -5,12 +5,5 @@ import { OpenChatButton } from './OpenChatButton'
 
 export function EnquireButton({ listing }: { readonly listing: PublicListing }): JSX.Element {
   const { t } = useTranslation()
-  return (
-    <OpenChatButton
-      subjectType="listing"
-      id={listing.id}
-      label={t('chat.enquire')}
-      suggestedText={t('chat.suggestedEnquiry', { name: listing.name })}
-    />
-  )
+  return <OpenChatButton subjectType="listing" id={listing.id} label={t('chat.enquire')} />
 }

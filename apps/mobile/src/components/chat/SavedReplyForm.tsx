@@ -1,6 +1,7 @@
 import { savedReplyFieldsSchema, type SavedReply } from '@pulang/shared/contracts/saved-replies'
 import { fillSavedReply } from '@pulang/shared/rules/chat'
-import { useState, type JSX } from 'react'
+import Plus from 'lucide-react-native/icons/plus'
+import { useRef, useState, type JSX } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import {
@@ -12,12 +13,16 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { generateId } from '@/lib/id'
 import { confirmDeletion } from '@/store/overlay-store'
+import { Field } from '../form/Field'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
+import { Chip } from '../ui/Chip'
+import { Row } from '../ui/Layout'
 import { ScrollScreen } from '../ui/Screen'
 import { Section } from '../ui/Section'
 import { Bubble } from './Bubble'
 
+const PLACEHOLDERS = ['name', 'pet'] as const
 const PREVIEW_NAMES = { name: 'Siti', pet: 'Comel' }
 
 interface SavedReplyFormProps {
@@ -30,10 +35,15 @@ interface SavedReplyFormProps {
 export function SavedReplyForm({ title, reply, onDone }: SavedReplyFormProps): JSX.Element {
   const { t } = useTranslation()
   const [id] = useState(() => reply?.id ?? generateId())
-  const { control, handleSubmit, formState } = useZodForm(savedReplyFieldsSchema, {
-    text: reply?.text ?? '',
-  })
-  const previewText = useWatch({ control, name: 'text' }).trim() || t('chat.savedReplies.example')
+  const { control, handleSubmit, formState, setValue, setFocus } = useZodForm(
+    savedReplyFieldsSchema,
+    {
+      text: reply?.text ?? '',
+    },
+  )
+  const typedText = useWatch({ control, name: 'text' })
+  const selection = useRef({ start: typedText.length, end: typedText.length })
+  const previewText = typedText.trim() || t('chat.savedReplies.example')
   const leaveWithoutPrompt = useDiscardGuard(formState.isDirty)
   const createReply = useCreateSavedReply()
   const updateReply = useUpdateSavedReply()
@@ -47,6 +57,14 @@ export function SavedReplyForm({ title, reply, onDone }: SavedReplyFormProps): J
       { onSuccess },
     )
   })
+
+  function insertPlaceholder(name: string): void {
+    const { start, end } = selection.current
+    const prefix = `${typedText.slice(0, start)}{${name}}`
+    selection.current = { start: prefix.length, end: prefix.length }
+    setValue('text', prefix + typedText.slice(end), { shouldDirty: true, shouldValidate: true })
+    setFocus('text')
+  }
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirmDeletion(
@@ -71,9 +89,21 @@ export function SavedReplyForm({ title, reply, onDone }: SavedReplyFormProps): J
         control={control}
         name="text"
         label={t('chat.savedReplies.label')}
-        hint={t('chat.savedReplies.hint')}
         placeholder={t('chat.savedReplies.example')}
+        onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
       />
+      <Field label={t('chat.savedReplies.insert')} hint={t('chat.savedReplies.hint')}>
+        <Row wrap>
+          {PLACEHOLDERS.map((name) => (
+            <Chip
+              key={name}
+              icon={Plus}
+              label={t(`chat.savedReplies.placeholders.${name}`)}
+              onPress={() => insertPlaceholder(name)}
+            />
+          ))}
+        </Row>
+      </Field>
       <Section title={t('chat.savedReplies.preview')}>
         <Bubble isOwn text={fillSavedReply(previewText, PREVIEW_NAMES)} />
       </Section>

@@ -2,7 +2,7 @@ import type { Enquiry } from '@pulang/shared/contracts/conversations'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { pickPhotos, type PhotoSource } from '@/services/photos/photo-picker'
+import { usePhotoPicker } from '@/hooks/use-photo-picker'
 import { sendMessage } from '@/services/realtime/message-outbox'
 import { PhotoSourceSheet } from '../photos/PhotoSourceSheet'
 import { IconButton } from '../ui/IconButton'
@@ -12,13 +12,10 @@ const MAX_PHOTOS_PER_PICK = 5
 export function SendPhotoButton({ chat }: { readonly chat: Enquiry }): JSX.Element {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
-
-  function sendPhotos(source: PhotoSource): void {
-    void pickPhotos(source, {
-      maxCount: MAX_PHOTOS_PER_PICK,
-      onPhoto: (photo) => sendMessage(chat, { photo }),
-    })
-  }
+  const sendPhotos = usePhotoPicker({
+    maxCount: MAX_PHOTOS_PER_PICK,
+    onPhoto: (photo) => sendMessage(chat, { photo }),
+  })
 
   return (
     <>

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsPathOpen } from '@/hooks/use-is-path-open'
+import { queryClient } from '@/services/query-client'
 import { dismissBanner, type Banner } from '@/store/overlay-store'
 import { useColors } from '@/theme/theme'
 import { maxWidths, spacing, springs } from '@/theme/tokens'
@@ -18,7 +20,7 @@ import { Touchable } from '../ui/Touchable'
 const BANNER_DURATION_MS = 6000
 const ENTRY_OFFSET = -120
 
-export function NotificationBanner({ banner }: { readonly banner: Banner }): JSX.Element {
+export function NotificationBanner({ banner }: { readonly banner: Banner }): JSX.Element | null {
   const { t } = useTranslation()
   const borderColor = useColors().hairline
   const top = useSafeAreaInsets().top + spacing.sm
@@ -33,11 +35,20 @@ export function NotificationBanner({ banner }: { readonly banner: Banner }): JSX
     return () => clearTimeout(timer)
   }, [banner])
 
+  // The banner would cover the header of its own subject, so that screen is refreshed instead.
+  const isSubjectOpen = useIsPathOpen(banner.path)
+  useEffect(() => {
+    if (!isSubjectOpen) return
+    dismissBanner()
+    void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false })
+  }, [isSubjectOpen])
+
   function openNotification(): void {
     dismissBanner()
     openPath(banner.path)
   }
 
+  if (isSubjectOpen) return null
   return (
     <Animated.View style={[styles.position, { top }, slideStyle]}>
       <Card flush role="status" style={[styles.card, { borderColor }]}>

@@ -1,6 +1,10 @@
 export const chat = {
   enquire: 'Enquire',
-  suggestedEnquiry: "Hi! I'm interested in adopting {{name}}. Could we arrange to meet?",
+  firstMessage: {
+    listing: "Hi! I'm interested in adopting {{name}}. Could we arrange to meet?",
+    lost: 'Hi, I think I may know where your pet is.',
+    found: 'Hi, I think the animal you found may be mine.',
+  },
   title: 'Chat',
   photo: 'Photo',
   you: 'You',
@@ -53,8 +57,9 @@ export const chat = {
     loadEarlier: 'Load earlier messages',
   },
   safety: {
-    listing: 'Meet the animal in person before you agree to anything or pay.',
-    report: 'Ask for a photo or a detail only the owner would know, and meet in a public place.',
+    adopter: 'Meet the animal in person before you agree to anything or pay.',
+    petOwner: 'Ask for a new photo, meet in a public place, and never pay before you see your pet.',
+    finder: 'Ask for a photo or a detail only the owner would know, and meet in a public place.',
     payment: "Meet the animal first. Until then, don't pay a deposit or transfer any money.",
   },
   menu: {
@@ -84,7 +89,12 @@ export const chat = {
     add: 'New saved reply',
     edit: 'Edit saved reply',
     label: 'Reply',
-    hint: "Write {name} for the person's name and {pet} for the pet's.",
+    insert: 'Insert',
+    placeholders: {
+      name: 'Their name',
+      pet: "Pet's name",
+    },
+    hint: 'Each chat fills in {name} and {pet} for you.',
     preview: 'How it will look',
     example: 'Hi {name}, {pet} is still looking for a home. When would you like to visit?',
     emptyTitle: 'Write it once',
@@ -99,6 +109,7 @@ export const chat = {
     intro:
       'Answer the four things every rescuer asks, once. Only people you enquire with see your card, in their own language.',
     invitation: 'Tell {{name}} about your home. It takes four taps, and goes with every enquiry.',
+    preview: 'What rescuers see',
     fillIn: 'Fill in your card',
     remove: 'Remove my card',
     removeTitle: 'Remove your card?',

@@ -1,7 +1,11 @@
 export const chat = {
   enquire: 'Tanya',
-  suggestedEnquiry:
-    'Hai! Saya berminat untuk mengambil {{name}} sebagai peliharaan. Boleh kita atur masa untuk berjumpa?',
+  firstMessage: {
+    listing:
+      'Hai! Saya berminat untuk mengambil {{name}} sebagai peliharaan. Boleh kita atur masa untuk berjumpa?',
+    lost: 'Hai, saya rasa saya tahu di mana haiwan anda berada.',
+    found: 'Hai, saya rasa haiwan yang anda jumpa itu milik saya.',
+  },
   title: 'Perbualan',
   photo: 'Foto',
   you: 'Anda',
@@ -55,8 +59,10 @@ export const chat = {
     loadEarlier: 'Muatkan mesej terdahulu',
   },
   safety: {
-    listing: 'Jumpa haiwan itu sendiri sebelum anda bersetuju atau membayar.',
-    report: 'Minta foto atau butiran yang hanya pemilik tahu, dan berjumpa di tempat awam.',
+    adopter: 'Jumpa haiwan itu sendiri sebelum anda bersetuju atau membayar.',
+    petOwner:
+      'Minta foto terbaharu, berjumpa di tempat awam, dan jangan bayar sebelum melihat haiwan anda.',
+    finder: 'Minta foto atau butiran yang hanya pemilik tahu, dan berjumpa di tempat awam.',
     payment: 'Jumpa haiwan itu dahulu. Jangan bayar deposit atau pindahkan wang sebelum berjumpa.',
   },
   menu: {
@@ -86,7 +92,12 @@ export const chat = {
     add: 'Balasan baharu',
     edit: 'Sunting balasan',
     label: 'Balasan',
-    hint: 'Tulis {name} untuk nama orang itu dan {pet} untuk nama haiwan.',
+    insert: 'Masukkan',
+    placeholders: {
+      name: 'Nama penerima',
+      pet: 'Nama haiwan',
+    },
+    hint: '{name} dan {pet} diisi secara automatik dalam setiap perbualan.',
     preview: 'Pratonton',
     example: 'Hai {name}, {pet} masih mencari rumah. Bila anda mahu datang melawat?',
     emptyTitle: 'Tulis sekali sahaja',
@@ -103,6 +114,7 @@ export const chat = {
       'Jawab sekali sahaja empat soalan yang selalu ditanya penyelamat. Hanya orang yang anda hubungi akan melihat kad ini, dalam bahasa mereka.',
     invitation:
       'Ceritakan tentang rumah anda kepada {{name}}. Hanya empat ketikan, dan ia disertakan dengan setiap pertanyaan.',
+    preview: 'Paparan kepada penyelamat',
     fillIn: 'Isi kad anda',
     remove: 'Buang kad saya',
     removeTitle: 'Buang kad anda?',

@@ -1,6 +1,10 @@
 export const chat = {
   enquire: '咨询',
-  suggestedEnquiry: '你好！我想领养{{name}}，可以安排见个面吗？',
+  firstMessage: {
+    listing: '你好！我想领养{{name}}，可以安排见个面吗？',
+    lost: '你好，我可能知道你的宠物在哪里。',
+    found: '你好，你发现的动物可能是我的宠物。',
+  },
   title: '聊天',
   photo: '照片',
   you: '你',
@@ -53,8 +57,9 @@ export const chat = {
     loadEarlier: '加载更早的消息',
   },
   safety: {
-    listing: '答应任何事或付款之前，请先亲眼见到动物。',
-    report: '请对方提供照片或只有主人才知道的细节，并约在公共场所见面。',
+    adopter: '答应任何事或付款之前，请先亲眼见到动物。',
+    petOwner: '请对方发一张新照片，约在公共场所见面，见到宠物之前不要付款。',
+    finder: '请对方提供照片或只有主人才知道的细节，并约在公共场所见面。',
     payment: '请先见到动物。见面之前，不要付订金或转账。',
   },
   menu: {
@@ -83,7 +88,12 @@ export const chat = {
     add: '新建常用回复',
     edit: '编辑常用回复',
     label: '回复内容',
-    hint: '用 {name} 代表对方的名字，用 {pet} 代表宠物的名字。',
+    insert: '插入',
+    placeholders: {
+      name: '对方的名字',
+      pet: '宠物的名字',
+    },
+    hint: '{name} 和 {pet} 会在每个对话中自动填入。',
     preview: '效果预览',
     example: '{name}你好，{pet}还在找家。你想什么时候来看看？',
     emptyTitle: '写一次就好',
@@ -97,6 +107,7 @@ export const chat = {
     peerTitle: '关于{{name}}',
     intro: '救助者常问的四个问题，只需回答一次。只有你咨询过的人才能看到，并以对方的语言显示。',
     invitation: '向{{name}}介绍你的家。只需点四下，之后每次咨询都会附上。',
+    preview: '救助者看到的样子',
     fillIn: '填写资料卡',
     remove: '移除我的资料卡',
     removeTitle: '移除资料卡？',

@@ -10,6 +10,12 @@ export function formatSubjectName({ name, status }: SubjectSummary): string {
   return name || t(status === 'unavailable' ? 'chat.removedPet' : 'chat.unnamedPet')
 }
 
+/** The text offered as the first message of an enquiry. */
+export function formatFirstMessage({ name, status }: SubjectSummary): string {
+  const isReport = status === 'lost' || status === 'found'
+  return t(`chat.firstMessage.${isReport ? status : 'listing'}`, { name })
+}
+
 export function formatDayHeading(timestamp: string): string {
   if (isToday(timestamp)) return t('chat.today')
   return isYesterday(timestamp) ? t('chat.yesterday') : formatDate(timestamp)

@@ -7,7 +7,7 @@ declare module '@/lib/navigation' {
     Inbox: { subjectId?: string } | undefined
     Chat: { id: string }
     /** `id` is that of the listing or report. */
-    Enquiry: { subjectType: SubjectReference['subjectType']; id: string; suggestedText?: string }
+    Enquiry: { subjectType: SubjectReference['subjectType']; id: string }
     SavedReplies: undefined
     SavedReplyEditor: { id?: string } | undefined
     AdopterCard: undefined

@@ -6,6 +6,7 @@ import { ConversationGroupCard } from '@/components/chat/ConversationGroupCard'
 import { InboxMenu } from '@/components/chat/InboxMenu'
 import { PinnedSubject } from '@/components/chat/PinnedSubject'
 import { UnsentEnquiryNotice } from '@/components/chat/UnsentEnquiryNotice'
+import { Carousel } from '@/components/ui/Carousel'
 import { ChipGroup } from '@/components/ui/ChipGroup'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
 import { QueryList } from '@/components/ui/QueryList'
@@ -95,16 +96,17 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): JSX.Element {
           onChange={setLayout}
         />
       )}
-      <ChipGroup
-        wrap
-        label={t('chat.inbox.filter')}
-        options={[
-          { value: false, label: t('chat.inbox.all') },
-          { value: true, label: t('chat.inbox.needsReply'), icon: Reply },
-        ]}
-        value={needsReply}
-        onChange={setNeedsReply}
-      />
+      <Carousel>
+        <ChipGroup
+          label={t('chat.inbox.filter')}
+          options={[
+            { value: false, label: t('chat.inbox.all') },
+            { value: true, label: t('chat.inbox.needsReply'), icon: Reply },
+          ]}
+          value={needsReply}
+          onChange={setNeedsReply}
+        />
+      </Carousel>
       {!subjectId && <UnsentEnquiryNotice />}
     </>
   )

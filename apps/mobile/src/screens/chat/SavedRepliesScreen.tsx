@@ -14,6 +14,20 @@ import { Text } from '@/components/ui/Text'
 import { useSavedReplies } from '@/hooks/api/use-saved-replies'
 import type { ScreenProps } from '@/lib/navigation'
 
+function ReplyTemplate({ text }: { readonly text: string }): JSX.Element {
+  // Splitting on a capturing group puts the placeholders at the odd indexes.
+  const parts = text.split(/(\{(?:name|pet)\})/).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} variant="strong" tone="action">
+        {part}
+      </Text>
+    ),
+  )
+  return <Text numberOfLines={4}>{parts}</Text>
+}
+
 export function SavedRepliesScreen({ navigation }: ScreenProps<'SavedReplies'>): JSX.Element {
   const { t } = useTranslation()
   const query = useSavedReplies()
@@ -40,7 +54,7 @@ export function SavedRepliesScreen({ navigation }: ScreenProps<'SavedReplies'>):
         renderItem={({ id, text }) => (
           <PressableCard onPress={() => navigation.navigate('SavedReplyEditor', { id })}>
             <Row gap="md" justify="space-between">
-              <Text numberOfLines={4}>{text}</Text>
+              <ReplyTemplate text={text} />
               <Icon source={Pencil} tone="secondary" />
             </Row>
           </PressableCard>

@@ -13,6 +13,7 @@ export function SavedReplyEditorScreen({
   const query = useSavedReplies()
   const replyId = route.params?.id
   const title = t(replyId ? 'chat.savedReplies.edit' : 'chat.savedReplies.add')
+  if (!replyId) return <SavedReplyForm title={title} onDone={navigation.goBack} />
   return (
     <EditorLoader allowsCached title={title} query={query}>
       {(replies) => (
