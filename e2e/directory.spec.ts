@@ -1,29 +1,19 @@
 import { createPlace } from '@pulang/backend/test/builders/places'
 import { KUALA_LUMPUR, PETALING_JAYA } from '@pulang/backend/test/builders/points'
+import { moveNorth } from '@pulang/backend/test/builders/reports'
 import type { TestUser } from '@pulang/backend/test/test-server'
-import { getButton, getVisibleText } from './support/actions'
+import { getButton, getVisibleText, setDevicePoint } from './support/actions'
 import { expect, test as appTest } from './support/fixtures'
-
-const KILOMETRES_PER_DEGREE = 111.2
 
 const test = appTest.extend<{ admin: TestUser }>({
   admin: async ({ server }, use) =>
     use(await server.createUser({ role: 'admin', displayName: 'Hafiz' })),
 })
 
-test('check 10: a vet 2 km away appears with its distance', async ({
-  page,
-  context,
-  admin,
-  openApp,
-}) => {
-  await createPlace(admin, {
-    name: 'Klinik Mesra',
-    lat: PETALING_JAYA.lat + 2 / KILOMETRES_PER_DEGREE,
-  })
+test('check 10: a vet 2 km away appears with its distance', async ({ page, admin, openApp }) => {
+  await createPlace(admin, { name: 'Klinik Mesra', ...moveNorth(PETALING_JAYA, 2) })
   await createPlace(admin, { name: 'Kedai Comel', type: 'store' })
-  await context.grantPermissions(['geolocation'])
-  await context.setGeolocation({ latitude: PETALING_JAYA.lat, longitude: PETALING_JAYA.lng })
+  await setDevicePoint(page, PETALING_JAYA)
   await openApp('/', { preferences: null })
   await getButton(page, 'Use my location').click()
   await page.getByRole('tab', { name: 'Directory' }).click()

@@ -1,6 +1,6 @@
 import type { Place, PlacePinsQuery } from '@pulang/shared/contracts/places'
 import { computeDistanceKm, type Point } from '@pulang/shared/geo/distance'
-import { useMemo, useState, type JSX, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { usePlace, usePlacePins } from '@/hooks/api/use-places'
@@ -8,7 +8,7 @@ import { spacing } from '@/theme/tokens'
 import { MapCards } from '../map/MapCards'
 import { PinMap } from '../map/PinMap'
 import { Badge } from '../ui/Badge'
-import { PLACE_APPEARANCES } from './place-appearance'
+import { toPlacePin } from './place-appearance'
 import { PlaceCard } from './PlaceCard'
 
 const FRAMED_RADIUS_KM = 5
@@ -30,11 +30,7 @@ export function PlaceMap({ query, nearestPlaces, fallback }: PlaceMapProps): Rea
   const { t } = useTranslation()
   const { data: placePins, isError } = usePlacePins(query)
   const [tappedIds, setTappedIds] = useState<string[]>([])
-  const pins = useMemo(
-    () =>
-      (placePins ?? []).map((pin) => ({ ...pin, ...PLACE_APPEARANCES[pin.type], label: pin.name })),
-    [placePins],
-  )
+  const pins = useMemo(() => placePins?.map(toPlacePin) ?? [], [placePins])
   if (isError) return fallback
 
   const selectedIds = tappedIds.filter((id) => pins.some((pin) => pin.id === id))

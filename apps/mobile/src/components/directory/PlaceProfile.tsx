@@ -7,18 +7,21 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatLocality } from '@/lib/format'
 import { callPhoneNumber, openDirections, openOsmElement } from '@/services/place-links'
+import { radii } from '@/theme/tokens'
 import { PinMap } from '../map/PinMap'
 import { Badge } from '../ui/Badge'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
+import { DetailLayout } from '../ui/DetailLayout'
 import { Column, Row } from '../ui/Layout'
 import { ListGroup } from '../ui/ListGroup'
 import { ListRow } from '../ui/ListRow'
 import { Notice } from '../ui/Notice'
 import { Section } from '../ui/Section'
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton'
 import { Text } from '../ui/Text'
 import { OsmCredit } from './OsmCredit'
-import { formatService, PLACE_APPEARANCES } from './place-appearance'
+import { formatService, toPlacePin } from './place-appearance'
 import { PlaceSummary } from './PlaceSummary'
 import { WeeklyHours } from './WeeklyHours'
 
@@ -47,9 +50,8 @@ function OpeningHours({ place: { schedule, hours } }: PlaceProps): JSX.Element {
   )
 }
 
-export function PlaceProfile({ place }: PlaceProps): JSX.Element {
+function PlaceOverview({ place }: PlaceProps): JSX.Element {
   const { t } = useTranslation()
-  const pin = { ...place, ...PLACE_APPEARANCES[place.type], label: place.name }
   return (
     <>
       <Card>
@@ -90,10 +92,18 @@ export function PlaceProfile({ place }: PlaceProps): JSX.Element {
           </Card>
         </Section>
       )}
+    </>
+  )
+}
+
+export function PlaceProfile({ place }: PlaceProps): JSX.Element {
+  const { t } = useTranslation()
+  return (
+    <DetailLayout leading={<PlaceOverview place={place} />}>
+      <PinMap center={place} radiusKm={FRAMED_RADIUS_KM} pins={[toPlacePin(place)]} />
       <Section title={t('directory.hours.title')}>
         <OpeningHours place={place} />
       </Section>
-      <PinMap center={place} radiusKm={FRAMED_RADIUS_KM} pins={[pin]} />
       {place.sourceRef.startsWith(OSM_SOURCE_PREFIX) && (
         <Column gap="none">
           <Button
@@ -105,6 +115,26 @@ export function PlaceProfile({ place }: PlaceProps): JSX.Element {
           <OsmCredit />
         </Column>
       )}
-    </>
+    </DetailLayout>
+  )
+}
+
+export function PlaceProfileSkeleton(): JSX.Element {
+  const card = <Skeleton height={130} borderRadius={radii.card} />
+  return (
+    <SkeletonGroup>
+      <DetailLayout
+        leading={
+          <>
+            {card}
+            {card}
+          </>
+        }
+      >
+        <Skeleton height={220} borderRadius={radii.card} />
+        <Skeleton width="45%" height={22} />
+        {card}
+      </DetailLayout>
+    </SkeletonGroup>
   )
 }

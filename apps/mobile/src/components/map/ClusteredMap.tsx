@@ -3,7 +3,6 @@ import { circle } from '@turf/circle'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import { useMemo, useState, type JSX } from 'react'
-import { useErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { MapCamera, MapGateway, MapMarker } from '@/gateways/map'
@@ -28,13 +27,13 @@ export interface MapContent {
 interface ClusteredMapProps extends MapContent {
   readonly gateway: MapGateway
   readonly size: MapSize
+  readonly onLoadError: () => void
 }
 
 export function ClusteredMap(props: ClusteredMapProps): JSX.Element {
   const { gateway, size, center, radiusKm, showsRadius, pins, selectedIds, onSelect } = props
   const { lat, lng } = center
   const { t } = useTranslation()
-  const { showBoundary } = useErrorBoundary()
   const index = useMemo(() => buildPinIndex(pins), [pins])
   const area = useMemo(() => circle([lng, lat], radiusKm), [lat, lng, radiusKm])
 
@@ -85,7 +84,7 @@ export function ClusteredMap(props: ClusteredMapProps): JSX.Element {
         area={showsRadius ? area : undefined}
         onCameraChange={setCamera}
         onPress={handlePress}
-        onLoadError={() => showBoundary(new Error('The base map failed to load'))}
+        onLoadError={props.onLoadError}
       />
       <View style={styles.controls}>
         <IconButton

@@ -9,10 +9,10 @@ import { Button, type ButtonProps } from '../ui/Button'
 import { Row } from '../ui/Layout'
 
 // Leaves the map's logo and attribution uncovered.
-const BOTTOM_OFFSET = spacing.xxl
+const MAP_BOTTOM_OFFSET = spacing.xxl
 
-/** The height at the bottom of the screen that the controls cover. */
-export const FLOATING_CONTROLS_INSET = BOTTOM_OFFSET + TOUCH_TARGET + spacing.sm
+/** The height at the bottom of a map that the controls cover. */
+export const FLOATING_CONTROLS_INSET = MAP_BOTTOM_OFFSET + TOUCH_TARGET + spacing.sm
 
 interface FloatingControlsProps {
   readonly isMapAvailable: boolean
@@ -31,14 +31,17 @@ export function FloatingControls({
   const { t } = useTranslation()
   const backgroundColor = useColors().card
   return (
-    <Row justify="center" style={styles.controls}>
+    <Row
+      justify="center"
+      style={[styles.controls, { bottom: showsMap ? MAP_BOTTOM_OFFSET : spacing.md }]}
+    >
       {isMapAvailable && (
         <Button
-          variant="outline"
+          variant={action ? 'outline' : 'filled'}
           icon={showsMap ? List : MapIcon}
           label={t(showsMap ? 'common.list' : 'common.map')}
           onPress={onToggleMap}
-          style={[styles.button, { backgroundColor }]}
+          style={[styles.button, action && { backgroundColor }]}
         />
       )}
       {action && <Button {...action} style={styles.button} />}
@@ -56,10 +59,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.sm,
     right: spacing.sm,
-    bottom: BOTTOM_OFFSET,
     flexWrap: 'wrap',
     pointerEvents: 'box-none',
   },
   button: { borderRadius: radii.round, boxShadow: CARD_SHADOW },
-  spacer: { height: FLOATING_CONTROLS_INSET - spacing.xl },
+  spacer: { height: TOUCH_TARGET + spacing.sm },
 })

@@ -1,4 +1,5 @@
-import { lazy, Suspense, useState, type PropsWithChildren, type ReactNode } from 'react'
+import { onlineManager } from '@tanstack/react-query'
+import { lazy, Suspense, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import {
   StyleSheet,
@@ -29,6 +30,8 @@ export function PinMap({ fallback = null, fill, children, ...content }: PinMapPr
   const backgroundColor = useColors().skeleton
   const isOnline = useIsOnline()
   const [size, setSize] = useState<MapSize>()
+  const [hasLoadError, setHasLoadError] = useState(false)
+  useEffect(() => onlineManager.subscribe(() => setHasLoadError(false)), [])
   const frameStyle: StyleProp<ViewStyle> = [fill ? styles.fill : styles.block, { backgroundColor }]
 
   function measureFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -36,11 +39,21 @@ export function PinMap({ fallback = null, fill, children, ...content }: PinMapPr
     if (layout.width > 0) setSize(layout)
   }
 
-  if (!gateway) return fallback
+  if (!gateway || hasLoadError) return fallback
   return (
+    // Catches a failed download of the map's code.
     <ErrorBoundary fallback={fallback} resetKeys={[isOnline]}>
       <View testID="map" onLayout={measureFrame} style={frameStyle}>
-        <Suspense>{size && <ClusteredMap gateway={gateway} size={size} {...content} />}</Suspense>
+        <Suspense>
+          {size && (
+            <ClusteredMap
+              gateway={gateway}
+              size={size}
+              onLoadError={() => setHasLoadError(true)}
+              {...content}
+            />
+          )}
+        </Suspense>
         {children}
       </View>
     </ErrorBoundary>

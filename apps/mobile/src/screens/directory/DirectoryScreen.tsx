@@ -8,6 +8,7 @@ import { LocationChip } from '@/components/location/LocationChip'
 import { FloatingControls, FloatingControlsSpacer } from '@/components/map/FloatingControls'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
 import { Row } from '@/components/ui/Layout'
+import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
 import { Text } from '@/components/ui/Text'
@@ -46,12 +47,15 @@ export function DirectoryScreen(): JSX.Element {
         message: t('directory.emptyBody'),
       }
   const listHeader = (
-    <Row>
-      <Text variant="small" tone="secondary">
-        {t('directory.nearestTo')}
-      </Text>
-      <LocationChip />
-    </Row>
+    <>
+      {showsMap && <Notice tone="warning" message={t('reports.map.loadFailed')} />}
+      <Row wrap>
+        <Text variant="small" tone="secondary">
+          {t('directory.nearestTo')}
+        </Text>
+        <LocationChip />
+      </Row>
+    </>
   )
   const list = (
     <PlaceList

@@ -3,11 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PlaceActions } from '@/components/directory/PlaceActions'
-import { PlaceProfile } from '@/components/directory/PlaceProfile'
+import { PlaceProfile, PlaceProfileSkeleton } from '@/components/directory/PlaceProfile'
 import { IconButton } from '@/components/ui/IconButton'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
-import { RowsSkeleton } from '@/components/ui/Skeleton'
 import { usePlace } from '@/hooks/api/use-places'
 import type { ScreenProps } from '@/lib/navigation'
 import { useCurrentUser } from '@/store/session-store'
@@ -28,11 +27,12 @@ export function PlaceDetailScreen({ route, navigation }: ScreenProps<'PlaceDetai
 
   return (
     <ScrollScreen
+      width="wide"
       title={t(place ? `directory.types.${place.type}` : 'common.tabs.directory')}
       actions={place && isAdmin && editButton}
       footer={place && <PlaceActions place={place} />}
     >
-      <QueryView query={query} skeleton={<RowsSkeleton />}>
+      <QueryView query={query} skeleton={<PlaceProfileSkeleton />}>
         {(data) => <PlaceProfile place={data} />}
       </QueryView>
     </ScrollScreen>
