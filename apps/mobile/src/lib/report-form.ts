@@ -4,6 +4,7 @@ import type { Showcase } from '@pulang/shared/contracts/showcases'
 import { newSightingSchema } from '@pulang/shared/contracts/sightings'
 import { isFutureTime, REPORT_LIMITS, type ReportKind } from '@pulang/shared/rules/reports'
 import { truncateText } from '@pulang/shared/rules/text'
+import { t } from 'i18next'
 import { z } from 'zod'
 import type { DraftPhoto } from './draft-photo'
 
@@ -30,13 +31,24 @@ export const reportFormSchema = reportFieldsSchema
 export type ReportFormValues = z.input<typeof reportFormSchema>
 export type ValidReportForm = z.output<typeof reportFormSchema>
 
-export const sightingFormSchema = newSightingSchema.pick({ placeLabel: true, note: true }).extend({
-  photos: photosSchema,
-  point: createRequiredSchema(pointSchema),
-  seenAt: seenTimeSchema,
-})
-
+export const sightingFormSchema = newSightingSchema
+  .pick({ placeLabel: true, note: true })
+  .extend({
+    photos: photosSchema,
+    point: pointSchema.nullable(),
+    seenAt: seenTimeSchema,
+  })
+  // Without a signal there is no map, so a witness without GPS can only name the place.
+  .refine(({ point, placeLabel }) => point !== null || placeLabel !== '', {
+    path: ['placeLabel'],
+    error: () => t('reports.sightings.placeError'),
+  })
+export type SightingFormValues = z.input<typeof sightingFormSchema>
 export type ValidSightingForm = z.output<typeof sightingFormSchema>
+
+export function buildNewSightingValues(): SightingFormValues {
+  return { point: null, placeLabel: '', seenAt: new Date().toISOString(), note: '', photos: [] }
+}
 
 export function buildNewReportValues(kind: ReportKind, pet?: Showcase): ReportFormValues {
   const description = [pet?.breed, pet?.story].filter(Boolean).join('\n')

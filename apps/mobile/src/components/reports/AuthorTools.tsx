@@ -5,9 +5,11 @@ import { subDays } from 'date-fns/subDays'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Eye from 'lucide-react-native/icons/eye'
 import ListChecks from 'lucide-react-native/icons/list-checks'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { extendReport } from '@/hooks/api/report-writes'
+import { useConversations } from '@/hooks/api/use-conversations'
 import { useSightings } from '@/hooks/api/use-sightings'
 import { formatDate, formatTimeAgo, joinFacts } from '@/lib/format'
 import { ListGroup } from '../ui/ListGroup'
@@ -38,6 +40,25 @@ function SightingsRow({ reportId }: { readonly reportId: string }): JSX.Element 
   )
 }
 
+function MessagesRow({ reportId }: { readonly reportId: string }): JSX.Element {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { data: conversations } = useConversations({ subjectId: reportId, needsReply: false })
+  const [latest] = conversations ?? []
+  const summary = latest
+    ? joinFacts([latest.peer.displayName, formatTimeAgo(latest.lastMessageAt)])
+    : t('reports.detail.noneYet')
+  return (
+    <ListRow
+      icon={MessageCircle}
+      iconTone={latest ? 'success' : 'action'}
+      title={t('chat.message.list')}
+      subtitle={conversations && summary}
+      onPress={() => navigation.navigate('Inbox', { subjectId: reportId })}
+    />
+  )
+}
+
 /** What the author of an open report uses to search. */
 export function AuthorTools({ report }: { readonly report: OwnReport }): JSX.Element {
   const { t } = useTranslation()
@@ -59,6 +80,7 @@ export function AuthorTools({ report }: { readonly report: OwnReport }): JSX.Ele
       <ListGroup>
         <MatchesRow reportId={id} />
         <SightingsRow reportId={id} />
+        <MessagesRow reportId={id} />
         <PosterRow reportId={id} />
         <ListRow
           icon={ListChecks}

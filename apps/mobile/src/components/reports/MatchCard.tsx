@@ -12,7 +12,7 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { joinFacts } from '@/lib/format'
-import { radii } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 import { PhotoImage } from '../photos/PhotoImage'
 import { Badge } from '../ui/Badge'
 import { PressableCard } from '../ui/Card'
@@ -36,37 +36,37 @@ export function MatchCard({ match }: { readonly match: ReportMatch }): JSX.Eleme
   const screenName = type === 'listing' ? 'PetDetail' : 'ReportDetail'
 
   return (
-    <PressableCard onPress={() => navigation.dispatch(StackActions.push(screenName, { id }))}>
-      <Row gap="md">
-        <PhotoImage photo={match.cover} style={styles.photo} />
-        <Column gap="xs" fill>
-          <Row wrap gap="xs">
-            {type === 'listing' ? (
-              <Badge tone="action" icon={PawPrint} label={t('reports.matches.listing')} />
-            ) : (
-              <ReportBadge kind={type} status="open" />
-            )}
-            {match.isStrong && (
-              <Badge tone="success" icon={BadgeCheck} label={t('reports.matches.strong')} />
-            )}
-          </Row>
-          <Text variant="strong">{joinFacts([match.name, match.placeLabel])}</Text>
-        </Column>
+    <PressableCard flush onPress={() => navigation.dispatch(StackActions.push(screenName, { id }))}>
+      <PhotoImage photo={match.cover} style={styles.photo} />
+      <Row wrap gap="xs" style={styles.photoBadges}>
+        {type === 'listing' ? (
+          <Badge tone="action" icon={PawPrint} label={t('reports.matches.listing')} />
+        ) : (
+          <ReportBadge kind={type} status="open" />
+        )}
+        {match.isStrong && (
+          <Badge tone="success" icon={BadgeCheck} label={t('reports.matches.strong')} />
+        )}
       </Row>
-      <Row wrap gap="xs">
-        {match.reasons.map(({ code, text }) => (
-          <Badge
-            key={code}
-            icon={REASON_ICONS[code]}
-            tone={code === 'microchip' ? 'success' : 'neutral'}
-            label={text}
-          />
-        ))}
-      </Row>
+      <Column gap="sm" style={styles.details}>
+        <Text variant="strong">{joinFacts([match.name, match.placeLabel])}</Text>
+        <Row wrap gap="xs">
+          {match.reasons.map(({ code, text }) => (
+            <Badge
+              key={code}
+              icon={REASON_ICONS[code]}
+              tone={code === 'microchip' ? 'success' : 'neutral'}
+              label={text}
+            />
+          ))}
+        </Row>
+      </Column>
     </PressableCard>
   )
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 120, height: 104, borderRadius: radii.control },
+  photo: { aspectRatio: 4 / 3 },
+  photoBadges: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
+  details: { padding: spacing.md },
 })

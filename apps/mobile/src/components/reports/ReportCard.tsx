@@ -49,7 +49,7 @@ export const ReportCard = memo(function ReportCard({
         <Text variant="strong" numberOfLines={2}>
           {formatReportName(report)}
         </Text>
-        <Text variant={detailVariant} tone="secondary" numberOfLines={2}>
+        <Text variant={detailVariant} numberOfLines={2}>
           {joinFacts([distance, report.placeLabel])}
         </Text>
         <Text variant={detailVariant} tone="secondary">
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   gridPhoto: { aspectRatio: 4 / 3 },
   rowPhoto: { width: 112 },
   photoBadge: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
-  details: { gap: 2, padding: spacing.md },
+  details: { gap: spacing.xs, padding: spacing.md },
 })

@@ -1,9 +1,6 @@
 import type { OwnReport, PublicReport } from '@pulang/shared/contracts/reports'
 import { isPublicReportStatus } from '@pulang/shared/rules/reports'
-import { useNavigation } from '@react-navigation/native'
-import Eye from 'lucide-react-native/icons/eye'
 import HouseHeart from 'lucide-react-native/icons/house-heart'
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { JSX, PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { endReport } from '@/hooks/api/report-writes'
@@ -13,21 +10,21 @@ import { formatReportHeadline, formatReportName, formatSeenAgo } from '@/lib/rep
 import { OpenChatButton } from '../chat/OpenChatButton'
 import { PhotoCarousel } from '../photos/PhotoCarousel'
 import { PendingWrites } from '../sync/PendingWrites'
-import { FlagButton } from '../trust/FlagButton'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
+import { DetailLayout } from '../ui/DetailLayout'
 import { Column } from '../ui/Layout'
-import { ListGroup } from '../ui/ListGroup'
-import { Notice } from '../ui/Notice'
 import { ScrollScreen } from '../ui/Screen'
 import { ShareButton } from '../ui/ShareButton'
 import { Text } from '../ui/Text'
+import { AddSightingButton } from './AddSightingButton'
 import { AuthorTools } from './AuthorTools'
-import { PosterRow } from './PosterRow'
+import { PendingSightings } from './PendingSightings'
 import { ReportBadge } from './ReportBadge'
 import { ReportMenu } from './ReportMenu'
 import { ReportOutcome } from './ReportOutcome'
 import { ReportProfile } from './ReportProfile'
+import { VisitorTools } from './VisitorTools'
 
 interface ReportProps {
   readonly report: PublicReport | OwnReport
@@ -35,7 +32,6 @@ interface ReportProps {
 
 function MainActions({ report }: ReportProps): JSX.Element {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const { id, kind } = report
   if ('version' in report) {
     return (
@@ -48,27 +44,14 @@ function MainActions({ report }: ReportProps): JSX.Element {
   }
   return (
     <ButtonRow>
-      {report.custody !== 'with_finder' && (
-        <Button
-          variant="tonal"
-          icon={Eye}
-          label={t('reports.sightings.report')}
-          onPress={() => navigation.navigate('SightingEditor', { id })}
-        />
-      )}
-      <OpenChatButton
-        subjectType="report"
-        id={id}
-        label={t(`reports.chat.${kind}`)}
-        suggestedText={t(`reports.chat.${kind}Text`)}
-      />
+      {report.custody !== 'with_finder' && <AddSightingButton reportId={id} />}
+      <OpenChatButton subjectType="report" id={id} label={t(`reports.chat.${kind}`)} />
     </ButtonRow>
   )
 }
 
 /** The loaded Report Detail screen. Children are drawn above the report. */
 export function ReportDetail({ report, children }: PropsWithChildren<ReportProps>): JSX.Element {
-  const { t } = useTranslation()
   const status = useReportStatus(report)
   const isOpen = status === 'open'
   // Only the author's response has a version.
@@ -85,32 +68,29 @@ export function ReportDetail({ report, children }: PropsWithChildren<ReportProps
     <ScrollScreen
       // A new status starts again at the top, where its outcome is shown.
       key={status}
+      width="wide"
       title={formatReportHeadline(report)}
       actions={actions}
       footer={isOpen && <MainActions report={report} />}
     >
       {children}
       <PendingWrites kind="report" recordId={report.id} />
+      <PendingSightings reportId={report.id} />
       {!isOpen && <ReportOutcome status={status} isAuthor={isAuthor} />}
-      {status !== 'hidden' && <PhotoCarousel photos={report.photos} />}
-      <Column gap="xs">
-        <ReportBadge kind={report.kind} status={status} />
-        <Text variant="display" role="heading" aria-level={2}>
-          {formatReportName(report)}
-        </Text>
-        <Text tone="secondary">{joinFacts([report.placeLabel, formatSeenAgo(report)])}</Text>
-      </Column>
-      {isOpen && isAuthor && <AuthorTools report={report} />}
-      <ReportProfile report={report} isAuthor={isAuthor} />
-      {isOpen && !isAuthor && (
-        <>
-          <ListGroup>
-            <PosterRow reportId={report.id} />
-          </ListGroup>
-          <Notice icon={ShieldCheck} message={t(`reports.detail.safety.${report.kind}`)} />
-        </>
-      )}
-      {!isAuthor && <FlagButton targetType="report" targetId={report.id} />}
+      <DetailLayout
+        leading={<PhotoCarousel photos={status === 'hidden' ? [] : report.photos} />}
+        aside={!isAuthor && <VisitorTools report={report} />}
+      >
+        <Column gap="xs">
+          <ReportBadge kind={report.kind} status={status} />
+          <Text variant="display" role="heading" aria-level={2}>
+            {formatReportName(report)}
+          </Text>
+          <Text tone="secondary">{joinFacts([report.placeLabel, formatSeenAgo(report)])}</Text>
+        </Column>
+        {isOpen && isAuthor && <AuthorTools report={report} />}
+        <ReportProfile report={report} isAuthor={isAuthor} />
+      </DetailLayout>
     </ScrollScreen>
   )
 }

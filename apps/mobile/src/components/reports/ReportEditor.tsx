@@ -1,5 +1,6 @@
+import { REPORT_KINDS } from '@pulang/shared/rules/reports'
 import { useRef, type JSX } from 'react'
-import type { FieldErrors } from 'react-hook-form'
+import { useController, type FieldErrors } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View, type ScrollView } from 'react-native'
 import { useReportEditor, type ReportEditorSource } from '@/hooks/use-report-editor'
@@ -8,15 +9,19 @@ import { RestoredDraftNotice } from '../sync/RestoredDraftNotice'
 import { Button } from '../ui/Button'
 import { ScrollScreen } from '../ui/Screen'
 import { Section } from '../ui/Section'
+import { SegmentedControl } from '../ui/SegmentedControl'
+import { KIND_ICONS } from './report-options'
 import { AnimalFields, DetailFields, PlaceFields } from './ReportFields'
 
 export function ReportEditor(source: ReportEditorSource): JSX.Element {
   const { t } = useTranslation()
   const { draft, devicePoint, isSending, submitReport } = useReportEditor(source)
   const scrollRef = useRef<ScrollView>(null)
-  const placeOffset = useRef(0)
-  const { kind, report } = source
-  const fieldsProps = { control: draft.form.control, kind }
+  const placeSectionRef = useRef<View>(null)
+  const { report, showcaseId } = source
+  const { control } = draft.form
+  const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field
+  const fieldsProps = { control, kind }
 
   // An invalid text field takes the focus, which scrolls to it; the other controls cannot.
   function revealError({
@@ -26,7 +31,9 @@ export function ReportEditor(source: ReportEditorSource): JSX.Element {
     lastSeenAt,
   }: FieldErrors<ReportFormValues>): void {
     if (photos ?? species) scrollRef.current?.scrollTo({ y: 0 })
-    else if (point ?? lastSeenAt) scrollRef.current?.scrollTo({ y: placeOffset.current })
+    else if (point ?? lastSeenAt) {
+      placeSectionRef.current?.measure((_x, y) => scrollRef.current?.scrollTo({ y }))
+    }
   }
 
   return (
@@ -42,8 +49,20 @@ export function ReportEditor(source: ReportEditorSource): JSX.Element {
       }
     >
       <RestoredDraftNotice draft={draft} />
+      {!report && !showcaseId && (
+        <SegmentedControl
+          label={t('reports.filters.kind')}
+          options={REPORT_KINDS.map((value) => ({
+            value,
+            label: t(`reports.badge.${value}`),
+            icon: KIND_ICONS[value],
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
       <AnimalFields {...fieldsProps} />
-      <View onLayout={({ nativeEvent }) => (placeOffset.current = nativeEvent.layout.y)}>
+      <View ref={placeSectionRef} collapsable={false}>
         <Section title={t('reports.editor.placeSection')}>
           <PlaceFields {...fieldsProps} devicePoint={devicePoint} />
         </Section>

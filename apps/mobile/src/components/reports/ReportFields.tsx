@@ -36,7 +36,6 @@ export function AnimalFields({ control, kind }: FieldsProps): JSX.Element {
       />
       <SpeciesField
         error={species.fieldState.error && t('reports.editor.speciesError')}
-
         value={species.field.value}
         onChange={species.field.onChange}
       />

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { useNearbyReports } from '@/hooks/api/use-reports'
 import { formatDistance } from '@/lib/format'
 import { PetGridSkeleton } from '../listings/PetGrid'
+import { FloatingControlsSpacer } from '../map/FloatingControls'
 import { QueryList } from '../ui/QueryList'
 import { useColumnCount } from '../ui/screen-layout'
+import { AlertsPrompt } from './AlertsPrompt'
 import { ReportCard } from './ReportCard'
 import type { ReportFilters } from './ReportFilterBar'
 
@@ -14,14 +16,15 @@ const MIN_COLUMN_WIDTH = 220
 interface ReportListProps {
   readonly filters: ReportFilters
   readonly header: ReactNode
-  readonly footer: ReactNode
   readonly onChangeFilters: (filters: ReportFilters) => void
 }
 
-export function ReportList({ filters, onChangeFilters, ...slots }: ReportListProps): JSX.Element {
+export function ReportList({ filters, header, onChangeFilters }: ReportListProps): JSX.Element {
   const { t } = useTranslation()
   const query = useNearbyReports(filters)
   const columnCount = useColumnCount(MIN_COLUMN_WIDTH, 2)
+  // An empty or failed list explains itself first, clear of the floating controls.
+  const showsCards = query.isLoading || Boolean(query.data?.length)
   const canWiden = filters.radiusKm < MAX_RADIUS_KM || Boolean(filters.kind ?? filters.species)
   const widenAction = {
     label: t('reports.list.widen', { radius: formatDistance(MAX_RADIUS_KM) }),
@@ -42,7 +45,18 @@ export function ReportList({ filters, onChangeFilters, ...slots }: ReportListPro
         message: t('reports.list.emptyBody'),
         action: canWiden ? widenAction : undefined,
       }}
-      {...slots}
+      header={
+        <>
+          {header}
+          {showsCards && <AlertsPrompt />}
+        </>
+      }
+      footer={
+        <>
+          {!showsCards && <AlertsPrompt />}
+          <FloatingControlsSpacer />
+        </>
+      }
     />
   )
 }

@@ -1,4 +1,5 @@
 import type { OwnReport } from '@pulang/shared/contracts/reports'
+import { REPORT_LIMITS } from '@pulang/shared/rules/reports'
 import { useNavigation } from '@react-navigation/native'
 import Archive from 'lucide-react-native/icons/archive'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
@@ -21,7 +22,7 @@ export function ReportMenu({ report }: { readonly report: OwnReport }): JSX.Elem
     },
     {
       icon: CalendarClock,
-      label: t(`reports.extend.${report.kind}`),
+      label: t('reports.extend.action', { days: REPORT_LIMITS.openDays }),
       onPress: () => extendReport(report),
     },
     {

@@ -8,7 +8,6 @@ import VenusAndMars from 'lucide-react-native/icons/venus-and-mars'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatDateTime, formatLocality, joinFacts } from '@/lib/format'
-import { UserSummary } from '../account/UserSummary'
 import { SPECIES_ICONS } from '../listings/pet-options'
 import { PinMap } from '../map/PinMap'
 import { Card } from '../ui/Card'
@@ -29,7 +28,7 @@ interface ReportProfileProps {
 function ReportFacts({ report }: Pick<ReportProfileProps, 'report'>): JSX.Element {
   const { t } = useTranslation()
   const { species, custody, microchip } = report
-  const colours = report.colours.map((colour) => t(`pets.colours.${colour}`)).join(', ')
+  const colours = joinFacts(report.colours.map((colour) => t(`pets.colours.${colour}`)))
   return (
     <Card>
       <Row wrap gap="md">
@@ -67,7 +66,7 @@ function ReportFacts({ report }: Pick<ReportProfileProps, 'report'>): JSX.Elemen
   )
 }
 
-/** The facts, description, map and author of a report. */
+/** The facts, description and map of a report. */
 export function ReportProfile({ report, isAuthor }: ReportProfileProps): JSX.Element {
   const { t } = useTranslation()
   const { placeLabel, city } = report
@@ -82,13 +81,6 @@ export function ReportProfile({ report, isAuthor }: ReportProfileProps): JSX.Ele
           {t(isAuthor ? 'reports.editor.pinHint' : 'reports.detail.approximate')}
         </Text>
       </Section>
-      {!isAuthor && (
-        <Section title={t('reports.detail.author')}>
-          <Card>
-            <UserSummary user={report.author} />
-          </Card>
-        </Section>
-      )}
     </>
   )
 }

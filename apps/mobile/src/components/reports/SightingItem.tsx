@@ -5,14 +5,14 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDeleteSighting } from '@/hooks/api/use-sightings'
-import { formatDateTime, formatTimeAgo, joinFacts } from '@/lib/format'
+import { formatDateTime, formatTimeAgo } from '@/lib/format'
 import { openDirections } from '@/services/place-links'
 import { confirmDeletion } from '@/store/overlay-store'
 import { useColors } from '@/theme/theme'
 import { radii, spacing } from '@/theme/tokens'
 import { PhotoImage } from '../photos/PhotoImage'
-import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
+import { Chip } from '../ui/Chip'
 import { IconButton } from '../ui/IconButton'
 import { Column, Row } from '../ui/Layout'
 import { Text } from '../ui/Text'
@@ -70,17 +70,21 @@ export function SightingItem({ reportId, sighting, isSelected }: SightingItemPro
             style={styles.photo}
           />
         )}
-        <Text variant="small" tone="secondary">
-          {joinFacts([witnessName ?? t('reports.sightings.anonymous'), formatDateTime(seenAt)])}
-        </Text>
-        {lat !== null && lng !== null && (
-          <Button
-            variant="tonal"
-            icon={Navigation}
-            label={t('reports.sightings.directions')}
-            onPress={() => openDirections({ name: placeLabel, lat, lng })}
-          />
-        )}
+        <Row wrap justify="space-between" style={styles.footer}>
+          <Column gap="none" style={styles.witness}>
+            <Text variant="small">{witnessName ?? t('reports.sightings.anonymous')}</Text>
+            <Text variant="caption" tone="secondary">
+              {formatDateTime(seenAt)}
+            </Text>
+          </Column>
+          {lat !== null && lng !== null && (
+            <Chip
+              icon={Navigation}
+              label={t('directory.directions')}
+              onPress={() => openDirections({ name: placeLabel, lat, lng })}
+            />
+          )}
+        </Row>
       </Card>
     </Row>
   )
@@ -93,5 +97,7 @@ const styles = StyleSheet.create({
   dot: { width: 12, height: 12, marginTop: 22, borderRadius: radii.round },
   card: { flex: 1, gap: spacing.sm, borderWidth: 2 },
   remove: { marginTop: -spacing.sm, marginRight: -spacing.md },
+  footer: { rowGap: spacing.xs },
+  witness: { flexShrink: 1 },
   photo: { aspectRatio: 4 / 3, borderRadius: radii.control },
 })

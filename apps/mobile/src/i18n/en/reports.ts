@@ -7,6 +7,7 @@ export const reports = {
     near: 'Near {{place}}',
     tapHint: 'Tap the map to set the pin',
     locating: 'Finding you…',
+    loadFailed: 'The map could not load, so here is the list.',
     chooseTown: 'Choose a town',
   },
   species: {
@@ -55,7 +56,6 @@ export const reports = {
     emptyBody: 'A frightened pet can travel far, and new reports arrive all day.',
     widen: 'Show all within {{radius}}',
     showOlder: 'Show older reports too',
-    mapFailed: 'The map could not load, so here is the list.',
   },
   mine: {
     title: 'My reports',
@@ -73,7 +73,7 @@ export const reports = {
     },
     custody: 'Right now',
     microchip: 'Microchip (private)',
-    approximate: 'The place is rounded to about 500 m, for privacy.',
+    approximate: 'The place is rounded to about 500\u00A0m, for privacy.',
     author: 'Posted by',
     noneYet: 'None yet. We will tell you.',
     openUntil: 'Open until {{date}}',
@@ -93,8 +93,6 @@ export const reports = {
   chat: {
     lost: 'Message owner',
     found: 'Message finder',
-    lostText: 'Hi, I think I may know where your pet is.',
-    foundText: 'Hi, I think the animal you found may be mine.',
   },
   outcome: {
     reunited: {
@@ -111,6 +109,7 @@ export const reports = {
     },
   },
   extend: {
+    action: 'Keep open for {{days}} days',
     lost: 'Still missing',
     found: 'Still unclaimed',
     prompt: 'This report closes on {{date}}, unless you keep it open.',
@@ -133,7 +132,7 @@ export const reports = {
       lost: 'Where was your pet last seen?',
       found: 'Where did you find it?',
     },
-    pinHint: 'Only you see the exact pin. Others see it rounded to about 500 m.',
+    pinHint: 'Only you see the exact pin. Others see it rounded to about 500\u00A0m.',
     pinError: 'Choose a place',
     placeLabel: 'Landmark or street (optional)',
     placeLabelHint: 'Everyone sees this, so leave out your house number.',
@@ -182,10 +181,12 @@ export const reports = {
     signInForPhoto: 'Sign in to add a photo',
     send: 'Send sighting',
     sent: 'Thank you. Your sighting was sent.',
+    waiting: 'Thank you. Your sighting will be sent when you have a signal.',
+    placeError: 'Set the pin, or name a landmark',
     anonymous: 'A passer-by',
-    directions: 'Directions',
     emptyTitle: 'No sightings yet',
     emptyBody: 'Anyone who scans your poster can tell you where they saw the animal.',
+    sharePoster: 'Share the poster',
     allowAnonymous: 'Accept sightings without sign-in',
     allowAnonymousHint: 'Turn this off if you get false or unkind ones.',
     removeTitle: 'Delete this sighting?',
@@ -209,7 +210,7 @@ export const reports = {
     species: 'Tell me about',
     speciesError: 'Choose at least one',
     area: 'Your area',
-    areaHint: 'We keep it rounded to about 500 m, and show it to nobody.',
+    areaHint: 'We keep it rounded to about 500\u00A0m, and show it to nobody.',
     turnOn: 'Turn on alerts',
     turnOff: 'Turn off',
     turnedOn: 'Neighbourhood alerts are on',
@@ -219,6 +220,7 @@ export const reports = {
     title: 'What to do now',
     subtitle: 'A short checklist',
     published: 'Your report is live. We will tell you of every sighting and strong match.',
+    progress: '{{done}} of {{total}} done',
     viewReport: 'View my report',
     pound: {
       title: 'Call the council pound today',

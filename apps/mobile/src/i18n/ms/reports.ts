@@ -7,6 +7,7 @@ export const reports = {
     near: 'Berhampiran {{place}}',
     tapHint: 'Ketik peta untuk letak pin',
     locating: 'Mencari lokasi…',
+    loadFailed: 'Peta tidak dapat dimuatkan, jadi senarai dipaparkan.',
     chooseTown: 'Pilih bandar',
   },
   species: {
@@ -56,7 +57,6 @@ export const reports = {
     emptyBody: 'Haiwan yang takut boleh pergi jauh, dan laporan baharu masuk sepanjang hari.',
     widen: 'Lihat semua dalam {{radius}}',
     showOlder: 'Tunjukkan laporan lama juga',
-    mapFailed: 'Peta tidak dapat dimuatkan, jadi senarai dipaparkan.',
   },
   mine: {
     title: 'Laporan saya',
@@ -74,7 +74,7 @@ export const reports = {
     },
     custody: 'Sekarang',
     microchip: 'Mikrocip (sulit)',
-    approximate: 'Lokasi dibundarkan kepada kira-kira 500 m demi privasi.',
+    approximate: 'Lokasi dibundarkan kepada kira-kira 500\u00A0m demi privasi.',
     author: 'Disiarkan oleh',
     noneYet: 'Belum ada. Kami akan maklumkan.',
     openUntil: 'Dibuka hingga {{date}}',
@@ -94,8 +94,6 @@ export const reports = {
   chat: {
     lost: 'Mesej pemilik',
     found: 'Mesej penemu',
-    lostText: 'Hai, saya rasa saya tahu di mana haiwan anda berada.',
-    foundText: 'Hai, saya rasa haiwan yang anda jumpa itu milik saya.',
   },
   outcome: {
     reunited: {
@@ -112,6 +110,7 @@ export const reports = {
     },
   },
   extend: {
+    action: 'Biarkan terbuka {{days}} hari lagi',
     lost: 'Masih hilang',
     found: 'Masih belum dituntut',
     prompt: 'Laporan ini akan ditutup pada {{date}}, kecuali anda melanjutkannya.',
@@ -135,7 +134,7 @@ export const reports = {
       found: 'Di mana anda menjumpainya?',
     },
     pinHint:
-      'Hanya anda melihat pin yang tepat. Orang lain melihatnya dalam lingkungan kira-kira 500 m.',
+      'Hanya anda melihat pin yang tepat. Orang lain melihatnya dalam lingkungan kira-kira 500\u00A0m.',
     pinError: 'Pilih lokasi',
     placeLabel: 'Mercu tanda atau jalan (pilihan)',
     placeLabelHint: 'Semua orang boleh melihatnya, jadi jangan tulis nombor rumah.',
@@ -185,11 +184,13 @@ export const reports = {
     signInForPhoto: 'Log masuk untuk tambah foto',
     send: 'Hantar maklumat',
     sent: 'Terima kasih. Maklumat anda sudah dihantar.',
+    waiting: 'Terima kasih. Maklumat anda akan dihantar apabila ada isyarat.',
+    placeError: 'Letakkan pin, atau nyatakan mercu tanda',
     anonymous: 'Orang awam',
-    directions: 'Arah',
     emptyTitle: 'Belum ada maklumat',
     emptyBody:
       'Sesiapa yang mengimbas poster anda boleh memberitahu di mana mereka ternampak haiwan itu.',
+    sharePoster: 'Kongsi poster',
     allowAnonymous: 'Terima maklumat tanpa log masuk',
     allowAnonymousHint: 'Matikan jika anda menerima maklumat palsu atau biadab.',
     removeTitle: 'Padam maklumat ini?',
@@ -207,7 +208,7 @@ export const reports = {
   },
   alerts: {
     title: 'Makluman kejiranan',
-    offer: 'Dapat tahu apabila haiwan hilang berdekatan',
+    offer: 'Tahu jika ada haiwan hilang',
     summary: 'Aktif, dalam {{radius}} dari {{city}}',
     intro:
       'Bantu jiran mencari. Kami maklumkan apabila haiwan hilang atau dijumpai di kawasan anda, paling banyak {{limit}} kali sehari.',
@@ -215,7 +216,7 @@ export const reports = {
     speciesError: 'Pilih sekurang-kurangnya satu',
     area: 'Kawasan anda',
     areaHint:
-      'Kami menyimpannya dalam lingkungan kira-kira 500 m dan tidak menunjukkannya kepada sesiapa.',
+      'Kami menyimpannya dalam lingkungan kira-kira 500\u00A0m dan tidak menunjukkannya kepada sesiapa.',
     turnOn: 'Hidupkan makluman',
     turnOff: 'Matikan',
     turnedOn: 'Makluman kejiranan dihidupkan',
@@ -226,6 +227,7 @@ export const reports = {
     subtitle: 'Senarai semak ringkas',
     published:
       'Laporan anda sudah disiarkan. Kami akan maklumkan setiap maklumat saksi dan padanan kuat.',
+    progress: '{{done}} daripada {{total}} selesai',
     viewReport: 'Lihat laporan saya',
     pound: {
       title: 'Hubungi pusat tahanan majlis hari ini',

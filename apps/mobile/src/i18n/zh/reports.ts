@@ -7,6 +7,7 @@ export const reports = {
     near: '{{place}} 附近',
     tapHint: '点按地图以放置标记',
     locating: '正在定位…',
+    loadFailed: '地图无法加载，已改为显示列表。',
     chooseTown: '选择城镇',
   },
   species: {
@@ -55,7 +56,6 @@ export const reports = {
     emptyBody: '受惊的宠物可能跑得很远，新启事也会随时出现。',
     widen: '查看 {{radius}}内的全部启事',
     showOlder: '显示更早的启事',
-    mapFailed: '地图无法加载，已改为显示列表。',
   },
   mine: {
     title: '我的启事',
@@ -92,8 +92,6 @@ export const reports = {
   chat: {
     lost: '联系主人',
     found: '联系拾获者',
-    lostText: '你好，我可能知道你的宠物在哪里。',
-    foundText: '你好，你发现的动物可能是我的宠物。',
   },
   outcome: {
     reunited: {
@@ -110,6 +108,7 @@ export const reports = {
     },
   },
   extend: {
+    action: '继续保留 {{days}} 天',
     lost: '仍在寻找',
     found: '仍无人认领',
     prompt: '如不延长，这则启事将在 {{date}} 关闭。',
@@ -180,10 +179,12 @@ export const reports = {
     signInForPhoto: '登录后可添加照片',
     send: '提交线索',
     sent: '谢谢，线索已送出。',
+    waiting: '谢谢，线索会在有信号时送出。',
+    placeError: '请放置标记，或填写地标',
     anonymous: '路人',
-    directions: '导航',
     emptyTitle: '还没有线索',
     emptyBody: '扫描海报的人都可以告诉你在哪里见过它。',
+    sharePoster: '分享海报',
     allowAnonymous: '接收未登录用户的线索',
     allowAnonymousHint: '如果收到虚假或恶意线索，可以关闭。',
     removeTitle: '要删除这条线索吗？',
@@ -217,6 +218,7 @@ export const reports = {
     title: '现在该做什么',
     subtitle: '简短的行动清单',
     published: '启事已发布。有线索或高度吻合的宠物时，我们会通知你。',
+    progress: '已完成 {{done}}/{{total}} 项',
     viewReport: '查看我的启事',
     pound: {
       title: '今天就联系市议会收容所',

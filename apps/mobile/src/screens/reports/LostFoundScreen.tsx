@@ -1,20 +1,19 @@
-import { DEFAULT_RADIUS_KM, REPORT_KINDS } from '@pulang/shared/rules/reports'
+import { DEFAULT_RADIUS_KM } from '@pulang/shared/rules/reports'
 import { useNavigation } from '@react-navigation/native'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FloatingControls, FloatingControlsSpacer } from '@/components/map/FloatingControls'
-import { AlertsPrompt } from '@/components/reports/AlertsPrompt'
-import { KIND_ICONS } from '@/components/reports/report-options'
+import { FloatingControls } from '@/components/map/FloatingControls'
 import { ReportFilterBar, type ReportFilters } from '@/components/reports/ReportFilterBar'
+import { ReportKindButtons } from '@/components/reports/ReportKindButtons'
 import { ReportList } from '@/components/reports/ReportList'
 import { ReportMap } from '@/components/reports/ReportMap'
 import { PendingWrites } from '@/components/sync/PendingWrites'
-import { ActionSheet } from '@/components/ui/ActionSheet'
 import { IconButton } from '@/components/ui/IconButton'
 import { Notice } from '@/components/ui/Notice'
 import { Screen } from '@/components/ui/Screen'
+import { Sheet } from '@/components/ui/Sheet'
 import { useGateways } from '@/gateways/gateways'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 
@@ -26,6 +25,7 @@ export function LostFoundScreen(): JSX.Element {
   const [filters, setFilters] = useState<ReportFilters>({ radiusKm: DEFAULT_RADIUS_KM })
   const [showsMap, setShowsMap] = useState(false)
   const [isKindSheetOpen, setIsKindSheetOpen] = useState(false)
+  const closeKindSheet = (): void => setIsKindSheetOpen(false)
 
   const list = (
     <ReportList
@@ -33,12 +33,10 @@ export function LostFoundScreen(): JSX.Element {
       onChangeFilters={setFilters}
       header={
         <>
-          {showsMap && <Notice tone="warning" message={t('reports.list.mapFailed')} />}
+          {showsMap && <Notice tone="warning" message={t('reports.map.loadFailed')} />}
           <PendingWrites kind="report" />
-          <AlertsPrompt />
         </>
       }
-      footer={<FloatingControlsSpacer />}
     />
   )
 
@@ -67,16 +65,9 @@ export function LostFoundScreen(): JSX.Element {
           onPress: () => setIsKindSheetOpen(true),
         }}
       />
-      <ActionSheet
-        visible={isKindSheetOpen}
-        title={t('reports.start.title')}
-        actions={REPORT_KINDS.map((kind) => ({
-          icon: KIND_ICONS[kind],
-          label: t(`reports.start.${kind}`),
-          onPress: () => navigation.navigate('ReportEditor', { kind }),
-        }))}
-        onClose={() => setIsKindSheetOpen(false)}
-      />
+      <Sheet visible={isKindSheetOpen} title={t('reports.start.title')} onClose={closeKindSheet}>
+        <ReportKindButtons onSelect={closeKindSheet} />
+      </Sheet>
     </Screen>
   )
 }

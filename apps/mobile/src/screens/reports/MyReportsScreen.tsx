@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { HomeReportActions } from '@/components/reports/HomeReportActions'
 import { ReportCard } from '@/components/reports/ReportCard'
+import { ReportKindButtons } from '@/components/reports/ReportKindButtons'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
@@ -16,7 +16,7 @@ export function MyReportsScreen(): JSX.Element {
         query={query}
         header={
           <>
-            <HomeReportActions />
+            <ReportKindButtons />
             <PendingWrites kind="report" />
           </>
         }

@@ -1,23 +1,17 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { NearestVetButton } from '@/components/directory/NearestVetButton'
 import { MatchesRow } from '@/components/reports/MatchesRow'
 import { PosterRow } from '@/components/reports/PosterRow'
+import { ReportChecklist } from '@/components/reports/ReportChecklist'
 import { PendingWrites } from '@/components/sync/PendingWrites'
 import { Button } from '@/components/ui/Button'
 import { ListGroup } from '@/components/ui/ListGroup'
-import { ListRow } from '@/components/ui/ListRow'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
-import { SelectionMark } from '@/components/ui/SelectionMark'
 import { useReport } from '@/hooks/api/use-reports'
 import type { ScreenProps } from '@/lib/navigation'
-import { toggleChecklistStep, useChecklistStore } from '@/store/checklist-store'
-
-const STEPS = {
-  lost: ['pound', 'search', 'share', 'vets', 'scams'],
-  found: ['scan', 'ask', 'share', 'proof'],
-} as const
 
 export function ReportChecklistScreen({
   route,
@@ -25,9 +19,9 @@ export function ReportChecklistScreen({
 }: ScreenProps<'ReportChecklist'>): JSX.Element {
   const { t } = useTranslation()
   const { id, kind } = route.params
-  const completedSteps = useChecklistStore((state) => state.completedSteps[id])
+  const { data: report } = useReport(id)
   // The advice cannot wait for a signal, so it is shown while the report is still in the queue.
-  const isPublished = useReport(id).data?.status === 'open'
+  const isPublished = report?.status === 'open'
   const footer = isPublished && (
     <Button
       label={t('reports.checklist.viewReport')}
@@ -47,23 +41,8 @@ export function ReportChecklistScreen({
           </ListGroup>
         </>
       )}
-      <ListGroup>
-        {(kind === 'found' ? STEPS.found : STEPS.lost).map((step) => {
-          const isDone = completedSteps?.includes(step) ?? false
-          return (
-            <ListRow
-              key={step}
-              role="checkbox"
-              aria-checked={isDone}
-              title={t(`reports.checklist.${step}.title`)}
-              subtitle={t(`reports.checklist.${step}.body`)}
-              leading={<SelectionMark isSelected={isDone} />}
-              trailing={null}
-              onPress={() => toggleChecklistStep(id, step)}
-            />
-          )
-        })}
-      </ListGroup>
+      <ReportChecklist reportId={id} kind={report?.kind ?? (kind === 'found' ? 'found' : 'lost')} />
+      <NearestVetButton />
     </ScrollScreen>
   )
 }

@@ -1,10 +1,10 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EditorLoader } from '@/components/form/EditorLoader'
 import { ReportEditor } from '@/components/reports/ReportEditor'
 import { Notice } from '@/components/ui/Notice'
-import { QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
-import { DetailSkeleton } from '@/components/ui/Skeleton'
+import { FormSkeleton } from '@/components/ui/Skeleton'
 import { useReport } from '@/hooks/api/use-reports'
 import { useShowcase } from '@/hooks/api/use-showcases'
 import type { ScreenProps } from '@/lib/navigation'
@@ -12,15 +12,20 @@ import type { ScreenProps } from '@/lib/navigation'
 function StoredReportEditor({ id }: { readonly id: string }): JSX.Element {
   const { t } = useTranslation()
   const query = useReport(id)
-  const report = query.data
-  // Only the author's response has a version.
-  if (report && 'version' in report) return <ReportEditor kind={report.kind} report={report} />
+  const title = t('reports.editor.editTitle')
   return (
-    <ScrollScreen title={t('reports.editor.editTitle')}>
-      <QueryView query={query}>
-        {() => <Notice message={t('reports.editor.notAuthor')} />}
-      </QueryView>
-    </ScrollScreen>
+    <EditorLoader allowsCached title={title} query={query}>
+      {(report) =>
+        // Only the author's response has a version.
+        'version' in report ? (
+          <ReportEditor kind={report.kind} report={report} />
+        ) : (
+          <ScrollScreen title={title}>
+            <Notice message={t('reports.editor.notAuthor')} />
+          </ScrollScreen>
+        )
+      }
+    </EditorLoader>
   )
 }
 
@@ -31,7 +36,7 @@ function ShowcaseReportEditor({ id }: { readonly id: string }): JSX.Element {
   if (!isLoading) return <ReportEditor kind="lost" showcaseId={id} showcase={showcase} />
   return (
     <ScrollScreen title={t('reports.start.lost')}>
-      <DetailSkeleton />
+      <FormSkeleton />
     </ScrollScreen>
   )
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { SwitchField } from '@/components/form/SwitchField'
 import type { MapPin } from '@/components/map/MapMarkers'
 import { PinMap } from '@/components/map/PinMap'
+import { PosterSheet } from '@/components/reports/PosterSheet'
 import { toReportPin } from '@/components/reports/ReportMap'
 import { SightingItem } from '@/components/reports/SightingItem'
 import { Card } from '@/components/ui/Card'
@@ -55,6 +56,7 @@ export function ReportSightingsScreen({
   const { data: report } = useReport(id)
   const query = useSightings(id)
   const [selectedIds, setSelectedIds] = useState<string[]>([])
+  const [isPosterOpen, setIsPosterOpen] = useState(false)
   const pins = query.data?.flatMap(toSightingPins) ?? []
   const canManage = report?.status === 'open' && 'version' in report
 
@@ -92,8 +94,12 @@ export function ReportSightingsScreen({
           illustration: 'lost',
           title: t('reports.sightings.emptyTitle'),
           message: t('reports.sightings.emptyBody'),
+          action: canManage
+            ? { label: t('reports.sightings.sharePoster'), onPress: () => setIsPosterOpen(true) }
+            : undefined,
         }}
       />
+      <PosterSheet reportId={id} visible={isPosterOpen} onClose={() => setIsPosterOpen(false)} />
     </Screen>
   )
 }

@@ -7,19 +7,15 @@ import { DateTimeField } from '@/components/form/DateTimeField'
 import { FormTextField } from '@/components/form/FormTextField'
 import { PinField } from '@/components/map/PinField'
 import { PhotoField } from '@/components/photos/PhotoField'
+import { PinnedReport } from '@/components/reports/PinnedReport'
+import { ReportOutcome } from '@/components/reports/ReportOutcome'
+import { RestoredDraftNotice } from '@/components/sync/RestoredDraftNotice'
 import { Button } from '@/components/ui/Button'
 import { Notice } from '@/components/ui/Notice'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { useReport } from '@/hooks/api/use-reports'
-import { useCreateSighting } from '@/hooks/api/use-sightings'
-import { useDevicePoint } from '@/hooks/use-device-point'
-import { useDiscardGuard } from '@/hooks/use-discard-guard'
-import { useRequireSignIn } from '@/hooks/use-require-sign-in'
-import { useZodForm } from '@/hooks/use-zod-form'
+import { useSightingEditor } from '@/hooks/use-sighting-editor'
 import type { ScreenProps } from '@/lib/navigation'
-import { sightingFormSchema } from '@/lib/report-form'
-import { translateError } from '@/lib/request-error'
-import { showToast } from '@/store/overlay-store'
 import { useCurrentUser } from '@/store/session-store'
 
 export function SightingEditorScreen({
@@ -28,50 +24,33 @@ export function SightingEditorScreen({
 }: ScreenProps<'SightingEditor'>): JSX.Element {
   const { t } = useTranslation()
   const user = useCurrentUser()
-  const requireSignIn = useRequireSignIn()
-  const { data: report } = useReport(route.params.id)
-  const form = useZodForm(sightingFormSchema, {
-    point: null,
-    placeLabel: '',
-    seenAt: new Date().toISOString(),
-    note: '',
-    photos: [],
-  })
-  const { control } = form
-  const point = useController({ control, name: 'point' })
+  const { id } = route.params
+  const { data: report } = useReport(id)
+  const { draft, devicePoint, isSending, submitSighting } = useSightingEditor(id, report)
+  const { control } = draft.form
+  const point = useController({ control, name: 'point', rules: { deps: 'placeLabel' } })
   const seenAt = useController({ control, name: 'seenAt' })
   const photos = useController({ control, name: 'photos' })
-  const devicePoint = useDevicePoint(point.field.value === null)
-  const leaveWithoutPrompt = useDiscardGuard(form.formState.isDirty)
-  const { mutate, isPending, error } = useCreateSighting(route.params.id)
 
-  function handleSent(): void {
-    showToast(t('reports.sightings.sent'))
-    leaveWithoutPrompt(navigation.goBack)
+  if (report && report.status !== 'open') {
+    return (
+      <ScrollScreen title={t('reports.sightings.add')}>
+        <ReportOutcome status={report.status} isAuthor={report.authorId === user?.id} />
+      </ScrollScreen>
+    )
   }
 
-  function submitSighting(): void {
-    if (point.field.value === null) form.setValue('point', devicePoint)
-    void form.handleSubmit((values) => {
-      const startSending = (): void => mutate(values, { onSuccess: handleSent })
-      if (report?.allowsAnonymousSightings === false) requireSignIn(startSending)
-      else startSending()
-    })()
-  }
-
-  const footer = (
-    <>
-      {error && <Notice tone="danger" message={translateError(error)} />}
-      <Button label={t('reports.sightings.send')} loading={isPending} onPress={submitSighting} />
-    </>
+  const sendButton = (
+    <Button label={t('reports.sightings.send')} loading={isSending} onPress={submitSighting} />
   )
 
   return (
-    <ScrollScreen title={t('reports.sightings.add')} footer={footer}>
+    <ScrollScreen title={t('reports.sightings.add')} footer={sendButton}>
+      <PinnedReport report={report} />
+      <RestoredDraftNotice draft={draft} />
       <Notice icon={Lock} message={t('reports.sightings.privacy')} />
       <PinField
         label={t('reports.sightings.pin')}
-        error={point.fieldState.error && t('reports.editor.pinError')}
         value={point.field.value ?? devicePoint}
         initialCenter={report}
         onChange={point.field.onChange}

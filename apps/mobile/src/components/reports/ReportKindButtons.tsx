@@ -1,4 +1,4 @@
-import { REPORT_KINDS } from '@pulang/shared/rules/reports'
+import { REPORT_KINDS, type ReportKind } from '@pulang/shared/rules/reports'
 import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,20 +12,27 @@ import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { KIND_ICONS } from './report-options'
 
-export function HomeReportActions(): JSX.Element {
+/** Starts a lost or a found report. `onSelect` is called before the editor opens. */
+export function ReportKindButtons({ onSelect }: { readonly onSelect?: () => void }): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const colors = useColors()
+
+  function openEditor(kind: ReportKind): void {
+    onSelect?.()
+    navigation.navigate('ReportEditor', { kind })
+  }
+
   return (
     <Row gap="md" align="stretch">
       {REPORT_KINDS.map((kind) => (
         <Touchable
           key={kind}
-          onPress={() => navigation.navigate('ReportEditor', { kind })}
+          onPress={() => openEditor(kind)}
           style={[styles.action, { backgroundColor: getToneTint(colors, kind) }]}
         >
-          <Icon source={KIND_ICONS[kind]} tone={kind} size={24} />
-          <Text variant="strong" tone={kind}>
+          <Icon source={KIND_ICONS[kind]} tone={kind} size={28} />
+          <Text variant="strong" tone={kind} centered>
             {t(`reports.start.${kind}`)}
           </Text>
         </Touchable>
@@ -37,12 +44,10 @@ export function HomeReportActions(): JSX.Element {
 const styles = StyleSheet.create({
   action: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
-    minHeight: 60,
-    padding: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
     borderRadius: radii.card,
   },
 })
