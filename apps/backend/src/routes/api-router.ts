@@ -12,6 +12,11 @@ import type { Route } from './route'
 
 const GLOBAL_RATE_LIMIT = { requestCount: 1200, windowSeconds: 60 }
 
+// Otherwise `lat=` would be coerced to 0.
+function omitBlankValues(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''))
+}
+
 function createRouteHandler(route: Route): RequestHandler {
   const { params, query, body, page, download, status = 200 } = route.endpoint
 
@@ -19,7 +24,7 @@ function createRouteHandler(route: Route): RequestHandler {
     const result = await route.handle({
       actor: response.locals.actor,
       params: params && parseInput(params, request.params),
-      query: query && parseInput(query, request.query),
+      query: query && parseInput(query, omitBlankValues(request.query)),
       body: body && parseInput(body, request.body ?? {}),
       file: request.file && { fileName: request.file.originalname, content: request.file.buffer },
     })
@@ -28,6 +33,8 @@ function createRouteHandler(route: Route): RequestHandler {
     if (download) {
       const { fileName, content } = result as DownloadedFile
       response.attachment(fileName).type(download).send(content)
+    } else if (Array.isArray(result)) {
+      response.json({ data: result, nextCursor: null })
     } else {
       response.json(page ? result : { data: result ?? null })
     }

@@ -23,11 +23,10 @@ function describeRequest({ body, upload }: Endpoint): ZodOpenApiContentObject | 
 
 function describeResponse({ data, page, download }: Endpoint): ZodOpenApiContentObject {
   if (download) return { [download]: { schema: binarySchema } }
-  return describeJson(
-    page
-      ? z.object({ data: z.array(page), nextCursor: z.string().nullable() })
-      : z.object({ data: data ?? z.null() }),
-  )
+  if (page)
+    return describeJson(z.object({ data: z.array(page), nextCursor: z.string().nullable() }))
+  if (data instanceof z.ZodArray) return describeJson(z.object({ data, nextCursor: z.null() }))
+  return describeJson(z.object({ data: data ?? z.null() }))
 }
 
 function describeOperation(endpoint: Endpoint): ZodOpenApiOperationObject {

@@ -27,7 +27,7 @@ export interface Endpoint {
   readonly body?: z.ZodType
   /** The request is multipart: one part named `file`, and the fields of `body` as text. */
   readonly upload?: { readonly maxBytes: number }
-  /** The response is `{data}`. */
+  /** The response is `{data}`. An array is a list of one page, so it also has `nextCursor: null`. */
   readonly data?: z.ZodType
   /** The response is `{data: [], nextCursor}`; this is the schema of one item. */
   readonly page?: z.ZodType

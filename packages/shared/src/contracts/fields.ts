@@ -5,12 +5,15 @@ import { countCodePoints } from '../rules/text'
 
 // PostgreSQL can store neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u
+// Zero-width characters, direction marks and blank fillers, which `trim` keeps.
+const INVISIBLE_TEXT = /^[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164]+$/
 
 /** Trimmed user text. Lengths count code points, as PostgreSQL's `char_length` does. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite((text) => (INVISIBLE_TEXT.test(text) ? '' : text))
     .check(({ value, issues }) => {
       const length = countCodePoints(value)
       const issue = { origin: 'string', inclusive: true, input: value } as const

@@ -5,6 +5,7 @@ test.each([
   ['🐈🐈🐈', true],
   ['  abc  ', true],
   ['abcd', false],
+  ['\u200B \u3164', false],
   ['   ', false],
   ['a\0', false],
   ['\ud83d', false],
