@@ -1,7 +1,6 @@
 import type { DownloadedFile } from '@pulang/shared/contracts/endpoint'
 import type { Locale } from '@pulang/shared/rules/locale'
 import { PHOTO_FILE_NAMES } from '@pulang/shared/rules/photos'
-import { Piscina } from 'piscina'
 import { translateReport } from '../i18n/reports'
 import { ApiError } from '../lib/api-error'
 import type { PosterContent, PosterFormat } from '../lib/posters/poster-content'
@@ -11,7 +10,7 @@ import {
   formatReportTime,
   listReportFacts,
 } from '../lib/reports/report-text'
-import { resolveWorkerPath } from '../paths'
+import { createWorkerPool } from '../lib/worker-pool'
 import type { Context } from './context'
 import { assertReportOpen } from './report-access'
 import type { ReportSearchService } from './report-search-service'
@@ -21,10 +20,7 @@ const WORKER_IDLE_TIMEOUT_MS = 60_000
 
 export class PosterService {
   // Parsing the Chinese fonts would stall other requests, and holds memory until the thread ends.
-  private readonly workerPool = new Piscina<PosterContent, Uint8Array>({
-    filename: resolveWorkerPath('poster'),
-    minThreads: 0,
-    maxThreads: 1,
+  private readonly workerPool = createWorkerPool<PosterContent, Uint8Array>('poster', {
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   })
 

@@ -1,7 +1,6 @@
-import { Piscina } from 'piscina'
-import { resolveWorkerPath } from '../../paths'
 import type { SpreadsheetResult, SpreadsheetTask } from '../../workers/spreadsheet.worker'
 import { ApiError } from '../api-error'
+import { createWorkerPool } from '../worker-pool'
 import type { ParsedSpreadsheet } from './parse-spreadsheet'
 
 export const SPREADSHEET_THREAD_COUNT = 2
@@ -10,9 +9,7 @@ export const SPREADSHEET_THREAD_COUNT = 2
 const PARSE_TIMEOUT_MS = 20_000
 const MAX_HEAP_MB = 512
 
-const spreadsheetPool = new Piscina<SpreadsheetTask, SpreadsheetResult>({
-  filename: resolveWorkerPath('spreadsheet'),
-  minThreads: 0,
+const spreadsheetPool = createWorkerPool<SpreadsheetTask, SpreadsheetResult>('spreadsheet', {
   maxThreads: SPREADSHEET_THREAD_COUNT,
   idleTimeout: 30_000,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },

@@ -1,17 +1,13 @@
 import pLimit from 'p-limit'
-import { Piscina } from 'piscina'
-import { resolveWorkerPath } from '../../paths'
 import { ApiError } from '../api-error'
+import { createWorkerPool } from '../worker-pool'
 import type { FeedDocument, FeedEntry } from './parse-feed'
 
 const PARSE_TIMEOUT_MS = 30_000
 
 // A feed is third-party markup that can take seconds to convert, so it runs on a thread whose
 // time and memory are limited.
-const feedPool = new Piscina<FeedDocument, FeedEntry[]>({
-  filename: resolveWorkerPath('feed'),
-  minThreads: 0,
-  maxThreads: 1,
+const feedPool = createWorkerPool<FeedDocument, FeedEntry[]>('feed', {
   idleTimeout: 10_000,
   resourceLimits: { maxOldGenerationSizeMb: 256 },
 })

@@ -1,10 +1,9 @@
 import { MAX_PHOTO_EDGE } from '@pulang/shared/rules/photos'
 import pLimit from 'p-limit'
-import { Piscina } from 'piscina'
 import sharp, { type Sharp } from 'sharp'
-import { resolveWorkerPath } from '../../paths'
 import type { RgbaImage } from '../../workers/heic.worker'
 import { ApiError } from '../api-error'
+import { createWorkerPool } from '../worker-pool'
 
 const MAX_INPUT_PIXELS = 52_000_000 // Admits "50 MP" phone sensors, which have up to 50.4 million.
 // Admits an iPhone's 24 MP default. Decoding 50 MP of HEIC would take about 1.6 GB.
@@ -12,12 +11,7 @@ const MAX_HEIC_PIXELS = 25_000_000
 
 // sharp cannot decode HEVC. The WebAssembly decoder needs about 390 MB for 12 megapixels, so it
 // runs on a single thread that exits when idle.
-const heicPool = new Piscina<Uint8Array, RgbaImage>({
-  filename: resolveWorkerPath('heic'),
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 2000,
-})
+const heicPool = createWorkerPool<Uint8Array, RgbaImage>('heic', { idleTimeout: 2000 })
 
 // HEIC and progressive files cannot be streamed: each takes up to 800 MB while it is decoded.
 const decodeSerially = pLimit(1)

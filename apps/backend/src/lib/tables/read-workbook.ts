@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped, type Zippable } from 'fflate'
 import readExcelFile, { type CellValue } from 'read-excel-file/node'
 import { ApiError } from '../api-error'
 import { buildTableRow, MAX_ROW_COUNT, type Sheet } from './sheet'
@@ -19,7 +19,7 @@ function extractXmlEntries(content: Buffer): Unzipped {
 }
 
 // The library reads an error such as #DIV/0! as a blank cell, which would go unreported.
-function retypeErrorCellsAsText(entries: Unzipped): Unzipped {
+function retypeErrorCellsAsText(entries: Unzipped): Zippable {
   const retypeCells = (xml: Uint8Array): Uint8Array =>
     strToU8(strFromU8(xml).replace(/(<c [^<>]*\bt=)"e"/g, '$1"str"'))
   return Object.fromEntries(Object.entries(entries).map(([name, xml]) => [name, retypeCells(xml)]))

@@ -1,9 +1,9 @@
-import { Piscina } from 'piscina'
-import { resolveWorkerPath } from '../../paths'
 import type * as visionWorker from '../../workers/vision.worker'
 import { ApiError } from '../api-error'
+import { createWorkerPool } from '../worker-pool'
 
 type VisionTasks = typeof visionWorker
+type VisionResult<Name extends keyof VisionTasks> = Awaited<ReturnType<VisionTasks[Name]>>
 
 // About 15 seconds of work, and more than one user's daily quota.
 const MAX_PENDING_TASKS = 32
@@ -12,19 +12,14 @@ const IDLE_TIMEOUT_MS = 600_000
 
 /** Runs the functions of vision.worker.ts on one thread, behind a bounded queue. */
 export class VisionPool {
-  private readonly pool = new Piscina({
-    filename: resolveWorkerPath('vision'),
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
-  })
+  private readonly pool = createWorkerPool('vision', { idleTimeout: IDLE_TIMEOUT_MS })
 
   async runTask<Name extends keyof VisionTasks>(
     name: Name,
     input: Parameters<VisionTasks[Name]>[0],
-  ): Promise<Awaited<ReturnType<VisionTasks[Name]>>> {
+  ): Promise<VisionResult<Name>> {
     if (this.pool.queueSize >= MAX_PENDING_TASKS) throw new ApiError('SERVER_BUSY')
-    return await this.pool.run(input, { name })
+    return (await this.pool.run(input, { name })) as VisionResult<Name>
   }
 
   close(): Promise<void> {
