@@ -7,6 +7,8 @@ import { composeSticker } from './sticker'
 const MOBILE_ASSETS = 'apps/mobile/assets'
 const BACKEND_CONTENT = 'apps/backend/content'
 const WEBP_QUALITIES = [92, 88, 84, 80, 75, 70]
+/** The illustrations that the server-rendered pages also show. */
+const PAGE_ILLUSTRATIONS = ['inbox', 'search', 'sign-in']
 
 async function writeOutput(outputPath: string, content: Buffer | string): Promise<void> {
   const absolutePath = path.join(import.meta.dirname, '..', outputPath)
@@ -37,6 +39,10 @@ async function renderBrand(): Promise<void> {
   await writePng(`${MOBILE_ASSETS}/favicon.png`, sharp(mark).resize(48))
   await writeWebp(`${MOBILE_ASSETS}/illustrations/mark.webp`, sharp(mark).resize(192), 20_000)
   await writeWebp(`${BACKEND_CONTENT}/brand/mark.webp`, sharp(mark).resize(192), 20_000)
+  for (const name of PAGE_ILLUSTRATIONS) {
+    const svg = await readSource(`illustrations/${name}.svg`)
+    await writeWebp(`${BACKEND_CONTENT}/brand/${name}.webp`, sharp(svg), 20_000)
+  }
 }
 
 async function renderDirectory(

@@ -43,6 +43,9 @@ body {
     sans-serif;
   overflow-wrap: anywhere;
 }
+body.document {
+  max-width: 760px;
+}
 a {
   color: var(--link);
 }
@@ -57,18 +60,19 @@ header a {
   text-decoration: none;
 }
 main,
+article,
 form {
+  align-content: start;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 12px;
 }
 main {
   margin: 12px 0 16px;
-  padding: 24px;
+  padding: clamp(16px, 5vw, 32px);
   border-radius: 16px;
   background: var(--card);
   box-shadow: 0 4px 12px rgb(0 0 0 / 10%);
-  overflow: hidden;
 }
 h1,
 h2,
@@ -104,6 +108,9 @@ textarea {
   color: inherit;
   font: inherit;
 }
+[aria-invalid] {
+  border-color: var(--danger);
+}
 :focus-visible {
   outline: 2px solid var(--link);
   outline-offset: 1px;
@@ -123,6 +130,24 @@ button,
   text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+button:hover,
+.button:hover {
+  filter: brightness(1.06);
+}
+button:active,
+.button:active,
+button:disabled {
+  opacity: 0.7;
+}
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+  margin-top: 4px;
+}
+.actions > * {
+  flex: 1 1 auto;
 }
 .outline {
   border-color: var(--outline);
@@ -148,13 +173,48 @@ blockquote {
   font-size: 0.875rem;
   text-align: center;
 }
-.cover {
-  width: calc(100% + 48px);
-  height: auto;
-  aspect-ratio: 4 / 3;
-  margin: -24px -24px 8px;
+.illustration {
+  justify-self: center;
+}
+.illustration + h1,
+.illustration + h1 + p {
+  text-align: center;
+}
+.photos {
+  display: grid;
+  grid-template-columns: repeat(5, minmax(0, 1fr));
+  gap: 8px;
+}
+.pet-grid {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 16px 12px;
+  margin-top: 12px;
+  padding: 0;
+  list-style: none;
+}
+.pet-grid a {
+  display: grid;
+  color: inherit;
+  text-decoration: none;
+}
+.pet-grid strong {
+  margin-top: 6px;
+}
+.photos img,
+.pet-grid img {
+  display: block;
+  width: 100%;
+  aspect-ratio: 1;
+  border-radius: 12px;
   background: var(--tint);
   object-fit: cover;
+}
+.photos a:first-child {
+  grid-column: 1 / -1;
+}
+.photos a:first-child img {
+  aspect-ratio: 4 / 3;
 }
 .tags {
   display: flex;
@@ -178,6 +238,7 @@ blockquote {
   font-size: 0.875rem;
 }
 .user-text {
+  margin-top: 4px;
   white-space: pre-line;
 }
 .code {
@@ -193,4 +254,42 @@ footer {
 footer a {
   display: inline-block;
   padding: 14px 10px;
+  color: inherit;
+  text-underline-offset: 3px;
+}
+footer [aria-current='true'] {
+  color: var(--text);
+  font-weight: 600;
+  text-decoration: none;
+}
+/* On a short screen, a form's field and button must stay above the keyboard. */
+@media (max-height: 600px) {
+  main:has(form) .illustration {
+    display: none;
+  }
+}
+@media (min-width: 840px) {
+  body.wide {
+    max-width: 1072px;
+  }
+  main:has(.photos) {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: start;
+    gap: 32px;
+  }
+  .wide h1,
+  .document h1 {
+    font-size: 1.875rem;
+  }
+  .photos {
+    position: sticky;
+    top: 16px;
+  }
+  .actions {
+    max-width: 480px;
+  }
+  .pet-grid {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+    gap: 24px 16px;
+  }
 }

@@ -37,7 +37,7 @@ export const translateReportPage = createTranslator({
     formIntro: 'Tidak perlu akaun. Hanya {{name}} akan melihat maklumat anda.',
     contactTitle: 'Berbual dengan {{name}}',
     placeLabel: 'Di mana?',
-    placeExample: 'Nama jalan, kedai atau mercu tanda',
+    placeExample: 'Jalan, kedai atau mercu tanda',
     seenAt: 'Bila? (waktu Malaysia)',
     note: 'Maklumat lain (pilihan)',
     noteExample: 'Ke arah mana ia pergi, atau cara menghubungi anda',

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz'
-import { MALAYSIA_TIME_ZONE } from '@pulang/shared/rules/locale'
+import { MALAYSIA_TIME_ZONE, type Locale } from '@pulang/shared/rules/locale'
 import { addDays } from 'date-fns/addDays'
 import { millisecondsInDay } from 'date-fns/constants'
 import { formatISO } from 'date-fns/formatISO'
@@ -11,6 +11,12 @@ export const IN_MALAYSIA = { in: tz(MALAYSIA_TIME_ZONE) }
 /** Returns the calendar date in Malaysia at `time`, as YYYY-MM-DD. */
 export function formatMalaysiaDate(time: Date): string {
   return formatISO(time, { representation: 'date', ...IN_MALAYSIA })
+}
+
+/** A YYYY-MM-DD `time` parses as midnight UTC, which is the same date in Malaysia. */
+export function formatLongDate(locale: Locale, time: Date | string): string {
+  const options = { dateStyle: 'long', timeZone: MALAYSIA_TIME_ZONE } as const
+  return new Date(time).toLocaleDateString(`${locale}-MY`, options)
 }
 
 export function getNextMalaysiaMidnight(time: Date): Date {

@@ -1,6 +1,7 @@
 import type { Locale } from '@pulang/shared/rules/locale'
 import { translateSignIn } from '../i18n/sign-in'
 import { html, type Markup } from './html'
+import { renderIllustration } from './layout'
 
 interface FormState {
   locale: Locale
@@ -50,6 +51,7 @@ export function renderCodeForm(
     maxlength: 12,
   })
   return html`
+    ${renderIllustration('inbox')}
     <h1>${translateSignIn(locale, 'codeTitle')}</h1>
     <p class="secondary">${translateSignIn(locale, 'codeIntro', { address })}</p>
     <form method="post">

@@ -1,9 +1,10 @@
-import { MALAYSIA_TIME_ZONE, type Locale } from '@pulang/shared/rules/locale'
+import type { Locale } from '@pulang/shared/rules/locale'
 import { PUBLIC_PAGE_PATHS, RETENTION } from '@pulang/shared/rules/privacy'
 import { addDays } from 'date-fns/addDays'
 import { Router } from 'express'
 import type { Settings } from '../config/settings'
 import { translateDeletion } from '../i18n/deletion'
+import { formatLongDate } from '../lib/malaysia-date'
 import { parseForm } from '../middleware/parse-body'
 import { createRateLimiter } from '../middleware/rate-limit'
 import type { DeletionService } from '../services/deletion-service'
@@ -29,10 +30,7 @@ function buildAddressPage(locale: Locale, addressForm: Markup): PageContent {
 
 function buildScheduledPage(locale: Locale, deletionRequestedAt: string): PageContent {
   const title = translateDeletion(locale, 'scheduledTitle')
-  const date = addDays(deletionRequestedAt, RETENTION.deletionWaitDays).toLocaleDateString(
-    `${locale}-MY`,
-    { dateStyle: 'long', timeZone: MALAYSIA_TIME_ZONE },
-  )
+  const date = formatLongDate(locale, addDays(deletionRequestedAt, RETENTION.deletionWaitDays))
   const body = html`
     <h1>${title}</h1>
     <p>${translateDeletion(locale, 'scheduledBody', { date })}</p>

@@ -2,7 +2,7 @@ import type { Request, Response } from 'express'
 import { translatePage } from '../i18n/pages'
 import type { ApiError } from '../lib/api-error'
 import { html } from './html'
-import { getPageLocale, sendPage } from './layout'
+import { getPageLocale, renderIllustration, sendPage } from './layout'
 
 function classifyStatus(status: number): 'notFound' | 'invalidRequest' | 'failure' {
   if (status === 404) return 'notFound'
@@ -14,6 +14,7 @@ export function sendErrorPage(error: ApiError, request: Request, response: Respo
   const kind = classifyStatus(error.status)
   const title = translatePage(locale, `${kind}Title`)
   const body = html`
+    ${renderIllustration('search')}
     <h1>${title}</h1>
     <p class="secondary">${translatePage(locale, `${kind}Body`)}</p>
     <a class="button" href="/">${translatePage(locale, 'home')}</a>

@@ -9,6 +9,8 @@ import { html, type Markup } from './html'
 
 export interface PageContent {
   title: string
+  /** The layout of pages.css. The default suits a form. */
+  width?: 'document' | 'wide'
   head?: Markup
   body: Markup
 }
@@ -22,7 +24,10 @@ export function getPageLocale(request: Request): Locale {
 function renderLanguageLink(request: Request, locale: Locale): Markup {
   const query = new URLSearchParams(request.originalUrl.split('?')[1])
   query.set('locale', locale)
-  return html`<a href="?${query.toString()}" lang=${locale}>${LOCALE_NAMES[locale]}</a>`
+  const isCurrent = locale === getPageLocale(request)
+  return html`<a href="?${query.toString()}" lang=${locale} aria-current=${isCurrent}
+    >${LOCALE_NAMES[locale]}</a
+  >`
 }
 
 export function renderLegalLink(locale: Locale, name: 'privacy' | 'terms'): Markup {
@@ -30,7 +35,17 @@ export function renderLegalLink(locale: Locale, name: 'privacy' | 'terms'): Mark
   return html`<a href=${href}>${translatePage(locale, name)}</a>`
 }
 
-export function sendPage(response: Response, { title, head, body }: PageContent): void {
+export function renderIllustration(name: 'inbox' | 'search' | 'sign-in'): Markup {
+  return html`<img
+    class="illustration"
+    src="/brand/${name}.webp"
+    alt=""
+    width="176"
+    height="132"
+  />`
+}
+
+export function sendPage(response: Response, { title, width, head, body }: PageContent): void {
   const locale = getPageLocale(response.req)
   const page = html`
     <html lang=${locale}>
@@ -42,7 +57,7 @@ export function sendPage(response: Response, { title, head, body }: PageContent)
         <link rel="stylesheet" href="/brand/pages.css" />
         ${head}
       </head>
-      <body>
+      <body class=${width}>
         <header>
           <a href="/"><img src="/brand/mark.webp" alt="" width="40" height="40" />Pulang</a>
         </header>

@@ -7,6 +7,7 @@ import { Router } from 'express'
 import type { Settings } from '../config/settings'
 import { translatePage } from '../i18n/pages'
 import { createTranslator } from '../i18n/translator'
+import { formatLongDate } from '../lib/malaysia-date'
 import { resolveContentPath } from '../paths'
 import { html } from './html'
 import { getPageLocale, sendPage } from './layout'
@@ -31,14 +32,15 @@ export function createLegalPage(settings: Settings, name: 'privacy' | 'terms'): 
       autoHideCount: FLAG_LIMITS.autoHideCount,
       deletionUrl: `${settings.PUBLIC_URL}${PUBLIC_PAGE_PATHS.deletion}?locale=${locale}`,
     })
+    const date = formatLongDate(locale, TERMS_VERSION)
     const body = html`
       <h1>${title}</h1>
-      <p class="secondary">${translatePage(locale, 'version', { date: TERMS_VERSION })}</p>
+      <p class="secondary">${translatePage(locale, 'version', { date })}</p>
       ${parseRichText(markdown).map(renderRichBlock)}
       <a class="button outline" href="mailto:${settings.CONTACT_EMAIL}"
         >${settings.CONTACT_EMAIL}</a
       >
     `
-    sendPage(response, { title, body })
+    sendPage(response, { title, width: 'document', body })
   })
 }

@@ -67,11 +67,11 @@ export function createListerPage(publicUrl: string, listers: ListerService): Rou
       appPath: buildListerPath(lister.id),
       title: translateAdoption(locale, 'lister.title', { name: lister.displayName }),
       description: facts.join(' · '),
-      photoKey: listings[0]?.cover?.key,
+      photos: [],
+      previewPhoto: listings[0]?.cover,
       summary: renderTags(facts),
       details: renderPets(locale, listings, nextCursor),
     })
-    const stylesheet = html`<link rel="stylesheet" href="/brand/pet-grid.css" />`
-    sendPage(response, { ...page, head: [page.head, stylesheet] })
+    sendPage(response, page)
   })
 }

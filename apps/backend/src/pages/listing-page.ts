@@ -43,7 +43,7 @@ export function createListingPage(publicUrl: string, catalogue: CatalogueService
       appPath: buildListingPath(listing.id),
       title: formatHeadline(locale, listing),
       description: `${location}. ${listing.description}`,
-      photoKey: listing.cover?.key,
+      photos: listing.photos,
       summary: html`
         <p class="secondary">${location}</p>
         ${renderTags(listFacts(locale, listing))}

@@ -19,7 +19,7 @@ import type { Context } from '../services/context'
 import type { ReportSearchService } from '../services/report-search-service'
 import type { SightingService } from '../services/sighting-service'
 import { html } from './html'
-import { getPageLocale, sendPage, type PageContent } from './layout'
+import { getPageLocale, renderIllustration, sendPage, type PageContent } from './layout'
 import { buildSharePage, renderTags, requirePageId } from './share'
 import {
   buildInitialFormValues,
@@ -57,7 +57,7 @@ function buildReportPage(
     appPath: buildReportPath(id),
     title: isOpen ? title : `${translate('reunited')} · ${report.petName ?? title}`,
     description: isOpen ? `${place}. ${time}. ${description}` : translate('reunitedBody'),
-    photoKey: report.cover.key,
+    photos: report.photos,
     summary: html`
       ${!isOpen && html`<p>${translate('reunitedBody')}</p>`}
       <p><strong>${place}</strong><br /><span class="secondary">${time}</span></p>
@@ -76,6 +76,7 @@ function buildReportPage(
 function buildConfirmationPage(locale: Locale, { author }: PublicReport): PageContent {
   const title = translateReportPage(locale, 'sentTitle')
   const body = html`
+    ${renderIllustration('inbox')}
     <h1>${title}</h1>
     <p>${translateReportPage(locale, 'sentBody', { name: author.displayName })}</p>
     <a class="button" href="?locale=${locale}">${translateReportPage(locale, 'back')}</a>

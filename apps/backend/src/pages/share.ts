@@ -1,4 +1,5 @@
 import { idParamsSchema } from '@pulang/shared/contracts/fields'
+import type { PhotoReference } from '@pulang/shared/contracts/photos'
 import type { Locale } from '@pulang/shared/rules/locale'
 import { buildPhotoPath } from '@pulang/shared/rules/photos'
 import { truncateText } from '@pulang/shared/rules/text'
@@ -18,7 +19,9 @@ interface SharePage {
   appPath: string
   title: string
   description: string
-  photoKey: string | undefined
+  photos: PhotoReference[]
+  /** The link preview's photo. Defaults to the first of `photos`. */
+  previewPhoto?: PhotoReference | null
   /** Shown between the title and the "Open in Pulang" button. */
   summary: Markup
   /** Shown below the buttons. */
@@ -39,13 +42,23 @@ function renderPreviewImage(publicUrl: string, photoKey: string): Markup {
   `
 }
 
+/** The first photo is the cover. Each is cropped, so it links to its uncropped file. */
+function renderPhotos(locale: Locale, photos: PhotoReference[]): Markup {
+  const links = photos.map(({ key }, index) => {
+    const source = buildPhotoPath(key, index === 0 ? 'large' : 'card')
+    const label = translatePage(locale, 'photo', { position: index + 1 })
+    return html`<a href=${buildPhotoPath(key, 'large')}><img src=${source} alt=${label} /></a>`
+  })
+  return html`<div class="photos">${links}</div>`
+}
+
 /** A public page with a link preview and links into the app. */
 export function buildSharePage(page: SharePage): PageContent {
-  const { publicUrl, locale, appPath, title, photoKey } = page
+  const { publicUrl, locale, appPath, title, photos, previewPhoto = photos[0] } = page
   const description = truncateText(page.description, MAX_PREVIEW_DESCRIPTION_LENGTH)
-  const coverPath = photoKey && buildPhotoPath(photoKey, 'large')
   return {
     title,
+    width: 'wide',
     head: html`
       <meta name="description" content=${description} />
       <meta property="og:site_name" content="Pulang" />
@@ -53,15 +66,19 @@ export function buildSharePage(page: SharePage): PageContent {
       <meta property="og:title" content=${title} />
       <meta property="og:description" content=${description} />
       <meta property="og:url" content=${buildShareUrl(publicUrl, appPath)} />
-      ${photoKey && renderPreviewImage(publicUrl, photoKey)}
+      ${previewPhoto && renderPreviewImage(publicUrl, previewPhoto.key)}
     `,
     body: html`
-      ${coverPath && html`<img class="cover" src=${coverPath} alt="" />`}
-      <h1>${title}</h1>
-      ${page.summary}
-      <a class="button" href=${buildAppUrl(appPath)}>${translatePage(locale, 'openInApp')}</a>
-      <a class="button outline" href=${appPath}>${translatePage(locale, 'openInBrowser')}</a>
-      ${page.details}
+      ${photos.length > 0 && renderPhotos(locale, photos)}
+      <article>
+        <h1>${title}</h1>
+        ${page.summary}
+        <div class="actions">
+          <a class="button" href=${buildAppUrl(appPath)}>${translatePage(locale, 'openInApp')}</a>
+          <a class="button outline" href=${appPath}>${translatePage(locale, 'openInBrowser')}</a>
+        </div>
+        ${page.details}
+      </article>
     `,
   }
 }

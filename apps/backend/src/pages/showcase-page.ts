@@ -5,16 +5,11 @@ import { translateAssistant } from '../i18n/assistant'
 import { translatePet } from '../i18n/pets'
 import { buildShowcasePath } from '../lib/app-paths'
 import { SHARE_PREFIX } from '../lib/links'
+import { formatLongDate } from '../lib/malaysia-date'
 import type { ShowcaseService } from '../services/showcase-service'
 import { html } from './html'
 import { getPageLocale, sendPage } from './layout'
 import { buildSharePage, renderTags, requirePageId } from './share'
-
-function formatBirthday(locale: Locale, birthday: string): string {
-  const format = { dateStyle: 'long', timeZone: 'UTC' } as const
-  const date = new Date(birthday).toLocaleDateString(`${locale}-MY`, format)
-  return translateAssistant(locale, 'showcase.birthday', { date })
-}
 
 function listFacts(locale: Locale, showcase: Showcase): (string | false | null)[] {
   const { species, breed, gender, colours, birthday } = showcase
@@ -23,7 +18,8 @@ function listFacts(locale: Locale, showcase: Showcase): (string | false | null)[
     breed,
     gender !== 'unknown' && translatePet(locale, `gender.${gender}`),
     ...colours.map((colour) => translatePet(locale, `colour.${colour}`)),
-    birthday && formatBirthday(locale, birthday),
+    birthday &&
+      translateAssistant(locale, 'showcase.birthday', { date: formatLongDate(locale, birthday) }),
   ]
 }
 
@@ -40,7 +36,7 @@ export function createShowcasePage(publicUrl: string, showcases: ShowcaseService
       appPath: buildShowcasePath(showcase.id),
       title: translateAssistant(locale, 'showcase.title', { name: showcase.name }),
       description: showcase.story || facts.filter(Boolean).join(' · '),
-      photoKey: showcase.photos[0]?.key,
+      photos: showcase.photos,
       summary: html`${renderTags(facts)}
         <p class="user-text">${showcase.story}</p>`,
     })

@@ -12,7 +12,7 @@ import { createRateLimiter } from '../middleware/rate-limit'
 import type { SignInService } from '../services/sign-in-service'
 import { advanceCodeFlow, CODE_FLOW_RATE_LIMIT } from './code-flow'
 import { html, type Markup } from './html'
-import { getPageLocale, renderLegalLink, sendPage } from './layout'
+import { getPageLocale, renderIllustration, renderLegalLink, sendPage } from './layout'
 
 function renderConsent(locale: Locale): Markup {
   const parts = translateSignIn(locale, 'consent')
@@ -40,6 +40,7 @@ export function createSignInPage(settings: Settings, signIn: SignInService): Rou
       buildAddressPage: (addressForm) => ({
         title,
         body: html`
+          ${renderIllustration('sign-in')}
           <h1>${title}</h1>
           <p class="secondary">${translateSignIn(locale, 'intro')}</p>
           ${addressForm} ${renderConsent(locale)}

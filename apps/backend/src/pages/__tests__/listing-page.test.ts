@@ -2,6 +2,7 @@ import sharp from 'sharp'
 import { expect } from 'vitest'
 import { test } from '../../../test/api-test'
 import { createDraft, publishListing } from '../../../test/builders/listings'
+import { uploadPhoto } from '../../../test/builders/photos'
 
 async function fetchText(url: string, headers = {}) {
   return (await fetch(url, { headers })).text()
@@ -17,6 +18,13 @@ test('the link preview image is a 1200 by 630 JPEG', async ({ user }) => {
   const image = await fetch(/property="og:image" content="([^"]+)"/.exec(page)[1])
   const metadata = await sharp(await image.arrayBuffer()).metadata()
   expect(metadata).toMatchObject({ format: 'jpeg', width: 1200, height: 630 })
+})
+
+test('the page shows every photo', async ({ user }) => {
+  const photos = await Promise.all([uploadPhoto(user), uploadPhoto(user)])
+  const { shareUrl } = await publishListing(user, { photoIds: photos.map(({ id }) => id) })
+  const shownKeys = (await fetchText(shareUrl)).match(/(?<=<img src="\/media\/)[^/]+/g)
+  expect(shownKeys).toEqual(photos.map(({ key }) => key))
 })
 
 test("the page uses the browser's language", async ({ user }) => {
