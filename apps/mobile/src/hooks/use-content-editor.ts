@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { generateId } from '@/lib/id'
 import { getErrorCode } from '@/lib/request-error'
 import { invalidateEndpoints } from '@/services/query-client'
-import { requestConfirmation, showErrorToast } from '@/store/overlay-store'
+import { requestConfirmation, showErrorToast, showToast } from '@/store/overlay-store'
 import { useDiscardGuard } from './use-discard-guard'
 
 type Request = () => Promise<unknown>
@@ -14,9 +14,11 @@ type Confirmation = Parameters<typeof requestConfirmation>[0]
 
 interface ContentEditorOptions {
   /** Undefined for a new record. */
-  record: { id: string; version: number } | undefined
+  record: { id: string; version?: number } | undefined
   isDirty: boolean
   invalidates: readonly Endpoint[]
+  /** Defaults to a toast. */
+  onSaveError?: (error: Error) => void
 }
 
 interface ContentEditor {
@@ -31,6 +33,7 @@ export function useContentEditor({
   record,
   isDirty,
   invalidates,
+  onSaveError = showErrorToast,
 }: ContentEditorOptions): ContentEditor {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -52,15 +55,19 @@ export function useContentEditor({
 
   function saveRecord(sendChanges: (baseVersion?: number) => Promise<unknown>): void {
     const overwriteConfirmation = {
-      title: t('learn.manage.conflictTitle'),
-      message: t('learn.manage.conflictBody'),
-      confirmLabel: t('learn.manage.overwrite'),
+      title: t('manage.conflict.title'),
+      message: t('manage.conflict.body'),
+      confirmLabel: t('manage.conflict.overwrite'),
     }
-    write.mutate(() => sendChanges(base.version), {
+    const saveChanges = async (baseVersion?: number): Promise<void> => {
+      await sendChanges(baseVersion)
+      showToast(t('common.saved'))
+    }
+    write.mutate(() => saveChanges(base.version), {
       onError: (error) =>
         getErrorCode(error) === 'VERSION_CONFLICT'
-          ? sendIfConfirmed(overwriteConfirmation, () => sendChanges())
-          : showErrorToast(error),
+          ? sendIfConfirmed(overwriteConfirmation, () => saveChanges())
+          : onSaveError(error),
     })
   }
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { callApi } from '@/services/api-client'
 import { PLACE_READ_ENDPOINTS } from './api/use-places'
 import { useContentEditor } from './use-content-editor'
-import { usePlaceForm, type PlaceFormState } from './use-place-form'
+import { usePlaceForm, type PlaceFormOutput, type PlaceFormState } from './use-place-form'
 
 interface PlaceEditor {
   form: PlaceFormState
   isSaving: boolean
-  savePlace: () => void
+  savePlace: (values: PlaceFormOutput) => void
   deletePlace: () => void
 }
 
@@ -19,14 +19,14 @@ export function usePlaceEditor(place: Place | undefined): PlaceEditor {
   const editor = useContentEditor({ record: place, isDirty, invalidates: PLACE_READ_ENDPOINTS })
   const params = { id: editor.recordId }
 
-  const savePlace = form.handleSubmit(({ coordinates, ...otherFields }) => {
+  function savePlace({ coordinates, ...otherFields }: PlaceFormOutput): void {
     const fields = { ...otherFields, ...coordinates }
     editor.saveRecord((baseVersion) =>
       place
         ? callApi(placesApi.updatePlace, { params, body: { ...fields, baseVersion } })
         : callApi(placesApi.createPlace, { body: { ...fields, ...params } }),
     )
-  })
+  }
 
   function deletePlace(): void {
     const confirmation = {

@@ -24,7 +24,7 @@ const placeFormSchema = placeFieldsSchema.omit({ lat: true, lng: true }).extend(
 })
 
 type PlaceFormInput = z.input<typeof placeFormSchema>
-type PlaceFormOutput = z.output<typeof placeFormSchema>
+export type PlaceFormOutput = z.output<typeof placeFormSchema>
 export type PlaceFormState = UseFormReturn<PlaceFormInput, unknown, PlaceFormOutput>
 
 export function usePlaceForm(place: Place | undefined): PlaceFormState {

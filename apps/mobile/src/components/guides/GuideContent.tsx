@@ -36,7 +36,7 @@ export function GuideContent({
             {guide.title}
           </Text>
         )}
-        <Text variant="subtitle" style={styles.summary}>
+        <Text variant="subtitle" tone="secondary" style={styles.summary}>
           {guide.summary}
         </Text>
       </Column>

@@ -1,55 +1,78 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { ReadableGuide } from '@/lib/first-aid'
 import { spacing } from '@/theme/tokens'
 import { PressableCard } from '../ui/Card'
-import { Row } from '../ui/Layout'
+import { Grid } from '../ui/Grid'
+import { Column } from '../ui/Layout'
 import { useColumnCount } from '../ui/screen-layout'
 import { Text } from '../ui/Text'
 import { GuidePicture } from './GuidePicture'
 import { GuideRow, type GuideCardProps } from './GuideRow'
 
 const MIN_ROW_WIDTH = 330
+const MIN_WIDE_TILE_WIDTH = 210
+const WIDE_COLUMN_COUNT = 4
 
-function GuideTile({ guide, onPress }: GuideCardProps): JSX.Element {
+interface GuideTileProps extends GuideCardProps {
+  readonly hasSummary: boolean
+}
+
+function GuideTile({ guide, hasSummary, onPress }: GuideTileProps): JSX.Element {
   return (
     <PressableCard flush onPress={onPress}>
       <GuidePicture name={guide.picture} />
-      <Text variant="strong" style={styles.tileTitle}>
-        {guide.title}
-      </Text>
+      <Column gap="xs" style={styles.tileText}>
+        <Text variant="strong">{guide.title}</Text>
+        {hasSummary && (
+          <Text variant="small" tone="secondary" numberOfLines={3}>
+            {guide.summary}
+          </Text>
+        )}
+      </Column>
     </PressableCard>
   )
 }
 
 interface GuideGridProps {
   readonly guides: ReadableGuide[]
-  /** A tile is half as wide as a row, so that more fit on one screen. */
+  /** A tile is half as wide as a row, so that more fit on a phone. A wide window always has tiles. */
   readonly layout?: 'rows' | 'tiles'
 }
 
 export function GuideGrid({ guides, layout = 'rows' }: GuideGridProps): JSX.Element {
   const navigation = useNavigation()
-  const columnCount = useColumnCount(MIN_ROW_WIDTH) * (layout === 'tiles' ? 2 : 1)
-  const width = `${100 / columnCount}%` as const
-  const GuideCard = layout === 'tiles' ? GuideTile : GuideRow
+  const rowColumnCount = useColumnCount(MIN_ROW_WIDTH)
+  const isWide = useColumnCount(MIN_WIDE_TILE_WIDTH) >= WIDE_COLUMN_COUNT
+
+  function openGuide({ slug }: ReadableGuide): void {
+    navigation.dispatch(StackActions.push('Guide', { slug }))
+  }
+
+  if (layout === 'rows' && !isWide) {
+    return (
+      <Grid columnCount={rowColumnCount}>
+        {guides.map((guide) => (
+          <GuideRow key={guide.slug} guide={guide} onPress={() => openGuide(guide)} />
+        ))}
+      </Grid>
+    )
+  }
   return (
-    <Row wrap gap="none" align="stretch" style={styles.grid}>
+    <Grid columnCount={isWide ? WIDE_COLUMN_COUNT : rowColumnCount * 2}>
       {guides.map((guide) => (
-        <View key={guide.slug} style={[styles.cell, { width }]}>
-          <GuideCard
-            guide={guide}
-            onPress={() => navigation.dispatch(StackActions.push('Guide', { slug: guide.slug }))}
-          />
-        </View>
+        <GuideTile
+          key={guide.slug}
+          guide={guide}
+          hasSummary={isWide}
+          onPress={() => openGuide(guide)}
+        />
       ))}
-    </Row>
+    </Grid>
   )
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -spacing.md / 2 },
-  cell: { padding: spacing.md / 2 },
-  tileTitle: { padding: spacing.md },
+  tileText: { padding: spacing.md },
 })

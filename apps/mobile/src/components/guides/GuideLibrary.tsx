@@ -2,10 +2,12 @@ import { GUIDE_CATEGORIES, type GuideCategory } from '@pulang/shared/rules/guide
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import { useState, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useGuides } from '@/hooks/api/use-guides'
 import { useIsOnline } from '@/hooks/use-is-online'
 import type { ReadableGuide } from '@/lib/first-aid'
 import { searchGuides } from '@/lib/guide-text'
+import { maxWidths } from '@/theme/tokens'
 import { NearestVetButton } from '../directory/NearestVetButton'
 import { Badge } from '../ui/Badge'
 import { Carousel } from '../ui/Carousel'
@@ -14,6 +16,7 @@ import { EmptyState } from '../ui/EmptyState'
 import { Column, Row } from '../ui/Layout'
 import { Notice } from '../ui/Notice'
 import { QueryFallback, type QueryState } from '../ui/QueryView'
+import { ScrollContent } from '../ui/Screen'
 import { SearchField } from '../ui/SearchField'
 import { Section } from '../ui/Section'
 import { RowsSkeleton } from '../ui/Skeleton'
@@ -46,7 +49,9 @@ function CategorySection({ category, guides }: CategorySectionProps): JSX.Elemen
         <Badge tone="success" icon={CloudOff} label={t('learn.guides.alwaysOffline')} />
       </Row>
       <GuideGrid layout="tiles" guides={guides} />
-      <NearestVetButton />
+      <View style={styles.vetButton}>
+        <NearestVetButton />
+      </View>
     </Column>
   )
 }
@@ -79,7 +84,7 @@ export function GuideLibrary(): JSX.Element {
   }
 
   return (
-    <>
+    <ScrollContent>
       <Column gap="xs">
         <SearchField label={t('learn.guides.search')} value={searchText} onChange={setSearchText} />
         <Carousel>
@@ -111,6 +116,10 @@ export function GuideLibrary(): JSX.Element {
           action={{ label: t('learn.guides.showAll'), onPress: clearFilters }}
         />
       )}
-    </>
+    </ScrollContent>
   )
 }
+
+const styles = StyleSheet.create({
+  vetButton: { alignSelf: 'center', width: '100%', maxWidth: maxWidths.narrow },
+})

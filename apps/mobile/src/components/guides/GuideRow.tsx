@@ -33,5 +33,5 @@ export function GuideRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  thumbnail: { width: 104, aspectRatio: 4 / 3, borderRadius: radii.control },
+  thumbnail: { width: '31%', maxWidth: 112, aspectRatio: 4 / 3, borderRadius: radii.control },
 })

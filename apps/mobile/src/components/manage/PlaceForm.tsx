@@ -10,6 +10,8 @@ import { MultiChoiceField } from '../form/ChoiceField'
 import { FormChoiceField } from '../form/FormChoiceField'
 import { FormTextField } from '../form/FormTextField'
 import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { DetailLayout } from '../ui/DetailLayout'
 import { buildOptions } from '../ui/option'
 import { ScrollScreen } from '../ui/Screen'
 import { PlaceHoursField } from './PlaceHoursField'
@@ -22,11 +24,8 @@ export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
   const { control } = form
   const services = [...new Set([...KNOWN_SERVICES, ...(place?.services ?? [])])]
 
-  return (
-    <ScrollScreen
-      title={t(place ? 'manage.places.edit' : 'manage.places.add')}
-      footer={<Button label={t('common.save')} loading={isSaving} onPress={savePlace} />}
-    >
+  const identityFields = (
+    <Card>
       <FormChoiceField
         control={control}
         name="type"
@@ -46,21 +45,26 @@ export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
         hint={t('manage.places.phoneHint')}
         keyboardType="numbers-and-punctuation"
       />
-      <PlaceLocationFields form={form} />
+    </Card>
+  )
+  const visitFields = (
+    <>
       <PlaceHoursField form={form} />
-      <Controller
-        control={control}
-        name="services"
-        render={({ field }) => (
-          <MultiChoiceField
-            label={t('directory.servicesTitle')}
-            options={buildOptions(services, formatService)}
-            values={field.value}
-            maxCount={PLACE_LIMITS.maxServiceCount}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <Card>
+        <Controller
+          control={control}
+          name="services"
+          render={({ field }) => (
+            <MultiChoiceField
+              label={t('directory.servicesTitle')}
+              options={buildOptions(services, formatService)}
+              values={field.value}
+              maxCount={PLACE_LIMITS.maxServiceCount}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Card>
       {place && (
         <Button
           variant="danger"
@@ -69,6 +73,26 @@ export function PlaceForm({ place }: { readonly place?: Place }): JSX.Element {
           onPress={deletePlace}
         />
       )}
+    </>
+  )
+
+  return (
+    <ScrollScreen
+      width="wide"
+      title={t(place ? 'manage.places.edit' : 'manage.places.add')}
+      footer={
+        <Button
+          label={t('common.save')}
+          loading={isSaving}
+          onPress={form.handleSubmit(savePlace)}
+        />
+      }
+    >
+      <DetailLayout leading={identityFields} aside={visitFields}>
+        <Card>
+          <PlaceLocationFields form={form} />
+        </Card>
+      </DetailLayout>
     </ScrollScreen>
   )
 }

@@ -7,6 +7,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value'
 import type { PlaceFormState } from '@/hooks/use-place-form'
 import { WeeklyHours } from '../directory/WeeklyHours'
 import { FormTextField } from '../form/FormTextField'
+import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 
 /** The opening_hours text, and the week that the server reads from it. */
@@ -22,15 +23,17 @@ export function PlaceHoursField({
   const schedule = hours === '' ? undefined : preview.data
   return (
     <>
-      <FormTextField
-        control={control}
-        name="hours"
-        label={t('directory.hours.title')}
-        hint={t('manage.places.hoursHint')}
-        maxLength={PLACE_LIMITS.maxHoursLength}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <Card>
+        <FormTextField
+          control={control}
+          name="hours"
+          label={t('directory.hours.title')}
+          hint={t('manage.places.hoursHint')}
+          maxLength={PLACE_LIMITS.maxHoursLength}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
       {schedule && <WeeklyHours schedule={schedule} />}
       {schedule === null && <Notice tone="warning" message={t('errors.HOURS_UNREADABLE')} />}
     </>

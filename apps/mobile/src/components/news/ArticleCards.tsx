@@ -2,8 +2,10 @@ import type { ArticleCard } from '@pulang/shared/contracts/news'
 import type { JSX, PropsWithChildren } from 'react'
 import { StyleSheet } from 'react-native'
 import { formatDate } from '@/lib/format'
+import { useColors } from '@/theme/theme'
 import { radii, spacing } from '@/theme/tokens'
 import { PressableCard } from '../ui/Card'
+import { Illustration } from '../ui/Illustration'
 import { Column } from '../ui/Layout'
 import { Text } from '../ui/Text'
 import { ArticlePicture } from './ArticlePicture'
@@ -51,13 +53,18 @@ export function ArticleRow({
   )
 }
 
-export function LeadArticleCard({ article, onPress }: ArticleCardProps): JSX.Element {
+export function ArticleTile({ article, onPress }: ArticleCardProps): JSX.Element {
+  const backgroundColor = useColors().tint
   return (
     <PressableCard flush onPress={onPress}>
-      {article.imageUrl !== null && (
+      {article.imageUrl === null ? (
+        <Column align="center" justify="center" style={[styles.cover, { backgroundColor }]}>
+          <Illustration name="news" />
+        </Column>
+      ) : (
         <ArticlePicture article={article} size="large" style={styles.cover} />
       )}
-      <Column gap="xs" style={styles.leadText}>
+      <Column gap="xs" style={styles.tileText}>
         <Headline article={article} variant="title">
           <Text variant="small" tone="secondary" numberOfLines={2}>
             {article.excerpt}
@@ -72,5 +79,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   thumbnail: { width: 84, height: 84, borderRadius: radii.control },
   cover: { aspectRatio: 16 / 10 },
-  leadText: { padding: spacing.lg },
+  tileText: { padding: spacing.lg },
 })

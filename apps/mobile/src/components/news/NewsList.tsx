@@ -2,24 +2,32 @@ import { useNavigation } from '@react-navigation/native'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useArticles } from '@/hooks/api/use-news'
+import { CardsSkeleton } from '../ui/CardsSkeleton'
 import { QueryList } from '../ui/QueryList'
-import { ArticleRow, LeadArticleCard } from './ArticleCards'
+import { useColumnCount } from '../ui/screen-layout'
+import { ArticleRow, ArticleTile } from './ArticleCards'
 
+const MIN_COLUMN_WIDTH = 300
+
+/** A grid of tiles, or on a phone, one tile followed by rows. */
 export function NewsList(): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const query = useArticles()
-  const leadId = query.data?.[0]?.id
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH)
+  const newestId = query.data?.[0]?.id
   return (
     <QueryList
       query={query}
+      columnCount={columnCount}
+      skeleton={<CardsSkeleton columnCount={columnCount} cardHeight={360} />}
       empty={{
         illustration: 'news',
         title: t('learn.news.emptyTitle'),
         message: t('learn.news.emptyBody'),
       }}
       renderItem={(article) => {
-        const ArticleCard = article.id === leadId ? LeadArticleCard : ArticleRow
+        const ArticleCard = columnCount > 1 || article.id === newestId ? ArticleTile : ArticleRow
         return (
           <ArticleCard
             article={article}

@@ -1,94 +1,80 @@
+import Eye from 'lucide-react-native/icons/eye'
 import { useState, type JSX, type PropsWithChildren, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { showToast } from '@/store/overlay-store'
-import { maxWidths } from '@/theme/tokens'
 import { Button } from '../ui/Button'
+import { ButtonRow } from '../ui/ButtonRow'
 import { Card } from '../ui/Card'
-import { Column, Row } from '../ui/Layout'
-import { buildOptions } from '../ui/option'
+import { DetailLayout } from '../ui/DetailLayout'
+import { Column } from '../ui/Layout'
 import { ScrollScreen } from '../ui/Screen'
 import { useScreenLayout } from '../ui/screen-layout'
-import { SegmentedControl } from '../ui/SegmentedControl'
+import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
 const MIN_SPLIT_WIDTH = 800
-const PANES = ['write', 'preview'] as const
-type Pane = (typeof PANES)[number]
 
-interface PanesProps extends PropsWithChildren {
+interface PreviewProps extends PropsWithChildren {
   readonly preview: ReactNode
-  readonly pane: Pane
-  readonly onPaneChange: (pane: Pane) => void
 }
 
-function Panes({ preview, pane, onPaneChange, children }: PanesProps): JSX.Element {
+function useIsSplit(): boolean {
+  return useScreenLayout().contentWidth >= MIN_SPLIT_WIDTH
+}
+
+function EditorContent({ preview, children }: PreviewProps): ReactNode {
   const { t } = useTranslation()
-  const isSplit = useScreenLayout().contentWidth >= MIN_SPLIT_WIDTH
-  if (isSplit) {
-    return (
-      <Row gap="xl" align="flex-start">
-        <Column gap="lg" fill>
-          {children}
-        </Column>
-        <Column gap="xs" fill>
-          <Text variant="label">{t('learn.manage.preview')}</Text>
-          <Card>{preview}</Card>
-        </Column>
-      </Row>
-    )
-  }
+  if (!useIsSplit()) return children
+  return (
+    <DetailLayout leading={children}>
+      <Column gap="xs">
+        <Text variant="label">{t('learn.manage.preview')}</Text>
+        <Card>{preview}</Card>
+      </Column>
+    </DetailLayout>
+  )
+}
+
+function EditorFooter({ preview, children }: PreviewProps): ReactNode {
+  const { t } = useTranslation()
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false)
+  const label = t('learn.manage.preview')
+  if (useIsSplit()) return children
   return (
     <>
-      <SegmentedControl
-        label={t('learn.manage.view')}
-        options={buildOptions(PANES, (name) => t(`learn.manage.${name}`))}
-        value={pane}
-        onChange={onPaneChange}
-      />
-      {pane === 'write' ? children : preview}
+      <ButtonRow>
+        <Button variant="outline" icon={Eye} label={label} onPress={() => setIsPreviewOpen(true)} />
+        {children}
+      </ButtonRow>
+      <Sheet tall visible={isPreviewOpen} title={label} onClose={() => setIsPreviewOpen(false)}>
+        {preview}
+      </Sheet>
     </>
   )
 }
 
-interface EditorScreenProps extends PropsWithChildren {
+interface EditorScreenProps extends PreviewProps {
   readonly title: string
-  readonly preview: ReactNode
   readonly isSaving: boolean
-  /** Calls `onInvalid` instead of saving if a field has an error. */
-  readonly onSave: (onInvalid: () => void) => void
+  readonly onSave: () => void
 }
 
-/** A form with a preview: side by side on a wide window, and behind a switch on a phone. */
+/** A form with a preview: beside it on a wide window, and in a sheet on a phone. */
 export function EditorScreen({
   title,
+  preview,
   isSaving,
   onSave,
-  ...paneProps
+  children,
 }: EditorScreenProps): JSX.Element {
   const { t } = useTranslation()
-  const [pane, setPane] = useState<Pane>('write')
-
-  function revealErrors(): void {
-    setPane('write')
-    showToast(t('learn.manage.incomplete'))
-  }
-
-  const saveButton = (
-    <Button
-      label={t('common.save')}
-      loading={isSaving}
-      onPress={() => onSave(revealErrors)}
-      style={styles.save}
-    />
+  const footer = (
+    <EditorFooter preview={preview}>
+      <Button label={t('common.save')} loading={isSaving} onPress={onSave} />
+    </EditorFooter>
   )
   return (
-    <ScrollScreen width="wide" title={title} footer={saveButton}>
-      <Panes pane={pane} onPaneChange={setPane} {...paneProps} />
+    <ScrollScreen width="wide" title={title} footer={footer}>
+      <EditorContent preview={preview}>{children}</EditorContent>
     </ScrollScreen>
   )
 }
-
-const styles = StyleSheet.create({
-  save: { width: '100%', maxWidth: maxWidths.narrow, alignSelf: 'center' },
-})

@@ -9,7 +9,7 @@ import { Notice } from '../ui/Notice'
 import { Section } from '../ui/Section'
 import { Text } from '../ui/Text'
 
-/** The flagged listing or report. */
+/** The flagged listing, report or showcase profile. */
 export function CaseItem({ item }: { readonly item: ModerationCase }): JSX.Element {
   const { t } = useTranslation()
   const { name, description, flaggedDescription, feeSen } = item
@@ -20,7 +20,6 @@ export function CaseItem({ item }: { readonly item: ModerationCase }): JSX.Eleme
   return (
     <Section title={t(`trust.targets.${item.targetType}`)}>
       {item.isDeleted && <Notice message={t('trust.case.deleted')} />}
-      {item.photos.length > 0 && <PhotoCarousel photos={item.photos} />}
       <Card>
         {name !== '' && <Text variant="title">{name}</Text>}
         {facts !== '' && (
@@ -38,6 +37,7 @@ export function CaseItem({ item }: { readonly item: ModerationCase }): JSX.Eleme
           <Text selectable>{flaggedDescription}</Text>
         </Card>
       )}
+      {item.photos.length > 0 && <PhotoCarousel photos={item.photos} />}
     </Section>
   )
 }

@@ -43,7 +43,7 @@ export function CaseMessages({ item }: { readonly item: ModerationCase }): JSX.E
           onPress={() => void query.fetchNextPage()}
         />
       )}
-      <QueryView query={query} skeleton={<RowsSkeleton />}>
+      <QueryView isInline query={query} skeleton={<RowsSkeleton />}>
         {(messages) => messages.map(renderMessage).reverse()}
       </QueryView>
     </Section>

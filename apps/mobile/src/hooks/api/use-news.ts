@@ -41,12 +41,6 @@ export function useFeeds(): ApiQuery<typeof feedsApi.listFeeds> {
   return useApiQuery(feedsApi.listFeeds, {})
 }
 
-export function useCreateFeed(
-  onError: (error: Error) => void,
-): ApiMutation<typeof feedsApi.createFeed> {
-  return useApiMutation(feedsApi.createFeed, { invalidates: NEWS_READ_ENDPOINTS, onError })
-}
-
 export function useUpdateFeed(): ApiMutation<typeof feedsApi.updateFeed> {
   return useApiMutation(feedsApi.updateFeed, { invalidates: NEWS_READ_ENDPOINTS })
 }

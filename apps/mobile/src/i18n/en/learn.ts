@@ -43,23 +43,25 @@ export const learn = {
       'For WhatsApp, open the downloaded file with a sticker app that imports .wastickers files, then choose “Add to WhatsApp” there.',
   },
   manage: {
-    view: 'View',
-    write: 'Write',
     preview: 'Preview',
     title: 'Title',
     body: 'Text',
-    bodyHint:
-      'Markdown: ## Heading, **bold**, - list, 1. steps, [link](https://…), ![picture](https://…). Start a quote with > [!WARNING] or > [!TIP] for a coloured box.',
+    formats: {
+      heading: 'Heading',
+      bold: 'Bold',
+      list: 'List',
+      steps: 'Steps',
+      link: 'Link',
+      image: 'Picture',
+      warning: 'Warning',
+      tip: 'Tip',
+    },
     published: 'Published',
     publishedHint: 'Turn off to hide it from readers.',
     unpublished: 'Unpublished',
     invalidUrl: 'Enter a full address that starts with https://',
     deleteBody: "Readers will no longer see it. This can't be undone.",
     incomplete: 'Some fields need your attention.',
-    conflictTitle: 'Someone else changed this',
-    conflictBody:
-      'It was changed after you opened it. Saving now replaces their version with yours.',
-    overwrite: 'Save mine',
     articles: {
       date: 'Date',
       dateHint: 'A future date holds the article back until then.',

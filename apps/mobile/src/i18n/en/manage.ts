@@ -4,6 +4,11 @@ export const manage = {
     shop: 'Shop',
     team: 'Team',
   },
+  conflict: {
+    title: 'Someone else changed this',
+    body: 'It was changed after you opened it. Saving now replaces their version with yours.',
+    overwrite: 'Save mine',
+  },
   guides: {
     title: 'Guides',
     summary: 'Write and translate the guides in Learn',
@@ -19,6 +24,10 @@ export const manage = {
   orders: {
     title: 'Orders',
     summary: 'Pack, ship and export',
+  },
+  audit: {
+    title: 'Audit log',
+    summary: 'Decisions and role changes',
   },
   places: {
     title: 'Places',
@@ -48,6 +57,7 @@ export const manage = {
     addressHint: 'The one they sign in to Pulang with.',
     role: 'Role',
     add: 'Add to team',
+    addTitle: 'Add someone',
     added: '{{name}} is on the team',
     confirmTitle: 'Change the role of {{name}}?',
     names: {
@@ -57,7 +67,7 @@ export const manage = {
     },
     descriptions: {
       member: 'A member keeps their account, but can no longer moderate or manage.',
-      moderator: 'A moderator reviews flagged posts, and can hide or restore them.',
+      moderator: 'A moderator reviews reported posts, and can hide or restore them.',
       admin: 'An admin moderates, and can change everything in Manage, including roles.',
     },
     actions: {

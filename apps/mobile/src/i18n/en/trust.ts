@@ -31,7 +31,6 @@ export const trust = {
     dismissed: 'Dismissed',
   },
   queue: {
-    filter: 'Status',
     emptyTitle: 'All clear',
     emptyBody: 'Nothing is waiting. We will notify you when something is reported.',
     noDecisionsTitle: 'No decisions yet',
@@ -40,7 +39,7 @@ export const trust = {
   case: {
     title: 'Review',
     hidden: 'Hidden',
-    autoHidden: 'Hidden automatically, until you decide.',
+    autoHidden: 'Hidden automatically. Hide keeps it hidden; Restore or Dismiss shows it again.',
     hiddenByModerator: 'Hidden by a moderator. Only its owner and the team can see it.',
     deleted: 'Its owner has since deleted it.',
     flaggedDescription: 'Description when it was reported',
@@ -80,6 +79,8 @@ export const trust = {
     listed: 'Listed',
     adopted: 'Adopted',
     reports: 'Lost & Found',
+    viewPets: 'See their pets',
+    decisions: 'Decisions',
     suspended: 'Suspended',
     pendingDeletion: 'Deletion requested',
     verify: 'Mark as verified',

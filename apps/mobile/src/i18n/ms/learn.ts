@@ -45,23 +45,25 @@ export const learn = {
       'Untuk WhatsApp, buka fail yang dimuat turun dengan aplikasi pelekat yang boleh mengimport fail .wastickers, kemudian pilih “Add to WhatsApp” di situ.',
   },
   manage: {
-    view: 'Paparan',
-    write: 'Tulis',
     preview: 'Pratonton',
     title: 'Tajuk',
     body: 'Teks',
-    bodyHint:
-      'Markdown: ## Tajuk, **tebal**, - senarai, 1. langkah, [pautan](https://…), ![gambar](https://…). Mulakan petikan dengan > [!WARNING] atau > [!TIP] untuk kotak berwarna.',
+    formats: {
+      heading: 'Subtajuk',
+      bold: 'Tebal',
+      list: 'Senarai',
+      steps: 'Langkah',
+      link: 'Pautan',
+      image: 'Gambar',
+      warning: 'Amaran',
+      tip: 'Tip',
+    },
     published: 'Diterbitkan',
     publishedHint: 'Matikan untuk menyembunyikannya daripada pembaca.',
     unpublished: 'Tidak diterbitkan',
     invalidUrl: 'Masukkan alamat penuh yang bermula dengan https://',
     deleteBody: 'Pembaca tidak akan melihatnya lagi. Tindakan ini tidak boleh dibatalkan.',
     incomplete: 'Ada ruangan yang perlu disemak.',
-    conflictTitle: 'Orang lain telah mengubahnya',
-    conflictBody:
-      'Ia diubah selepas anda membukanya. Jika disimpan sekarang, versi anda akan menggantikan versi mereka.',
-    overwrite: 'Simpan versi saya',
     articles: {
       date: 'Tarikh',
       dateHint: 'Jika tarikhnya akan datang, artikel hanya dipaparkan pada masa itu.',

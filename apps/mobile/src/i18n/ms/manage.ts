@@ -4,6 +4,11 @@ export const manage = {
     shop: 'Kedai',
     team: 'Pasukan',
   },
+  conflict: {
+    title: 'Orang lain telah mengubahnya',
+    body: 'Ia diubah selepas anda membukanya. Jika disimpan sekarang, versi anda akan menggantikan versi mereka.',
+    overwrite: 'Simpan versi saya',
+  },
   guides: {
     title: 'Panduan',
     summary: 'Tulis dan terjemah panduan',
@@ -19,6 +24,10 @@ export const manage = {
   orders: {
     title: 'Pesanan',
     summary: 'Bungkus, hantar dan eksport',
+  },
+  audit: {
+    title: 'Log audit',
+    summary: 'Keputusan dan pertukaran peranan',
   },
   places: {
     title: 'Tempat',
@@ -49,6 +58,7 @@ export const manage = {
     addressHint: 'Yang mereka gunakan untuk log masuk ke Pulang.',
     role: 'Peranan',
     add: 'Tambah ke pasukan',
+    addTitle: 'Tambah ahli pasukan',
     added: '{{name}} kini dalam pasukan',
     confirmTitle: 'Tukar peranan {{name}}?',
     names: {
@@ -59,7 +69,7 @@ export const manage = {
     descriptions: {
       member: 'Ahli mengekalkan akaun, tetapi tidak lagi boleh menyemak atau mengurus.',
       moderator:
-        'Moderator menyemak siaran yang dilaporkan, dan boleh menyembunyikan atau memulihkannya.',
+        'Moderator menyemak siaran yang diadukan, dan boleh menyembunyikan atau memulihkannya.',
       admin:
         'Pentadbir menyemak siaran dan boleh mengubah semua perkara dalam Urus, termasuk peranan.',
     },

@@ -31,7 +31,6 @@ export const trust = {
     dismissed: 'Ditolak',
   },
   queue: {
-    filter: 'Status',
     emptyTitle: 'Semua selesai',
     emptyBody: 'Tiada yang menunggu. Kami akan memaklumkan anda apabila ada aduan.',
     noDecisionsTitle: 'Belum ada keputusan',
@@ -40,7 +39,8 @@ export const trust = {
   case: {
     title: 'Semakan',
     hidden: 'Disembunyikan',
-    autoHidden: 'Disembunyikan secara automatik sehingga anda membuat keputusan.',
+    autoHidden:
+      'Disembunyikan secara automatik. Pulihkan atau tolak aduan untuk memaparkannya semula.',
     hiddenByModerator: 'Disembunyikan oleh moderator. Hanya pemilik dan pasukan boleh melihatnya.',
     deleted: 'Pemiliknya telah memadamnya.',
     flaggedDescription: 'Keterangan semasa diadukan',
@@ -81,6 +81,8 @@ export const trust = {
     listed: 'Disenaraikan',
     adopted: 'Diadopsi',
     reports: 'Hilang & Jumpa',
+    viewPets: 'Lihat haiwan mereka',
+    decisions: 'Keputusan',
     suspended: 'Digantung',
     pendingDeletion: 'Pemadaman diminta',
     verify: 'Tandakan sebagai disahkan',

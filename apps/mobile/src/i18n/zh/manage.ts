@@ -4,6 +4,11 @@ export const manage = {
     shop: '商店',
     team: '团队',
   },
+  conflict: {
+    title: '其他人已修改了内容',
+    body: '内容在你打开后被修改过。现在保存，会用你的版本覆盖对方的版本。',
+    overwrite: '保存我的版本',
+  },
   guides: {
     title: '指南',
     summary: '撰写和翻译指南',
@@ -19,6 +24,10 @@ export const manage = {
   orders: {
     title: '订单',
     summary: '打包、发货与导出',
+  },
+  audit: {
+    title: '操作日志',
+    summary: '审核决定与角色变更',
   },
   places: {
     title: '地点',
@@ -48,6 +57,7 @@ export const manage = {
     addressHint: '对方用来登录 Pulang 的那一个。',
     role: '角色',
     add: '加入团队',
+    addTitle: '添加成员',
     added: '{{name}} 已加入团队',
     confirmTitle: '更改 {{name}} 的角色？',
     names: {

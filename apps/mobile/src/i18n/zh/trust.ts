@@ -30,7 +30,6 @@ export const trust = {
     dismissed: '已驳回',
   },
   queue: {
-    filter: '状态',
     emptyTitle: '全部处理完毕',
     emptyBody: '目前没有待审内容。有新举报时我们会通知你。',
     noDecisionsTitle: '还没有处理记录',
@@ -39,7 +38,7 @@ export const trust = {
   case: {
     title: '审核',
     hidden: '已隐藏',
-    autoHidden: '已自动隐藏，等待你处理。',
+    autoHidden: '已自动隐藏。选择“隐藏”将维持隐藏，“恢复”或“驳回”则会重新显示。',
     hiddenByModerator: '已被审核员隐藏，只有发布者和团队能看到。',
     deleted: '发布者已删除这条内容。',
     flaggedDescription: '被举报时的描述',
@@ -79,6 +78,8 @@ export const trust = {
     listed: '已发布',
     adopted: '已领养',
     reports: '寻宠启事',
+    viewPets: '查看其发布的宠物',
+    decisions: '处理记录',
     suspended: '已停用',
     pendingDeletion: '已申请删除',
     verify: '标记为已认证',

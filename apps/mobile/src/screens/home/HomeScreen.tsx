@@ -5,7 +5,7 @@ import { InboxButton } from '@/components/chat/InboxButton'
 import { HomeActions } from '@/components/home/HomeActions'
 import { HomePetsSection } from '@/components/home/HomePetsSection'
 import { HomeSearch } from '@/components/home/HomeSearch'
-import { HomeNewsSection } from '@/components/news/HomeNewsSection'
+import { LatestNewsSection } from '@/components/news/LatestNewsSection'
 import { NotificationsButton } from '@/components/notifications/NotificationsButton'
 import { HomeReportsSection } from '@/components/reports/HomeReportsSection'
 import { IconButton } from '@/components/ui/IconButton'
@@ -41,7 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): JSX.Element {
       <HomePetsSection />
       <HomeActions />
       <HomeReportsSection />
-      <HomeNewsSection />
+      <LatestNewsSection />
     </ScrollScreen>
   )
 }

@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ArticleContent } from '@/components/news/ArticleContent'
+import { LatestNewsSection } from '@/components/news/LatestNewsSection'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
 import { ShareButton } from '@/components/ui/ShareButton'
@@ -21,6 +22,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): JSX.Element {
   return (
     <ScrollScreen title={t('learn.news.title')} actions={shareButton}>
       <QueryView query={query}>{(data) => <ArticleContent article={data} />}</QueryView>
+      {article && <LatestNewsSection excludedId={article.id} />}
     </ScrollScreen>
   )
 }

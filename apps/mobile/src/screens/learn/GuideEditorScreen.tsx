@@ -1,7 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EditorLoader } from '@/components/form/EditorLoader'
-import { GuideEditor } from '@/components/guides/GuideEditor'
+import { GuideForm } from '@/components/guides/GuideForm'
 import { useManagedGuide } from '@/hooks/api/use-guides'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -9,12 +9,12 @@ function ExistingGuideEditor({ id }: { readonly id: string }): JSX.Element {
   const { t } = useTranslation()
   return (
     <EditorLoader title={t('learn.manage.guides.edit')} query={useManagedGuide(id)}>
-      {(guide) => <GuideEditor guide={guide} />}
+      {(guide) => <GuideForm guide={guide} />}
     </EditorLoader>
   )
 }
 
 export function GuideEditorScreen({ route }: ScreenProps<'GuideEditor'>): JSX.Element {
   const id = route.params?.id
-  return id ? <ExistingGuideEditor key={id} id={id} /> : <GuideEditor />
+  return id ? <ExistingGuideEditor key={id} id={id} /> : <GuideForm />
 }

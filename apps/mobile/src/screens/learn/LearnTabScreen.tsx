@@ -2,28 +2,20 @@ import { useNavigation } from '@react-navigation/native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Newspaper from 'lucide-react-native/icons/newspaper'
 import Sticker from 'lucide-react-native/icons/sticker'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GuideLibrary } from '@/components/guides/GuideLibrary'
 import { NewsList } from '@/components/news/NewsList'
 import { IconButton } from '@/components/ui/IconButton'
-import { Screen, ScrollContent } from '@/components/ui/Screen'
-import { SegmentedControl } from '@/components/ui/SegmentedControl'
+import { SegmentedScreen } from '@/components/ui/SegmentedScreen'
 
 export function LearnTabScreen(): JSX.Element {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [section, setSection] = useState<'guides' | 'news'>('guides')
-  const title = t('common.tabs.learn')
-  const sectionOptions = [
-    { value: 'guides', label: t('learn.guides.title'), icon: BookOpen },
-    { value: 'news', label: t('learn.news.title'), icon: Newspaper },
-  ] as const
-
   return (
-    <Screen
+    <SegmentedScreen
       isRoot
-      title={title}
+      title={t('common.tabs.learn')}
       actions={
         <IconButton
           icon={Sticker}
@@ -31,22 +23,15 @@ export function LearnTabScreen(): JSX.Element {
           onPress={() => navigation.navigate('Stickers')}
         />
       }
-      toolbar={
-        <SegmentedControl
-          label={title}
-          options={sectionOptions}
-          value={section}
-          onChange={setSection}
-        />
-      }
-    >
-      {section === 'news' ? (
-        <NewsList />
-      ) : (
-        <ScrollContent>
-          <GuideLibrary />
-        </ScrollContent>
-      )}
-    </Screen>
+      segments={[
+        {
+          value: 'guides',
+          label: t('learn.guides.title'),
+          icon: BookOpen,
+          content: <GuideLibrary />,
+        },
+        { value: 'news', label: t('learn.news.title'), icon: Newspaper, content: <NewsList /> },
+      ]}
+    />
   )
 }

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen'
 export function NewsScreen(): JSX.Element {
   const { t } = useTranslation()
   return (
-    <Screen title={t('learn.news.title')}>
+    <Screen width="wide" title={t('learn.news.title')}>
       <NewsList />
     </Screen>
   )

@@ -1,17 +1,21 @@
+import { useNavigation } from '@react-navigation/native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Newspaper from 'lucide-react-native/icons/newspaper'
 import Package from 'lucide-react-native/icons/package'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import Users from 'lucide-react-native/icons/users'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Grid } from '@/components/ui/Grid'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
 import { ScrollScreen } from '@/components/ui/Screen'
+import { useColumnCount } from '@/components/ui/screen-layout'
 import { Section } from '@/components/ui/Section'
-import type { ScreenProps } from '@/lib/navigation'
 
+const MIN_COLUMN_WIDTH = 320
 const SECTIONS = [
   {
     name: 'content',
@@ -30,13 +34,21 @@ const SECTIONS = [
       { name: 'orders', icon: Package, screen: 'ManageOrders' },
     ],
   },
-  { name: 'team', tone: 'found', rows: [{ name: 'roles', icon: Users, screen: 'ManageRoles' }] },
+  {
+    name: 'team',
+    tone: 'found',
+    rows: [
+      { name: 'roles', icon: Users, screen: 'ManageRoles' },
+      { name: 'audit', icon: ScrollText, screen: 'AuditLog' },
+    ],
+  },
 ] as const
 
-export function ManageScreen({ navigation }: ScreenProps<'Manage'>): JSX.Element {
+function ManageSections(): JSX.Element {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   return (
-    <ScrollScreen title={t('account.menu.manage')}>
+    <Grid columnCount={useColumnCount(MIN_COLUMN_WIDTH)}>
       {SECTIONS.map((section) => (
         <Section key={section.name} title={t(`manage.sections.${section.name}`)}>
           <ListGroup>
@@ -53,6 +65,15 @@ export function ManageScreen({ navigation }: ScreenProps<'Manage'>): JSX.Element
           </ListGroup>
         </Section>
       ))}
+    </Grid>
+  )
+}
+
+export function ManageScreen(): JSX.Element {
+  const { t } = useTranslation()
+  return (
+    <ScrollScreen width="wide" title={t('account.menu.manage')}>
+      <ManageSections />
     </ScrollScreen>
   )
 }

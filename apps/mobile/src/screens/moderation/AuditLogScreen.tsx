@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AuditEntryCard } from '@/components/trust/AuditEntryCard'
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { useAuditLog } from '@/hooks/api/use-moderation'
@@ -12,6 +13,7 @@ export function AuditLogScreen(): JSX.Element {
     <Screen title={t('trust.audit.title')}>
       <QueryList
         query={query}
+        skeleton={<CardsSkeleton cardHeight={98} />}
         empty={{
           illustration: 'shield',
           title: t('trust.audit.emptyTitle'),

@@ -8,6 +8,7 @@ import { CaseFlags } from '@/components/trust/CaseFlags'
 import { CaseItem } from '@/components/trust/CaseItem'
 import { CaseMessages } from '@/components/trust/CaseMessages'
 import { StandingCard } from '@/components/trust/StandingCard'
+import { DetailLayout, DetailLayoutSkeleton } from '@/components/ui/DetailLayout'
 import { Notice } from '@/components/ui/Notice'
 import { getVisibleData, QueryView } from '@/components/ui/QueryView'
 import { ScrollScreen } from '@/components/ui/Screen'
@@ -27,19 +28,22 @@ function CaseContent({ item }: { readonly item: ModerationCase }): JSX.Element {
       {item.isHidden && (
         <Notice tone="warning" icon={EyeOff} message={t(`trust.case.${hiddenKey}`)} />
       )}
-      {item.flags.length > 0 && <CaseFlags flags={item.flags} />}
-      {isConversation ? <CaseMessages item={item} /> : <CaseItem item={item} />}
-      <Section
-        title={t(isConversation ? 'trust.case.reportedUser' : 'trust.case.postedBy')}
-        action={{
-          label: t('trust.case.manageAccount'),
-          onPress: () => navigation.navigate('AccountStanding', { id: item.user.id }),
-        }}
+      <DetailLayout
+        leading={isConversation ? <CaseMessages item={item} /> : <CaseItem item={item} />}
       >
-        <QueryView query={standing} skeleton={<Skeleton height={180} />}>
-          {(account) => <StandingCard account={account} />}
-        </QueryView>
-      </Section>
+        {item.flags.length > 0 && <CaseFlags flags={item.flags} />}
+        <Section
+          title={t(isConversation ? 'trust.case.reportedUser' : 'trust.case.postedBy')}
+          action={{
+            label: t('trust.case.manageAccount'),
+            onPress: () => navigation.navigate('AccountStanding', { id: item.user.id }),
+          }}
+        >
+          <QueryView isInline query={standing} skeleton={<Skeleton height={180} />}>
+            {(account) => <StandingCard account={account} />}
+          </QueryView>
+        </Section>
+      </DetailLayout>
     </>
   )
 }
@@ -49,8 +53,14 @@ export function ModerationCaseScreen({ route }: ScreenProps<'ModerationCase'>): 
   const query = useModerationCase(route.params.id)
   const item = getVisibleData(query)
   return (
-    <ScrollScreen title={t('trust.case.title')} footer={item && <CaseActions item={item} />}>
-      <QueryView query={query}>{(data) => <CaseContent item={data} />}</QueryView>
+    <ScrollScreen
+      width="wide"
+      title={t('trust.case.title')}
+      footer={item && <CaseActions item={item} />}
+    >
+      <QueryView query={query} skeleton={<DetailLayoutSkeleton />}>
+        {(data) => <CaseContent item={data} />}
+      </QueryView>
     </ScrollScreen>
   )
 }

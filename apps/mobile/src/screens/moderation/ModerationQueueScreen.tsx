@@ -1,24 +1,17 @@
-import { FLAG_STATUSES, type FlagStatus } from '@pulang/shared/rules/moderation'
+import { FLAG_STATUSES } from '@pulang/shared/rules/moderation'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Users from 'lucide-react-native/icons/users'
-import { useState, type JSX } from 'react'
+import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { QueueCard } from '@/components/trust/QueueCard'
+import { CaseList } from '@/components/trust/CaseList'
 import { IconButton } from '@/components/ui/IconButton'
-import { buildOptions } from '@/components/ui/option'
-import { QueryList } from '@/components/ui/QueryList'
-import { Screen } from '@/components/ui/Screen'
-import { SegmentedControl } from '@/components/ui/SegmentedControl'
-import { useModerationQueue } from '@/hooks/api/use-moderation'
+import { SegmentedScreen } from '@/components/ui/SegmentedScreen'
 import type { ScreenProps } from '@/lib/navigation'
 
 export function ModerationQueueScreen({ navigation }: ScreenProps<'ModerationQueue'>): JSX.Element {
   const { t } = useTranslation()
-  const [status, setStatus] = useState<FlagStatus>('open')
-  const query = useModerationQueue(status)
-  const emptyKey = status === 'open' ? 'empty' : 'noDecisions'
   return (
-    <Screen
+    <SegmentedScreen
       title={t('account.menu.moderation')}
       actions={
         <>
@@ -34,25 +27,11 @@ export function ModerationQueueScreen({ navigation }: ScreenProps<'ModerationQue
           />
         </>
       }
-      toolbar={
-        <SegmentedControl
-          label={t('trust.queue.filter')}
-          options={buildOptions(FLAG_STATUSES, (value) => t(`trust.statuses.${value}`))}
-          value={status}
-          onChange={setStatus}
-        />
-      }
-    >
-      <QueryList
-        query={query}
-        scrollResetKey={status}
-        empty={{
-          illustration: 'shield',
-          title: t(`trust.queue.${emptyKey}Title`),
-          message: t(`trust.queue.${emptyKey}Body`),
-        }}
-        renderItem={(item) => <QueueCard item={item} />}
-      />
-    </Screen>
+      segments={FLAG_STATUSES.map((status) => ({
+        value: status,
+        label: t(`trust.statuses.${status}`),
+        content: <CaseList status={status} />,
+      }))}
+    />
   )
 }

@@ -11,6 +11,7 @@ import { PhotoField } from '../photos/PhotoField'
 import { EditorScreen } from '../rich-text/EditorScreen'
 import { RichTextField } from '../rich-text/RichTextField'
 import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
 import { Notice } from '../ui/Notice'
 import { ArticleContent } from './ArticleContent'
 import { UrlField } from './UrlField'
@@ -25,7 +26,7 @@ function ArticlePreview({
   return <ArticleContent article={{ ...article, body, photo: photos[0] ?? null }} />
 }
 
-export function ArticleEditor({ article }: { readonly article?: ManagedArticle }): JSX.Element {
+export function ArticleForm({ article }: { readonly article?: ManagedArticle }): JSX.Element {
   const { t } = useTranslation()
   const { form, isSaving, saveArticle, deleteArticle } = useArticleEditor(article)
   const { control } = form
@@ -34,7 +35,7 @@ export function ArticleEditor({ article }: { readonly article?: ManagedArticle }
       title={t(article ? 'learn.manage.articles.edit' : 'learn.manage.articles.new')}
       preview={<ArticlePreview control={control} />}
       isSaving={isSaving}
-      onSave={(onInvalid) => form.handleSubmit(saveArticle, onInvalid)()}
+      onSave={form.handleSubmit(saveArticle)}
     >
       {Boolean(article?.feedId) && <Notice message={t('learn.manage.articles.imported')} />}
       <FormTextField control={control} name="title" label={t('learn.manage.title')} />
@@ -61,26 +62,28 @@ export function ArticleEditor({ article }: { readonly article?: ManagedArticle }
         <UrlField control={control} name="imageUrl" label={t('learn.manage.articles.imageUrl')} />
       )}
       <UrlField control={control} name="sourceUrl" label={t('learn.manage.articles.sourceUrl')} />
-      <Controller
-        control={control}
-        name="publishedAt"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            mode="datetime"
-            label={t('learn.manage.articles.date')}
-            hint={t('learn.manage.articles.dateHint')}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChange={(time) => field.onChange(time ?? field.value)}
-          />
-        )}
-      />
-      <FormSwitchField
-        control={control}
-        name="isPublished"
-        label={t('learn.manage.published')}
-        hint={t('learn.manage.publishedHint')}
-      />
+      <Card>
+        <Controller
+          control={control}
+          name="publishedAt"
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              mode="datetime"
+              label={t('learn.manage.articles.date')}
+              hint={t('learn.manage.articles.dateHint')}
+              error={fieldState.error?.message}
+              value={field.value}
+              onChange={(time) => field.onChange(time ?? field.value)}
+            />
+          )}
+        />
+        <FormSwitchField
+          control={control}
+          name="isPublished"
+          label={t('learn.manage.published')}
+          hint={t('learn.manage.publishedHint')}
+        />
+      </Card>
       {article?.feedId === null && (
         <Button variant="danger" icon={Trash} label={t('common.delete')} onPress={deleteArticle} />
       )}

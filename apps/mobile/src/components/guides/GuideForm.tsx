@@ -8,6 +8,7 @@ import { Controller, useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useGuideEditor } from '@/hooks/use-guide-editor'
+import { showToast } from '@/store/overlay-store'
 import { Field } from '../form/Field'
 import { FormChoiceField } from '../form/FormChoiceField'
 import { FormSwitchField } from '../form/FormSwitchField'
@@ -16,6 +17,7 @@ import { LANGUAGE_OPTIONS } from '../form/common-options'
 import { EditorScreen } from '../rich-text/EditorScreen'
 import { RichTextField } from '../rich-text/RichTextField'
 import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
 import { buildOptions } from '../ui/option'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { GuideContent } from './GuideContent'
@@ -53,19 +55,18 @@ function TranslationFields({ control, locale }: TranslationProps): JSX.Element {
   )
 }
 
-export function GuideEditor({ guide }: { readonly guide?: ManagedGuide }): JSX.Element {
+export function GuideForm({ guide }: { readonly guide?: ManagedGuide }): JSX.Element {
   const { t } = useTranslation()
   const { form, isSaving, saveGuide, restoreGuide, deleteGuide } = useGuideEditor(guide)
   const [locale, setLocale] = useState<Locale>('en')
   const { control } = form
   const languageLabel = t('learn.manage.guides.language')
 
-  function submitForm(onInvalid: () => void): void {
-    void form.handleSubmit(saveGuide, ({ translations }) => {
-      setLocale(LOCALES.find((candidate) => translations?.[candidate]) ?? locale)
-      onInvalid()
-    })()
-  }
+  // A field in another language is not mounted, so it cannot take the focus and scroll into view.
+  const submitForm = form.handleSubmit(saveGuide, ({ translations }) => {
+    setLocale(LOCALES.find((candidate) => translations?.[candidate]) ?? locale)
+    showToast(t('learn.manage.incomplete'))
+  })
 
   return (
     <EditorScreen
@@ -86,23 +87,27 @@ export function GuideEditor({ guide }: { readonly guide?: ManagedGuide }): JSX.E
         />
       </Field>
       <TranslationFields key={locale} control={control} locale={locale} />
-      <FormChoiceField
-        control={control}
-        name="category"
-        label={t('learn.guides.category')}
-        options={buildOptions(GUIDE_CATEGORIES, (name) => t(`learn.guides.categories.${name}`))}
-      />
-      <Controller
-        control={control}
-        name="picture"
-        render={({ field }) => <GuidePictureField value={field.value} onChange={field.onChange} />}
-      />
-      <FormSwitchField
-        control={control}
-        name="isPublished"
-        label={t('learn.manage.published')}
-        hint={t('learn.manage.publishedHint')}
-      />
+      <Card>
+        <FormChoiceField
+          control={control}
+          name="category"
+          label={t('learn.guides.category')}
+          options={buildOptions(GUIDE_CATEGORIES, (name) => t(`learn.guides.categories.${name}`))}
+        />
+        <Controller
+          control={control}
+          name="picture"
+          render={({ field }) => (
+            <GuidePictureField value={field.value} onChange={field.onChange} />
+          )}
+        />
+        <FormSwitchField
+          control={control}
+          name="isPublished"
+          label={t('learn.manage.published')}
+          hint={t('learn.manage.publishedHint')}
+        />
+      </Card>
       {guide?.origin === 'edited' && (
         <Button
           variant="outline"
