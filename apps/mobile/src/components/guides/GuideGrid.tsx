@@ -6,7 +6,7 @@ import { spacing } from '@/theme/tokens'
 import { PressableCard } from '../ui/Card'
 import { Grid } from '../ui/Grid'
 import { Column } from '../ui/Layout'
-import { useColumnCount } from '../ui/screen-layout'
+import { useColumnCount, useNeedsFewerColumns } from '../ui/screen-layout'
 import { Text } from '../ui/Text'
 import { GuidePicture } from './GuidePicture'
 import { GuideRow, type GuideCardProps } from './GuideRow'
@@ -37,7 +37,7 @@ function GuideTile({ guide, hasSummary, onPress }: GuideTileProps): JSX.Element 
 
 interface GuideGridProps {
   readonly guides: ReadableGuide[]
-  /** A tile is half as wide as a row, so that more fit on a phone. A wide window always has tiles. */
+  /** A tile is half as wide as a row. A wide window and very large text always get tiles. */
   readonly layout?: 'rows' | 'tiles'
 }
 
@@ -45,12 +45,14 @@ export function GuideGrid({ guides, layout = 'rows' }: GuideGridProps): JSX.Elem
   const navigation = useNavigation()
   const rowColumnCount = useColumnCount(MIN_ROW_WIDTH)
   const isWide = useColumnCount(MIN_WIDE_TILE_WIDTH) >= WIDE_COLUMN_COUNT
+  const needsFullWidthText = useNeedsFewerColumns()
+  const tileColumnCount = needsFullWidthText ? 1 : rowColumnCount * 2
 
   function openGuide({ slug }: ReadableGuide): void {
     navigation.dispatch(StackActions.push('Guide', { slug }))
   }
 
-  if (layout === 'rows' && !isWide) {
+  if (layout === 'rows' && !isWide && !needsFullWidthText) {
     return (
       <Grid columnCount={rowColumnCount}>
         {guides.map((guide) => (
@@ -60,7 +62,7 @@ export function GuideGrid({ guides, layout = 'rows' }: GuideGridProps): JSX.Elem
     )
   }
   return (
-    <Grid columnCount={isWide ? WIDE_COLUMN_COUNT : rowColumnCount * 2}>
+    <Grid columnCount={isWide ? WIDE_COLUMN_COUNT : tileColumnCount}>
       {guides.map((guide) => (
         <GuideTile
           key={guide.slug}

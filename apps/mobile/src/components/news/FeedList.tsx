@@ -1,6 +1,7 @@
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFeeds } from '@/hooks/api/use-news'
+import { CardsSkeleton } from '../ui/CardsSkeleton'
 import { QueryList } from '../ui/QueryList'
 import { FeedCard } from './FeedCard'
 
@@ -12,6 +13,7 @@ export function FeedList(): JSX.Element {
     <QueryList
       query={useFeeds()}
       minColumnWidth={MIN_COLUMN_WIDTH}
+      skeleton={<CardsSkeleton minColumnWidth={MIN_COLUMN_WIDTH} cardHeight={180} />}
       empty={{
         illustration: 'news',
         title: t('learn.manage.feeds.emptyTitle'),

@@ -7,10 +7,11 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useManagedArticles } from '@/hooks/api/use-news'
 import { Badge } from '../ui/Badge'
+import { CardsSkeleton } from '../ui/CardsSkeleton'
 import { QueryList } from '../ui/QueryList'
 import { ArticleRow } from './ArticleCards'
 
-const MIN_COLUMN_WIDTH = 380
+const MIN_COLUMN_WIDTH = 340
 
 function VisibilityBadge({
   article,
@@ -30,6 +31,7 @@ export function ManagedArticleList(): JSX.Element {
     <QueryList
       query={useManagedArticles()}
       minColumnWidth={MIN_COLUMN_WIDTH}
+      skeleton={<CardsSkeleton minColumnWidth={MIN_COLUMN_WIDTH} cardHeight={108} />}
       empty={{
         illustration: 'news',
         title: t('learn.manage.articles.emptyTitle'),

@@ -20,7 +20,7 @@ export function NewsList(): JSX.Element {
     <QueryList
       query={query}
       columnCount={columnCount}
-      skeleton={<CardsSkeleton columnCount={columnCount} cardHeight={360} />}
+      skeleton={<CardsSkeleton minColumnWidth={MIN_COLUMN_WIDTH} cardHeight={360} />}
       empty={{
         illustration: 'news',
         title: t('learn.news.emptyTitle'),

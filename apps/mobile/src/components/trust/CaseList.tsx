@@ -4,20 +4,18 @@ import { useTranslation } from 'react-i18next'
 import { useModerationQueue } from '@/hooks/api/use-moderation'
 import { CardsSkeleton } from '../ui/CardsSkeleton'
 import { QueryList } from '../ui/QueryList'
-import { useColumnCount } from '../ui/screen-layout'
 import { QueueCard } from './QueueCard'
 
 const MIN_COLUMN_WIDTH = 330
 
 export function CaseList({ status }: { readonly status: FlagStatus }): JSX.Element {
   const { t } = useTranslation()
-  const columnCount = useColumnCount(MIN_COLUMN_WIDTH)
   const emptyKey = status === 'open' ? 'empty' : 'noDecisions'
   return (
     <QueryList
       query={useModerationQueue(status)}
-      columnCount={columnCount}
-      skeleton={<CardsSkeleton columnCount={columnCount} cardHeight={132} />}
+      minColumnWidth={MIN_COLUMN_WIDTH}
+      skeleton={<CardsSkeleton minColumnWidth={MIN_COLUMN_WIDTH} cardHeight={132} />}
       empty={{
         illustration: 'shield',
         title: t(`trust.queue.${emptyKey}Title`),

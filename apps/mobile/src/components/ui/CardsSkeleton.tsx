@@ -1,16 +1,22 @@
 import type { JSX } from 'react'
 import { radii } from '@/theme/tokens'
 import { Grid } from './Grid'
+import { useColumnCount } from './screen-layout'
 import { Skeleton, SkeletonGroup } from './Skeleton'
 
 const ROW_COUNT = 4
 
 interface CardsSkeletonProps {
   readonly cardHeight: number
-  readonly columnCount?: number
+  /** As for `QueryList`. */
+  readonly minColumnWidth?: number
 }
 
-export function CardsSkeleton({ cardHeight, columnCount = 1 }: CardsSkeletonProps): JSX.Element {
+export function CardsSkeleton({
+  cardHeight,
+  minColumnWidth = Infinity,
+}: CardsSkeletonProps): JSX.Element {
+  const columnCount = useColumnCount(minColumnWidth)
   return (
     <SkeletonGroup>
       <Grid columnCount={columnCount}>

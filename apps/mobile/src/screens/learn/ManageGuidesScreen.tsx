@@ -3,12 +3,13 @@ import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ManagedGuideRow } from '@/components/guides/ManagedGuideRow'
 import { Button } from '@/components/ui/Button'
+import { CardsSkeleton } from '@/components/ui/CardsSkeleton'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { useManagedGuides } from '@/hooks/api/use-guides'
 import type { ScreenProps } from '@/lib/navigation'
 
-const MIN_COLUMN_WIDTH = 380
+const MIN_COLUMN_WIDTH = 340
 
 function ManagedGuideList(): JSX.Element {
   const { t } = useTranslation()
@@ -16,6 +17,7 @@ function ManagedGuideList(): JSX.Element {
     <QueryList
       query={useManagedGuides()}
       minColumnWidth={MIN_COLUMN_WIDTH}
+      skeleton={<CardsSkeleton minColumnWidth={MIN_COLUMN_WIDTH} cardHeight={104} />}
       empty={{
         illustration: 'learn',
         title: t('learn.manage.guides.emptyTitle'),

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { AuditEntryCard } from '@/components/trust/AuditEntryCard'
 import { StandingSummary } from '@/components/trust/StandingSummary'
 import { SuspensionButton } from '@/components/trust/SuspensionButton'
-import { VerificationButton } from '@/components/trust/VerificationButton'
+import { VerifyListerButton } from '@/components/trust/VerifyListerButton'
 import { Button } from '@/components/ui/Button'
 import { ButtonRow } from '@/components/ui/ButtonRow'
 import { Card } from '@/components/ui/Card'
@@ -42,7 +42,7 @@ function StandingHeader({ account }: { readonly account: AccountStanding }): JSX
         )}
       </Card>
       <ButtonRow>
-        {isVerifiable && <VerificationButton account={account} />}
+        {isVerifiable && <VerifyListerButton account={account} />}
         {moderator && canSuspend(moderator, account) && <SuspensionButton account={account} />}
       </ButtonRow>
       <Text variant="subtitle" role="heading" aria-level={2}>

@@ -7,7 +7,7 @@ import { useModerationAction } from '@/hooks/api/use-moderation'
 import { requestConfirmation } from '@/store/overlay-store'
 import { Button } from '../ui/Button'
 
-export function VerificationButton({
+export function VerifyListerButton({
   account,
 }: {
   readonly account: AccountStanding
