@@ -117,12 +117,22 @@ function combineSchedules(first: WeeklySchedule, second: WeeklySchedule): Weekly
 
 /** Evaluates the hours both with and without the days that may be holidays. */
 function evaluateHalfWeek(hours: string, state: StateName, start: Date, end: Date): Evaluation {
-  const evaluateHours = (isHoliday: (day: Date) => boolean): Evaluation =>
-    evaluateRules(replaceHolidaySelectors(hours, start, end, isHoliday), start, end)
-  const schedule = combineSchedules(
-    evaluateHours((day) => getHolidayCertainty(day, state) === 'certain'),
-    evaluateHours((day) => getHolidayCertainty(day, state) !== undefined),
+  const withCertainHolidays = replaceHolidaySelectors(
+    hours,
+    start,
+    end,
+    (day) => getHolidayCertainty(day, state) === 'certain',
   )
+  const withPossibleHolidays = replaceHolidaySelectors(
+    hours,
+    start,
+    end,
+    (day) => getHolidayCertainty(day, state) !== undefined,
+  )
+  const evaluation = evaluateRules(withCertainHolidays, start, end)
+  if (withPossibleHolidays === withCertainHolidays) return evaluation
+
+  const schedule = combineSchedules(evaluation, evaluateRules(withPossibleHolidays, start, end))
   return { ...schedule, isWeekStable: false }
 }
 
