@@ -16,7 +16,8 @@ interface QueryOptions {
 const CONNECTION_TIMEOUT_MS = 10_000
 const STATEMENT_TIMEOUT_MS = 30_000
 // JIT compilation takes longer than any query here, and the default page cost assumes a hard disk.
-const SESSION_OPTIONS = '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1'
+// Past work_mem, a bitmap of search matches turns lossy, and every row's keys are computed again.
+const SESSION_OPTIONS = '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1 -c work_mem=16MB'
 // Connection failure, insufficient resources, shutdown or timeout, and a read-only standby.
 const UNAVAILABLE_STATE_PATTERN = /^(08|53|57|25006)/
 

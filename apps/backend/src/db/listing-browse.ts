@@ -1,83 +1,94 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
-import type { Point } from '@pulang/shared/geo/distance'
-import { computeBirthDayRange } from '@pulang/shared/rules/age'
+import { STATE_NAMES } from '@pulang/shared/geo/states'
 import sql, { type Sql } from 'sql-template-tag'
-import { buildSearchQuery } from '../lib/listings/search-text'
-import type { DistanceCursor, TimeCursor } from '../lib/pagination'
 import type { Queryable } from './database'
-import { buildDistanceFrom, buildOlderThanCondition, joinConditions } from './fragments'
 import { CARD_COLUMNS, type SortedCardRow } from './listing-cards'
+import { buildFilterCondition, buildTextCondition } from './listing-filters'
+import type { ListingOrder } from './listing-orders'
+import { buildIndexedMatches, estimateMatchCount } from './listing-search'
 
-const MAX_SEARCH_WALK_ROW_COUNT = 1000
+// These constants choose between queries that return the same page, so they affect only the speed.
+
+/** Fewer filters than this match often enough for a scan in order, without an estimate. */
+const MIN_ESTIMATED_FILTER_COUNT = 4
+/** Below this many matches, sorting them all is quickest. */
+const FEW_MATCHES = 700
+/** From this many matches of a text on, a scan in order soon fills a page. */
+const MANY_MATCHES = 6000
+/** How many pages of matches the leading days or cells should hold. */
+const LEADING_PAGE_COUNT = 2.5
+/** A distant town's name is common overall but absent nearby, so a scan for text needs a bound. */
+const MAX_SCANNED_ROW_COUNT = 3000
 
 interface BrowseOptions {
   filters: ListingFilters
+  order: ListingOrder
   now: Date
   rowCount: number
 }
 
-export function buildFilterCondition(filters: ListingFilters, now: Date): Sql {
-  const { species, gender, ageBand, state, vaccinated, spayed, q } = filters
-  const birthDays = ageBand && computeBirthDayRange(ageBand, now)
-  return joinConditions([
-    sql`visible_status = 'available'`,
-    species && sql`species = ${species}`,
-    gender && sql`gender = ${gender}`,
-    state && sql`state = ${state}`,
-    birthDays && sql`birth_day BETWEEN ${birthDays.min} AND ${birthDays.max}`,
-    vaccinated !== undefined && sql`vaccinated = ${vaccinated}`,
-    spayed !== undefined && sql`spayed = ${spayed}`,
-    q && sql`search_vector @@ to_tsquery('pet_search', ${buildSearchQuery(q)})`,
-  ])
+function countFilters(filters: ListingFilters): number {
+  const { species, gender, ageBand, state, vaccinated, spayed } = filters
+  const values = [species, gender, ageBand, state, vaccinated, spayed]
+  return values.filter((value) => value !== undefined).length
 }
 
-export function listNewestCards(
+function listCards(
   database: Queryable,
-  { filters, now, rowCount }: BrowseOptions,
-  cursor: TimeCursor | undefined,
+  { order, rowCount }: BrowseOptions,
+  listings: Sql,
 ): Promise<SortedCardRow[]> {
-  return database.queryRows(
-    sql`
-      SELECT ${CARD_COLUMNS}, published_at AS sort_key FROM listings
-      WHERE ${buildFilterCondition(filters, now)} AND published_at IS NOT NULL
-        AND ${buildOlderThanCondition(sql`published_at, id`, cursor)}
-      ORDER BY published_at DESC, id DESC LIMIT ${rowCount}`,
-    // The best plan for a text search depends on how common its words are.
-    { prepared: !filters.q },
-  )
+  const cards = sql`SELECT ${CARD_COLUMNS}, sort_key FROM (${listings}) AS listings`
+  return database.queryRows(order.limitRows(cards, rowCount), { prepared: true })
 }
 
-export async function listNearestCards(
-  database: Queryable,
-  { filters, now, rowCount }: BrowseOptions,
-  origin: Point,
-  cursor: DistanceCursor | undefined,
-): Promise<SortedCardRow[]> {
-  const distance = buildDistanceFrom(origin)
-  const matchesFilters = buildFilterCondition(filters, now)
-  const followsCursor = joinConditions([
-    sql`sort_point IS NOT NULL`,
-    cursor && sql`(${distance}, id) > (${cursor[0]}::float8, ${cursor[1]}::uuid)`,
-  ])
-  // Ordering by (distance, id) would lose the index order, so the inner query takes ties instead.
-  const buildPageQuery = (source: Sql): Sql => sql`
-    SELECT * FROM (
-      SELECT ${CARD_COLUMNS}, ${distance} AS sort_key FROM ${source}
-      ORDER BY sort_key FETCH FIRST (${rowCount}) ROWS WITH TIES
-    ) AS nearest
-    ORDER BY sort_key, id LIMIT ${rowCount}`
-  const matches = sql`listings WHERE ${matchesFilters} AND ${followsCursor}`
-  if (!filters.q) return database.queryRows(buildPageQuery(matches), { prepared: true })
+/** Selects every match up to some point of the order. They usually fill a page. */
+function buildLeadingMatches(options: BrowseOptions, searchText: string, matchCount: number): Sql {
+  const { filters, order, now, rowCount } = options
+  if (matchCount < MANY_MATCHES) {
+    const keys = order.buildLeadingKeys((LEADING_PAGE_COUNT * rowCount) / matchCount, filters.state)
+    return order.addSortKey(buildIndexedMatches(filters, now, keys))
+  }
+  const condition = buildFilterCondition({ ...filters, q: undefined }, now)
+  const listings = order.buildIndexScan(condition, MAX_SCANNED_ROW_COUNT, filters.state)
+  return sql`SELECT * FROM (${listings}) AS listings WHERE ${buildTextCondition(searchText)}`
+}
 
-  // A word can be common overall but absent nearby, as a distant town's name is. So the walk
-  // outwards is bounded, and if it does not fill the page, all matches are sorted instead.
-  const nearbyCards = await database.queryRows<SortedCardRow>(
-    buildPageQuery(sql`(
-      SELECT * FROM listings WHERE visible_status = 'available' AND ${followsCursor}
-      ORDER BY ${distance} FETCH FIRST (${MAX_SEARCH_WALK_ROW_COUNT}) ROWS WITH TIES
-    ) AS listings WHERE ${matchesFilters}`),
+/** A state's name matches all of its pets and few others, and both cases are quick on their own. */
+async function listCardsOfEachState(
+  database: Queryable,
+  options: BrowseOptions,
+): Promise<SortedCardRow[]> {
+  const pages = await Promise.all(
+    STATE_NAMES.map((state) =>
+      listBrowseCards(database, { ...options, filters: { ...options.filters, state } }),
+    ),
   )
-  if (nearbyCards.length === rowCount) return nearbyCards
-  // OFFSET 0 keeps the planner from using the distance index for the sort.
-  return database.queryRows(buildPageQuery(sql`(SELECT * FROM ${matches} OFFSET 0) AS listings`))
+  return pages.flat()
+}
+
+export async function listBrowseCards(
+  database: Queryable,
+  options: BrowseOptions,
+): Promise<SortedCardRow[]> {
+  const { filters, order, now, rowCount } = options
+  const canBeRare = Boolean(filters.q) || countFilters(filters) >= MIN_ESTIMATED_FILTER_COUNT
+  const matchCount = canBeRare
+    ? await estimateMatchCount(database, filters, MANY_MATCHES)
+    : Infinity
+
+  if (matchCount >= FEW_MATCHES) {
+    if (!filters.q) {
+      const condition = buildFilterCondition(filters, now)
+      return listCards(database, options, order.buildIndexScan(condition, rowCount, filters.state))
+    }
+    const leadingMatches = buildLeadingMatches(options, filters.q, matchCount)
+    const cards = await listCards(database, options, leadingMatches)
+    if (cards.length === rowCount) return cards
+  }
+  if (matchCount >= MANY_MATCHES && !filters.state) {
+    const cards = await listCardsOfEachState(database, options)
+    return cards.sort(order.compareRows).slice(0, rowCount)
+  }
+  return listCards(database, options, order.addSortKey(buildIndexedMatches(filters, now)))
 }

@@ -20,14 +20,18 @@ export interface ListingRow extends ListingCardRow, StoredListingFields {
 
 const RECORD_COLUMNS = sql`
   name, species, breed, birth_day, gender, colours, vaccinated, spayed, group_size, fee_sen, state,
-  city, lat, lng, area_lat, area_lng, sort_point, description, summary_points, photo_ids,
+  city, lat, lng, area_lat, area_lng, description, summary_points, photo_ids,
   search_vector, cover_key, cover_placeholder`
+
+// Holds each word as written too: the unfinished "domesti" is no prefix of the stem "domest".
+const SEARCH_VECTOR = sql`
+  strip(to_tsvector('pet_search', "searchDocument") || to_tsvector('simple', "searchDocument"))`
 
 const RECORD_VALUES = sql`
   input.name, input.species, input.breed, "birthDay", input.gender, input.colours,
   input.vaccinated, input.spayed, "groupSize", "feeSen", input.state, input.city, input.lat,
-  input.lng, "areaLat", "areaLng", "sortPoint", input.description, "summaryPoints", "photoIds",
-  to_tsvector('pet_search', "searchDocument"), cover.key, cover.placeholder`
+  input.lng, "areaLat", "areaLng", input.description, "summaryPoints", "photoIds",
+  ${SEARCH_VECTOR}, cover.key, cover.placeholder`
 
 function buildRecordSource(records: ListingRecord[]): Sql {
   return sql`
@@ -35,7 +39,7 @@ function buildRecordSource(records: ListingRecord[]): Sql {
       id uuid, name text, species text, breed text, "birthDay" integer, gender text,
       colours text[], vaccinated boolean, spayed boolean, "groupSize" integer, "feeSen" integer,
       state text, city text, lat float8, lng float8, "areaLat" float8, "areaLng" float8,
-      "sortPoint" point, description text, "summaryPoints" text[], "photoIds" uuid[],
+      description text, "summaryPoints" text[], "photoIds" uuid[],
       "searchDocument" text)
     LEFT JOIN photos AS cover ON cover.id = "photoIds"[1]`
 }

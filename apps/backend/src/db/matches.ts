@@ -3,7 +3,7 @@ import sql from 'sql-template-tag'
 import type { MatchProfile } from '../lib/reports/match-ranking'
 import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
-import { buildDistanceFrom } from './fragments'
+import { createNearestOrder } from './listing-orders'
 
 export interface MatchRow extends MatchProfile {
   ownerId: string
@@ -24,15 +24,16 @@ const OPEN_REPORTS = sql`
     last_seen_at AS seen_at
   FROM reports WHERE visible_status = 'open'`
 
-const AVAILABLE_LISTINGS = sql`
-  SELECT ${SHARED_COLUMNS}, 'listing' AS type, name, city AS place_label, NULL AS microchip,
-    published_at AS seen_at
-  FROM listings WHERE visible_status = 'available'`
+const LISTING_COLUMNS = sql`
+  ${SHARED_COLUMNS}, 'listing' AS type, name, city AS place_label, NULL AS microchip,
+  published_at AS seen_at`
 
 /** Returns the open report or available listing with this id. */
 export function findMatchSubject(database: Queryable, id: string): Promise<MatchRow | undefined> {
   return database.queryOptional(
-    sql`${OPEN_REPORTS} AND id = ${id} UNION ALL ${AVAILABLE_LISTINGS} AND id = ${id}`,
+    sql`
+      ${OPEN_REPORTS} AND id = ${id} UNION ALL
+      SELECT ${LISTING_COLUMNS} FROM listings WHERE visible_status = 'available' AND id = ${id}`,
     { prepared: true },
   )
 }
@@ -56,10 +57,17 @@ export function listListingCandidates(
   publishedSince: Date,
   rowCount: number,
 ): Promise<MatchRow[]> {
-  return database.queryRows(sql`
-    ${AVAILABLE_LISTINGS} AND species = ${report.species} AND owner_id <> ${report.ownerId}
-      AND published_at >= ${publishedSince} AND sort_point IS NOT NULL
-    ORDER BY ${buildDistanceFrom(report)} LIMIT ${rowCount}`)
+  const condition = sql`
+    visible_status = 'available' AND species = ${report.species} AND owner_id <> ${report.ownerId}
+      AND published_at >= ${publishedSince}`
+  const order = createNearestOrder(report)
+  const listings = order.buildIndexScan(condition, rowCount)
+  return database.queryRows(
+    order.limitRows(
+      sql`SELECT ${LISTING_COLUMNS}, sort_key FROM (${listings}) AS listings`,
+      rowCount,
+    ),
+  )
 }
 
 export function countAnnouncedMatches(

@@ -1,12 +1,12 @@
 import type { ListingSelection, OwnListingFilters } from '@pulang/shared/contracts/listings'
 import type { ListingCompleteness, ListingStatus } from '@pulang/shared/rules/listing-lifecycle'
 import sql, { type Sql } from 'sql-template-tag'
-import { buildSearchQuery } from '../lib/listings/search-text'
 import type { PageRange, TimeCursor } from '../lib/pagination'
 import type { Queryable, Transaction } from './database'
 import { buildEnquiryCondition } from './enquirers'
 import { joinConditions } from './fragments'
 import { CARD_COLUMNS, type ListingCardRow } from './listing-cards'
+import { buildTextCondition } from './listing-filters'
 
 export interface OwnCardRow extends ListingCardRow {
   photoCount: number
@@ -42,7 +42,7 @@ export function buildOwnerCondition(ownerId: string, { status, q }: OwnListingFi
         OR id IN (
           SELECT listing_id FROM listing_codes
           WHERE owner_id = ${ownerId} AND starts_with(lower(code), lower(${q})))
-        OR search_vector @@ (SELECT to_tsquery('pet_search', ${buildSearchQuery(q)})))`,
+        OR ${buildTextCondition(q)})`,
   ])
 }
 

@@ -2,7 +2,7 @@ import type { ListingFilters } from '@pulang/shared/contracts/listings'
 import sql, { join, type Sql } from 'sql-template-tag'
 import { countRows } from './counts'
 import type { Queryable, Transaction } from './database'
-import { buildFilterCondition } from './listing-browse'
+import { buildFilterCondition } from './listing-filters'
 
 export interface SavedSearchRow {
   id: string

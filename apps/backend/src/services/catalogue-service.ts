@@ -8,8 +8,9 @@ import type {
 } from '@pulang/shared/contracts/listings'
 import { JUST_ADOPTED_DAYS } from '@pulang/shared/rules/listing-lifecycle'
 import { subDays } from 'date-fns/subDays'
-import { listNearestCards, listNewestCards } from '../db/listing-browse'
+import { listBrowseCards } from '../db/listing-browse'
 import { listCardsAdoptedSince, type SortedCardRow } from '../db/listing-cards'
+import { createNearestOrder, createNewestOrder, type ListingOrder } from '../db/listing-orders'
 import { findListing } from '../db/listings'
 import { parseInput, requireFound } from '../lib/api-error'
 import { distanceCursorSchema, loadPage, mapPage, timeCursorSchema } from '../lib/pagination'
@@ -45,20 +46,19 @@ export class CatalogueService {
   }
 
   private loadBrowsePage(query: BrowseQuery, now: Date): Promise<Page<SortedCardRow>> {
-    const { database } = this.context
+    const listCards = (order: ListingOrder, rowCount: number): Promise<SortedCardRow[]> =>
+      listBrowseCards(this.context.database, { filters: query, order, now, rowCount })
     if (query.sort === 'newest') {
       return loadPage(query, {
         cursorSchema: timeCursorSchema,
-        listRows: ({ cursor, rowCount }) =>
-          listNewestCards(database, { filters: query, now, rowCount }, cursor),
+        listRows: ({ cursor, rowCount }) => listCards(createNewestOrder(cursor), rowCount),
         getCursor: getCardCursor,
       })
     }
     const origin = parseInput(pointSchema, query)
     return loadPage(query, {
       cursorSchema: distanceCursorSchema,
-      listRows: ({ cursor, rowCount }) =>
-        listNearestCards(database, { filters: query, now, rowCount }, origin, cursor),
+      listRows: ({ cursor, rowCount }) => listCards(createNearestOrder(origin, cursor), rowCount),
       getCursor: getCardCursor,
     })
   }

@@ -1,7 +1,8 @@
 import type { StateName } from '@pulang/shared/geo/states'
 import { createAliasLookup, splitIntoWords } from '../words'
 
-const findState = createAliasLookup<StateName>({
+/** The other names of each state, separated by commas. */
+export const STATE_ALIASES: Record<StateName, string> = {
   Johor: 'johore, jhr, 柔佛',
   Kedah: 'kdh, 吉打',
   Kelantan: 'ktn, 吉兰丹, 吉蘭丹',
@@ -18,7 +19,9 @@ const findState = createAliasLookup<StateName>({
   Sarawak: 'swk, 砂拉越',
   Selangor: 'sgr, sel, 雪兰莪, 雪蘭莪',
   Terengganu: 'trengganu, trg, 登嘉楼, 登嘉樓',
-})
+}
+
+const findState = createAliasLookup(STATE_ALIASES)
 
 const TITLE_PATTERN =
   /^(wilayah persekutuan|federal territory( of)?|w ?p) | (darul \w+|indera kayangan|malaysia)$|州$/g

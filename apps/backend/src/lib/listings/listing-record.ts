@@ -1,5 +1,4 @@
 import type { ListingFields } from '@pulang/shared/contracts/listings'
-import { projectToMercator, type Point } from '@pulang/shared/geo/distance'
 import { toCellCentre } from '@pulang/shared/geo/grid'
 import { computeAgeMonths, estimateBirthDay } from '@pulang/shared/rules/age'
 import { buildSearchDocument } from './search-text'
@@ -14,16 +13,7 @@ export interface ListingRecord extends StoredListingFields {
   id: string
   areaLat: number | null
   areaLng: number | null
-  sortPoint: string | null
   searchDocument: string
-}
-
-// Thousands of pets share a cell centre. A sub-metre offset per id keeps distance ties small.
-function buildSortPoint(listingId: string, area: Point): string {
-  const { x, y } = projectToMercator(area)
-  const offsetX = parseInt(listingId.slice(-8, -4), 16) / 0x10000
-  const offsetY = parseInt(listingId.slice(-4), 16) / 0x10000
-  return `(${x + offsetX},${y + offsetY})`
 }
 
 export function toAgeMonths(birthDay: number | null, now: Date): number | null {
@@ -47,7 +37,6 @@ export function buildListingRecord(
     birthDay: toAgeMonths(storedBirthDay, now) === ageMonths ? storedBirthDay : estimatedBirthDay,
     areaLat: area?.lat ?? null,
     areaLng: area?.lng ?? null,
-    sortPoint: area && buildSortPoint(id, area),
     searchDocument: buildSearchDocument(fields),
   }
 }

@@ -2,6 +2,7 @@ import type { ListingFields } from '@pulang/shared/contracts/listings'
 import { LOCALES } from '@pulang/shared/rules/locale'
 import { COLOURS, SPECIES } from '@pulang/shared/rules/pets'
 import { translatePet } from '../../i18n/pets'
+import { STATE_ALIASES } from '../geo/state-names'
 
 const MAX_QUERY_TOKEN_COUNT = 12
 const MIN_PREFIX_LENGTH = 3
@@ -51,7 +52,10 @@ export function buildSearchDocument(fields: ListingFields): string {
     ...fields.colours.map((colour) => ATTRIBUTE_WORDS.get(`colour.${colour}`)),
     fields.description,
   ]
-  return splitIntoTerms(parts.join(' ')).flatMap(listDocumentTokens).join(' ')
+  const tokens = splitIntoTerms(parts.join(' ')).flatMap(listDocumentTokens)
+  // "Penang" and 槟城 find Pulau Pinang. Only pairs are indexed, so that 雪 does not find all of 雪兰莪.
+  const stateTerms = fields.state ? splitIntoTerms(STATE_ALIASES[fields.state]) : []
+  return [...tokens, ...stateTerms.flatMap(listQueryTokens)].join(' ')
 }
 
 /** Returns the input of `to_tsquery`: all terms are required, and the last may be unfinished. */
