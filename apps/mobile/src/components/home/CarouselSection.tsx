@@ -1,5 +1,5 @@
 import type { JSX, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { spacing } from '@/theme/tokens'
 import { PetGridSkeleton } from '../listings/PetGrid'
 import type { ButtonProps } from '../ui/Button'
@@ -32,10 +32,12 @@ export function CarouselSection<Item extends { id: string }>({
   ...sectionProps
 }: CarouselSectionProps<Item>): JSX.Element {
   const { contentWidth } = useScreenLayout()
+  const { fontScale } = useWindowDimensions()
   const columnCount = useColumnCount(minCardWidth, 2)
   const isWide = columnCount >= MIN_WIDE_COLUMN_COUNT
   const columnWidth = Math.floor((contentWidth + spacing.md) / columnCount) - spacing.md
-  const phoneCardWidth = minCardWidth * Math.min(1, contentWidth / FULL_SIZE_CONTENT_WIDTH)
+  const cardScale = Math.max(1, fontScale) * Math.min(1, contentWidth / FULL_SIZE_CONTENT_WIDTH)
+  const phoneCardWidth = Math.min(minCardWidth * cardScale, contentWidth - spacing.xl)
 
   function renderCards(items: Item[]): ReactNode {
     if (items.length === 0) return empty

@@ -5,7 +5,7 @@ import HousePlus from 'lucide-react-native/icons/house-plus'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import type { Tone } from '@/theme/colors'
 import { maxWidths, spacing } from '@/theme/tokens'
@@ -16,6 +16,9 @@ import { Row } from '../ui/Layout'
 import { useScreenLayout } from '../ui/screen-layout'
 import { Text } from '../ui/Text'
 
+// With less room than this beside the icon, the label goes below it.
+const MIN_LABEL_WIDTH = 88
+
 interface ActionCardProps {
   readonly icon: LucideIcon
   readonly tone: Tone
@@ -25,12 +28,13 @@ interface ActionCardProps {
 
 function ActionCard({ icon, tone, label, onPress }: ActionCardProps): JSX.Element {
   const isWide = useScreenLayout().contentWidth >= maxWidths.regular
+  const { fontScale } = useWindowDimensions()
   return (
     <View style={isWide ? styles.quarterWidth : styles.halfWidth}>
       <PressableCard flush style={styles.card} onPress={onPress}>
         <Row wrap>
           <IconTile icon={icon} tone={tone} size={36} />
-          <Text variant="label" style={styles.label}>
+          <Text variant="label" style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}>
             {label}
           </Text>
         </Row>
@@ -74,6 +78,4 @@ const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   quarterWidth: { flexGrow: 1, flexBasis: '20%' },
   card: { justifyContent: 'center', padding: spacing.md },
-  // With less room than this beside the icon, the label goes below it.
-  label: { flexGrow: 1, flexBasis: 88 },
 })

@@ -16,12 +16,12 @@ import { radii, spacing } from '@/theme/tokens'
 import { Field, type FieldProps } from '../form/Field'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { Row } from '../ui/Layout'
-import { useScreenLayout } from '../ui/screen-layout'
+import { useColumnCount, useScreenLayout } from '../ui/screen-layout'
 import { AddPhotoTile } from './AddPhotoTile'
 import { PhotoTile } from './PhotoTile'
 
 const MIN_COLUMN_COUNT = 3
-const PREFERRED_TILE_SIZE = 128
+const MIN_TILE_SIZE = 120
 
 interface PhotoFieldProps extends FieldProps {
   /** The first photo is the cover. */
@@ -55,7 +55,7 @@ export function PhotoField({
   const uploadError = useUploadError(value)
   const [menu, setMenu] = useState({ index: 0, isOpen: false })
 
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_TILE_SIZE))
+  const columnCount = useColumnCount(MIN_TILE_SIZE, MIN_COLUMN_COUNT)
   const tileSize = Math.floor((contentWidth - (columnCount - 1) * spacing.sm) / columnCount)
   const tileStyle = { width: tileSize, height: tileSize }
   // The add tiles fill the rest of their row, and are shorter when no photo shares it.

@@ -9,18 +9,20 @@ import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { useColumnCount } from '@/components/ui/screen-layout'
 import { useOwnShowcases } from '@/hooks/api/use-showcases'
+import { usePendingWrites } from '@/hooks/use-pending-writes'
 import type { ScreenProps } from '@/lib/navigation'
 
 const MIN_CARD_WIDTH = 280
 
 function ShowcaseList(): JSX.Element {
   const { t } = useTranslation()
+  const hasPendingWrites = usePendingWrites('showcase').length > 0
   const columnCount = useColumnCount(MIN_CARD_WIDTH)
   return (
     <QueryList
       query={useOwnShowcases()}
       columnCount={columnCount}
-      header={<PendingWrites kind="showcase" />}
+      header={hasPendingWrites && <PendingWrites kind="showcase" />}
       skeleton={<PetGridSkeleton rowCount={2} columnCount={columnCount} />}
       empty={{
         illustration: 'pets',
