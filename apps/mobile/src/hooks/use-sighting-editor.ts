@@ -1,4 +1,4 @@
-import type { PublicReport } from '@pulang/shared/contracts/reports'
+import { reportsApi, type PublicReport } from '@pulang/shared/contracts/reports'
 import { sightingsApi } from '@pulang/shared/contracts/sightings'
 import type { Point } from '@pulang/shared/geo/distance'
 import { useNavigation } from '@react-navigation/native'
@@ -55,7 +55,8 @@ export function useSightingEditor(reportId: string, report?: PublicReport): Sigh
       cover: report?.cover,
       preview: reportId,
       isAnonymous: useSessionStore.getState().token === null,
-      invalidates: [sightingsApi.listSightings],
+      // A refusal usually means that the report has ended, or no longer accepts visitors.
+      invalidates: [sightingsApi.listSightings, reportsApi.getReport],
       create: buildRequest(sightingsApi.createSighting, { params: { id: reportId }, body }),
     })
     const outcome = writeId ? await waitForWrite(writeId) : 'refused'

@@ -133,7 +133,7 @@ export const reports = {
       found: 'Where did you find it?',
     },
     pinHint: 'Only you see the exact pin. Others see it rounded to about 500\u00A0m.',
-    pinError: 'Choose a place',
+    pinError: 'Set the pin, or choose a town',
     placeLabel: 'Landmark or street (optional)',
     placeLabelHint: 'Everyone sees this, so leave out your house number.',
     time: 'Date and time',

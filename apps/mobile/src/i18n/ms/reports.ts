@@ -135,7 +135,7 @@ export const reports = {
     },
     pinHint:
       'Hanya anda melihat pin yang tepat. Orang lain melihatnya dalam lingkungan kira-kira 500\u00A0m.',
-    pinError: 'Pilih lokasi',
+    pinError: 'Letakkan pin, atau pilih bandar',
     placeLabel: 'Mercu tanda atau jalan (pilihan)',
     placeLabelHint: 'Semua orang boleh melihatnya, jadi jangan tulis nombor rumah.',
     time: 'Tarikh dan masa',

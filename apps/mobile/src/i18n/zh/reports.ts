@@ -132,7 +132,7 @@ export const reports = {
       found: '你在哪里发现它？',
     },
     pinHint: '只有你能看到准确位置，其他人看到的约有 500 米误差。',
-    pinError: '请选择地点',
+    pinError: '请放置标记，或选择城镇',
     placeLabel: '地标或街道（选填）',
     placeLabelHint: '所有人都能看到，请不要填写门牌号码。',
     time: '日期和时间',

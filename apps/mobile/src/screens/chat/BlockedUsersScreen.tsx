@@ -1,10 +1,11 @@
 import type { PublicUser } from '@pulang/shared/contracts/account'
 import type { JSX } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Avatar } from '@/components/ui/Avatar'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
-import { Column, Row } from '@/components/ui/Layout'
+import { Row } from '@/components/ui/Layout'
 import { QueryList } from '@/components/ui/QueryList'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
@@ -15,11 +16,11 @@ function BlockedUserCard({ user }: { readonly user: PublicUser }): JSX.Element {
   const unblockUser = useUnblockUser()
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={user.displayName} />
-        <Column fill>
+      <Row wrap justify="flex-end">
+        <Row gap="md" style={styles.person}>
+          <Avatar name={user.displayName} />
           <Text variant="strong">{user.displayName}</Text>
-        </Column>
+        </Row>
         <Button
           variant="text"
           label={t('chat.blocks.unblock')}
@@ -50,3 +51,8 @@ export function BlockedUsersScreen(): JSX.Element {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  // A name that does not fit beside the button moves the button to the next line.
+  person: { flexGrow: 1, flexShrink: 1 },
+})
