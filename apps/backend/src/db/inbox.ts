@@ -67,7 +67,7 @@ export function listConversations(
     filters.needsReply && NEEDS_REPLY,
     buildOlderThanCondition(sql`last_message_at, entries.id`, cursor),
   ])
-  // With only a parameter as its limit, PostgreSQL would plan the statement anew on every call.
+  // A cached plan assumes that a LIMIT parameter asks for a tenth of all rows; a constant does not.
   return database.queryRows(
     sql`
       SELECT * FROM (

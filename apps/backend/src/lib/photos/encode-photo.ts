@@ -33,8 +33,8 @@ export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
     height,
     placeholder: await computePlaceholder(card),
     files: {
-      [PHOTO_FILE_NAMES.full]: await full.jpeg({ quality: 84 }).toBuffer(),
-      [PHOTO_FILE_NAMES.large]: await large.webp({ quality: 74, effort: 2 }).toBuffer(),
+      [PHOTO_FILE_NAMES.full]: await full.jpeg({ quality: 84, optimiseCoding: false }).toBuffer(),
+      [PHOTO_FILE_NAMES.large]: await large.webp({ quality: 74, effort: 1 }).toBuffer(),
       [PHOTO_FILE_NAMES.card]: await card.webp({ quality: 62, effort: 3 }).toBuffer(),
     },
   }
