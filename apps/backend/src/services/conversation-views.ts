@@ -31,8 +31,12 @@ export function toSubjectFields(row: SubjectRow): SubjectReference & { subject: 
 }
 
 export function toConversation(row: ConversationRow, userId: string): Conversation {
+  const { subjectType, subjectId, subject } = toSubjectFields(row)
   return {
     id: row.id,
+    subjectType,
+    subjectId,
+    subject,
     participantIds: row.isOwner ? [row.peer.id, userId] : [userId, row.peer.id],
     peer: row.peer,
     isOwner: row.isOwner,
@@ -41,7 +45,6 @@ export function toConversation(row: ConversationRow, userId: string): Conversati
     isLastFromPeer: row.isLastFromPeer,
     unreadCount: row.unreadCount,
     needsReply: row.needsReply,
-    ...toSubjectFields(row),
   }
 }
 
