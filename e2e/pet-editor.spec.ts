@@ -45,6 +45,17 @@ test('check 3: publishing a draft with no photo is blocked and names the photo',
   expect(await fetchOwnListings(user)).toMatchObject([{ status: 'draft' }])
 })
 
+test('a blocked publish scrolls past the photos to the missing fields', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  await openApp(PET_EDITOR_PATH, { user })
+  await addPhotos(page, [64, 65, 66, 67, 68, 69, 70])
+  await getButton(page, 'Publish').click()
+  await expect(getVisibleText(page, '50 more characters to publish')).toBeInViewport()
+})
+
 test('an edit saves the optional fields and a new town', async ({ page, user, openApp }) => {
   const { id } = await publishListing(user)
   await openApp(`${PET_EDITOR_PATH}/${id}`, { user })

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native'
 import { useAiMutation, useAiQuota } from '@/hooks/api/use-assistant'
 import { useRequireSignIn } from '@/hooks/use-require-sign-in'
 import { showToast } from '@/store/overlay-store'
+import { TOUCH_TARGET } from '@/theme/tokens'
 import { TextField } from '../form/TextField'
 import { Button } from '../ui/Button'
 import { Column } from '../ui/Layout'
@@ -118,5 +119,5 @@ export function SummariseButton({ description, onAccept }: SummariseButtonProps)
 }
 
 const styles = StyleSheet.create({
-  point: { minHeight: 72 },
+  point: { minHeight: TOUCH_TARGET },
 })

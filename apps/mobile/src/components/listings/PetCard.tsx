@@ -6,6 +6,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import { memo, type JSX } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useListingDistance } from '@/hooks/use-listing-distance'
 import { formatAge, joinFacts } from '@/lib/format'
 import { spacing } from '@/theme/tokens'
 import { PhotoImage } from '../photos/PhotoImage'
@@ -77,6 +78,7 @@ function CardDetails({ listing, layout }: PetCardProps): JSX.Element {
 
 export const PetCard = memo(function PetCard({ listing, layout }: PetCardProps): JSX.Element {
   const navigation = useNavigation()
+  const distance = useListingDistance(listing)
   const photoSize = layout === 'grid' ? styles.gridPhoto : styles.listPhoto
   return (
     <View style={styles.container}>
@@ -91,6 +93,9 @@ export const PetCard = memo(function PetCard({ listing, layout }: PetCardProps):
           </View>
         </View>
         <CardDetails listing={listing} layout={layout} />
+        {layout === 'grid' && distance !== null && (
+          <Badge label={distance} style={styles.distance} />
+        )}
       </PressableCard>
       <View style={styles.favourite}>
         <FavouriteButton listing={listing} contained />
@@ -106,6 +111,7 @@ const styles = StyleSheet.create({
   // iOS ignores the grayscale filter, so the photo is faded as well.
   greyed: { opacity: 0.45, filter: 'grayscale(1)' },
   photoBadge: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
+  distance: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   favourite: { position: 'absolute', top: 2, right: 2 },
   gridDetails: { gap: 2, padding: spacing.md },
   listDetails: { padding: spacing.lg },

@@ -30,6 +30,8 @@ export function PetGridSkeleton(props: PetGridSkeletonProps): JSX.Element {
       <Skeleton {...photoSize} borderRadius={radii.card} />
       <Skeleton width="60%" height={20} />
       <Skeleton width="85%" height={14} />
+      <Skeleton width="55%" height={24} />
+      <Skeleton width="70%" height={14} />
     </Column>
   ))
   return (

@@ -7,10 +7,11 @@ import { useOwnListings } from '@/hooks/api/use-own-listings'
 import type { ListingSelector } from '@/hooks/use-listing-selection'
 import { buildListingRows, type ListingRow } from '@/lib/listing-rows'
 import type { EmptyStateProps } from '../ui/EmptyState'
-import { Column, Row } from '../ui/Layout'
+import { Grid } from '../ui/Grid'
 import { QueryList } from '../ui/QueryList'
 import { useColumnCount } from '../ui/screen-layout'
 import { Section } from '../ui/Section'
+import { RowsSkeleton } from '../ui/Skeleton'
 import { ListingActionSheet } from './ListingActionSheet'
 import { OwnPetCard } from './OwnPetCard'
 
@@ -33,10 +34,12 @@ export function OwnPetList({ filters, selector, header, empty }: OwnPetListProps
   const columnCount = useColumnCount(MIN_COLUMN_WIDTH)
   const rows = query.data && buildListingRows(query.data, columnCount)
 
-  function renderListing(listing: OwnListingCard): JSX.Element {
+  function renderListing(listing: OwnListingCard, columnIndex: number): JSX.Element {
     const { id, status } = listing
     return (
       <OwnPetCard
+        // A key from the listing would stop the list from recycling its rows.
+        key={columnIndex}
         listing={listing}
         isSelected={selector.isActive ? selector.isSelected(id) : undefined}
         onOpen={() => navigation.navigate(status === 'draft' ? 'PetEditor' : 'PetDetail', { id })}
@@ -51,15 +54,7 @@ export function OwnPetList({ filters, selector, header, empty }: OwnPetListProps
     isFirstOfStatus,
     listings,
   }: ListingRow<OwnListingCard>): JSX.Element {
-    const row = (
-      <Row gap="md" align="stretch">
-        {Array.from({ length: columnCount }, (_unused, index) => (
-          <Column key={index} fill>
-            {listings[index] && renderListing(listings[index])}
-          </Column>
-        ))}
-      </Row>
-    )
+    const row = <Grid columnCount={columnCount}>{listings.map(renderListing)}</Grid>
     if (filters.status || !isFirstOfStatus) return row
     return <Section title={t(`myPets.groups.${status}`)}>{row}</Section>
   }
@@ -69,6 +64,13 @@ export function OwnPetList({ filters, selector, header, empty }: OwnPetListProps
       <QueryList
         query={{ ...query, data: rows }}
         renderItem={renderRow}
+        skeleton={
+          <Grid columnCount={columnCount}>
+            {Array.from({ length: columnCount }, (_unused, index) => (
+              <RowsSkeleton key={index} />
+            ))}
+          </Grid>
+        }
         scrollResetKey={JSON.stringify(filters)}
         header={header}
         empty={empty}

@@ -1,7 +1,7 @@
 export const listings = {
   home: {
     rehome: 'Rehome a pet',
-    headline: "Who's coming home with you?",
+    headline: "Who's coming home with\u00A0you?",
     search: 'Search name, breed or town',
     newest: 'Looking for a home',
     empty: 'No pets are listed yet. Have one that needs a home?',

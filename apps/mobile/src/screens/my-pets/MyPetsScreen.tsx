@@ -20,6 +20,7 @@ import { useOwnListingCounts } from '@/hooks/api/use-own-listings'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
 import { useHardwareBack } from '@/hooks/use-hardware-back'
 import { useListingSelection } from '@/hooks/use-listing-selection'
+import { usePendingWrites } from '@/hooks/use-pending-writes'
 import type { ScreenProps } from '@/lib/navigation'
 
 export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.Element {
@@ -36,6 +37,8 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
   const hasListings = countGroup(counts, undefined) > 0
   const includesDrafts = status === undefined || status === 'draft'
   const includesQuietPets = status === undefined || status === 'available' || status === 'quiet'
+  const quietCount = includesQuietPets ? countGroup(counts, 'quiet') : 0
+  const hasPendingWrites = usePendingWrites('listing').length > 0
 
   function clearFilters(): void {
     setSearchText('')
@@ -107,12 +110,14 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
         selector={selector}
         empty={isFiltered ? noMatchState : noPetsState}
         header={
-          <>
-            <PendingWrites kind="listing" />
-            {counts.quiet !== undefined && includesQuietPets && (
-              <QuietPetsNotice count={counts.quiet} q={q} onConfirmed={clearFilters} />
-            )}
-          </>
+          (hasPendingWrites || quietCount > 0) && (
+            <>
+              <PendingWrites kind="listing" />
+              {quietCount > 0 && (
+                <QuietPetsNotice count={quietCount} q={q} onConfirmed={clearFilters} />
+              )}
+            </>
+          )
         }
       />
       {bulkResult && (
