@@ -97,7 +97,6 @@ label {
   font-weight: 600;
 }
 input,
-select,
 textarea {
   width: 100%;
   min-height: 48px;
@@ -108,12 +107,21 @@ textarea {
   color: inherit;
   font: inherit;
 }
-[aria-invalid] {
-  border-color: var(--danger);
+::placeholder {
+  color: var(--secondary);
 }
 :focus-visible {
   outline: 2px solid var(--link);
   outline-offset: 1px;
+}
+/* The link colour is a red, which around a field would look like an error. */
+:is(input, textarea):focus-visible {
+  outline-color: var(--text);
+  outline-offset: -1px;
+}
+input[aria-invalid] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
 }
 button,
 .button {

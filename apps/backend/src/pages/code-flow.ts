@@ -24,6 +24,8 @@ const formSchema = z.object({
 
 interface CodeFlowContent {
   buildAddressPage: (addressForm: Markup) => PageContent
+  /** Focusing the address field scrolls a phone past any text above it. */
+  hasAutofocus: boolean
   /** Submits the code, so it names the action that follows. */
   submitButton: Markup
 }
@@ -36,7 +38,7 @@ export async function advanceCodeFlow(
   signIn: SignInService,
   request: Request,
   response: Response,
-  { buildAddressPage, submitButton }: CodeFlowContent,
+  { buildAddressPage, hasAutofocus, submitButton }: CodeFlowContent,
 ): Promise<ContactAddress | undefined> {
   const locale = getPageLocale(request)
 
@@ -47,7 +49,7 @@ export async function advanceCodeFlow(
           title: translateSignIn(locale, 'codeTitle'),
           body: renderCodeForm(state, challengeToken, submitButton),
         }
-      : buildAddressPage(renderAddressForm(state))
+      : buildAddressPage(renderAddressForm(state, hasAutofocus))
     if (problem) response.status(PROBLEM_STATUSES[problem] ?? 400)
     sendPage(response, page)
   }

@@ -18,15 +18,19 @@ function renderField(
   const errorAttributes = errorText && { 'aria-invalid': 'true', 'aria-describedby': 'error' }
   return html`
     <label for=${name}>${label}</label>
-    <input id=${name} name=${name} required autofocus ...${attributes} ...${errorAttributes} />
+    <input id=${name} name=${name} required ...${attributes} ...${errorAttributes} />
     ${errorText && html`<p id="error" class="error" role="alert">${errorText}</p>`}
   `
 }
 
 // The forms have no action, so they post to the current URL and keep its query string.
-export function renderAddressForm({ locale, address, errorText }: FormState): Markup {
+export function renderAddressForm(
+  { locale, address, errorText }: FormState,
+  hasAutofocus: boolean,
+): Markup {
   const field = renderField('address', translateSignIn(locale, 'addressLabel'), errorText, {
     value: address,
+    autofocus: hasAutofocus || Boolean(errorText),
     inputmode: 'email',
     autocomplete: 'username',
     autocapitalize: 'none',
@@ -46,6 +50,7 @@ export function renderCodeForm(
   const { locale, address, errorText } = state
   const field = renderField('code', translateSignIn(locale, 'codeLabel'), errorText, {
     class: 'code',
+    autofocus: true,
     inputmode: 'numeric',
     autocomplete: 'one-time-code',
     maxlength: 12,

@@ -62,6 +62,7 @@ export function createDeletionPage(
     const locale = getPageLocale(request)
     const contact = await advanceCodeFlow(signIn, request, response, {
       buildAddressPage: (addressForm) => buildAddressPage(locale, addressForm),
+      hasAutofocus: false,
       submitButton: html`<button class="danger">${translateDeletion(locale, 'submit')}</button>`,
     })
     if (!contact) return

@@ -46,6 +46,7 @@ export function createSignInPage(settings: Settings, signIn: SignInService): Rou
           ${addressForm} ${renderConsent(locale)}
         `,
       }),
+      hasAutofocus: true,
       submitButton: html`<button>${translateSignIn(locale, 'verify')}</button>`,
     })
     if (!contact) return
