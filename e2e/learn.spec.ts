@@ -7,7 +7,7 @@ import {
 } from '@pulang/backend/test/builders/learn'
 import { guidesApi } from '@pulang/shared/contracts/guides'
 import { newsApi } from '@pulang/shared/contracts/news'
-import { getButton, getVisibleText } from './support/actions'
+import { downloadFile, getButton, getVisibleText } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { disconnectFromServer, readStoredData } from './support/network'
 
@@ -71,19 +71,13 @@ test('first aid opens on a device that has never reached the server', async ({ p
 })
 
 test('a sticker pack and a single sticker are handed over as files', async ({ page, openApp }) => {
-  async function clickForDownload(buttonName: string | RegExp) {
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      getButton(page, buttonName).click(),
-    ])
-    return download.suggestedFilename()
-  }
-
   await openApp('/stickers')
   await getButton(page, 'Pick me!').click()
-  expect(await clickForDownload('Share this sticker')).toBe('02-pick-me.webp')
+  const sticker = await downloadFile(page, 'Share this sticker')
+  expect(sticker.suggestedFilename()).toBe('02-pick-me.webp')
   await getButton(page, 'Add to messenger').first().click()
-  expect(await clickForDownload(/WhatsApp/)).toBe('pulang-adopt.wastickers')
+  const pack = await downloadFile(page, /WhatsApp/)
+  expect(pack.suggestedFilename()).toBe('pulang-adopt.wastickers')
 })
 
 test('an admin previews and saves an edit to a guide', async ({ page, server, openApp }) => {

@@ -2,7 +2,7 @@ import { createConversation, ENQUIRY_TEXT } from '@pulang/backend/test/builders/
 import { publishListing } from '@pulang/backend/test/builders/listings'
 import { createFlags } from '@pulang/backend/test/builders/trust'
 import { accountApi } from '@pulang/shared/contracts/account'
-import { getButton, getVisibleText, signInThroughPopup } from './support/actions'
+import { downloadFile, getButton, getVisibleText, signInThroughPopup } from './support/actions'
 import { expect, test } from './support/fixtures'
 
 test('check 11: three flags move a listing from Browse to the Moderation Queue', async ({
@@ -92,9 +92,8 @@ test("a moderator verifies a shelter from the lister's page", async ({ page, ser
 test('a user downloads their data', async ({ page, user, openApp }) => {
   await openApp('/account/privacy', { user })
   await getButton(page, 'Download my data').click()
-  const download = page.waitForEvent('download')
-  await getButton(page, /^Account and activity/).click()
-  expect((await download).suggestedFilename()).toBe('pulang-data.json')
+  const download = await downloadFile(page, /^Account and activity/)
+  expect(download.suggestedFilename()).toBe('pulang-data.json')
 })
 
 test('signing in after a deletion request offers to cancel it', async ({

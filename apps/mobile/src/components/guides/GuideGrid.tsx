@@ -37,7 +37,7 @@ function GuideTile({ guide, hasSummary, onPress }: GuideTileProps): JSX.Element 
 
 interface GuideGridProps {
   readonly guides: ReadableGuide[]
-  /** A tile is half as wide as a row. A wide window and very large text always get tiles. */
+  /** A tile is half as wide as a row. A wide window always has tiles; very large text, rows. */
   readonly layout?: 'rows' | 'tiles'
 }
 
@@ -46,13 +46,12 @@ export function GuideGrid({ guides, layout = 'rows' }: GuideGridProps): JSX.Elem
   const rowColumnCount = useColumnCount(MIN_ROW_WIDTH)
   const isWide = useColumnCount(MIN_WIDE_TILE_WIDTH) >= WIDE_COLUMN_COUNT
   const needsFullWidthText = useNeedsFewerColumns()
-  const tileColumnCount = needsFullWidthText ? 1 : rowColumnCount * 2
 
   function openGuide({ slug }: ReadableGuide): void {
     navigation.dispatch(StackActions.push('Guide', { slug }))
   }
 
-  if (layout === 'rows' && !isWide && !needsFullWidthText) {
+  if (needsFullWidthText || (layout === 'rows' && !isWide)) {
     return (
       <Grid columnCount={rowColumnCount}>
         {guides.map((guide) => (
@@ -62,7 +61,7 @@ export function GuideGrid({ guides, layout = 'rows' }: GuideGridProps): JSX.Elem
     )
   }
   return (
-    <Grid columnCount={isWide ? WIDE_COLUMN_COUNT : tileColumnCount}>
+    <Grid columnCount={isWide ? WIDE_COLUMN_COUNT : rowColumnCount * 2}>
       {guides.map((guide) => (
         <GuideTile
           key={guide.slug}

@@ -4,6 +4,7 @@ import type { ReadableGuide } from '@/lib/first-aid'
 import { radii, spacing } from '@/theme/tokens'
 import { PressableCard } from '../ui/Card'
 import { Column } from '../ui/Layout'
+import { useNeedsFewerColumns } from '../ui/screen-layout'
 import { Text } from '../ui/Text'
 import { GuidePicture } from './GuidePicture'
 
@@ -17,9 +18,10 @@ export function GuideRow({
   onPress,
   children,
 }: PropsWithChildren<GuideCardProps>): JSX.Element {
+  const hasPicture = !useNeedsFewerColumns()
   return (
     <PressableCard onPress={onPress} style={styles.row}>
-      <GuidePicture name={guide.picture} style={styles.thumbnail} />
+      {hasPicture && <GuidePicture name={guide.picture} style={styles.thumbnail} />}
       <Column gap="xs" fill>
         <Text variant="strong">{guide.title}</Text>
         <Text variant="small" tone="secondary" numberOfLines={2}>

@@ -44,7 +44,7 @@ export function FormatToolbar({
       {BUTTONS.map(({ format, icon }) => (
         <Touchable key={format} onPress={() => onSelect(format)} style={[styles.button, { width }]}>
           <Icon source={icon} size={18} />
-          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
             {t(`learn.manage.formats.${format}`)}
           </Text>
         </Touchable>

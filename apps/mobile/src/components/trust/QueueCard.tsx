@@ -31,7 +31,9 @@ export function QueueCard({ item }: { readonly item: CaseCard }): JSX.Element {
           <PhotoImage photo={item.cover} style={styles.cover} />
         )}
         <Column gap="none" fill>
-          <Text variant="subtitle">{item.name || targetLabel}</Text>
+          <Text variant="subtitle" numberOfLines={1}>
+            {item.name || targetLabel}
+          </Text>
           <Text variant="small">{item.user.displayName}</Text>
           <Text variant="caption" tone="secondary">
             {joinFacts([item.name && targetLabel, formatTimeAgo(item.updatedAt)])}

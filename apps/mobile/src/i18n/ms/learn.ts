@@ -59,7 +59,7 @@ export const learn = {
       tip: 'Tip',
     },
     published: 'Diterbitkan',
-    publishedHint: 'Matikan untuk menyembunyikannya daripada pembaca.',
+    publishedHint: 'Jika dimatikan, pembaca tidak dapat melihatnya.',
     unpublished: 'Tidak diterbitkan',
     invalidUrl: 'Masukkan alamat penuh yang bermula dengan https://',
     deleteBody: 'Pembaca tidak akan melihatnya lagi. Tindakan ini tidak boleh dibatalkan.',

@@ -78,7 +78,7 @@ export const trust = {
   standing: {
     title: 'Sejarah akaun',
     joined: 'Menyertai pada {{date}}',
-    listed: 'Disenaraikan',
+    listed: 'Iklan',
     adopted: 'Diadopsi',
     reports: 'Hilang & Jumpa',
     viewPets: 'Lihat haiwan mereka',
