@@ -1,12 +1,11 @@
 import { hasRole, type Role } from '@pulang/shared/rules/roles'
 import { useNavigation } from '@react-navigation/native'
-import { Suspense, type JSX, type PropsWithChildren, type ReactNode } from 'react'
+import type { JSX, PropsWithChildren, ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
 import { useCurrentUser } from '@/store/session-store'
 import { EmptyState } from '../ui/EmptyState'
 import { ScrollScreen } from '../ui/Screen'
-import { RowsSkeleton } from '../ui/Skeleton'
 
 export function FallbackScreen({ children }: PropsWithChildren): JSX.Element {
   const navigation = useNavigation()
@@ -45,7 +44,7 @@ function RoleGate({ role, children }: PropsWithChildren<{ readonly role: Role }>
   )
 }
 
-/** Confines a crash to one screen, covers a lazy screen's download, and applies `requiredRole`. */
+/** Confines a crash to one screen, and applies `requiredRole`. */
 export function ScreenBoundary({
   requiredRole,
   children,
@@ -64,15 +63,7 @@ export function ScreenBoundary({
         </FallbackScreen>
       )}
     >
-      <Suspense
-        fallback={
-          <FallbackScreen>
-            <RowsSkeleton />
-          </FallbackScreen>
-        }
-      >
-        {requiredRole ? <RoleGate role={requiredRole}>{children}</RoleGate> : children}
-      </Suspense>
+      {requiredRole ? <RoleGate role={requiredRole}>{children}</RoleGate> : children}
     </ErrorBoundary>
   )
 }

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: maxWidths.narrow,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxxl,
+    paddingVertical: spacing.xl,
   },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 })

@@ -105,7 +105,7 @@ export async function waitForWrite(writeId: string): Promise<'sent' | 'waiting' 
 }
 
 export async function retryWrite(writeId: string): Promise<void> {
-  await engine.clearRefusal(writeId)
+  await engine.clearRefusal(writeId, useSessionStore.getState().token !== null)
   await flushQueue()
 }
 

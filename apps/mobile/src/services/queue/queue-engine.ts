@@ -73,8 +73,9 @@ export class QueueEngine {
     return this.dependencies.saveState({ writes })
   }
 
-  clearRefusal(id: string): Promise<void> {
-    return this.updateWrite(id, { refusal: null })
+  /** A visitor's refused write was not applied, so an account that has signed in may take it over. */
+  clearRefusal(id: string, isSignedIn: boolean): Promise<void> {
+    return this.updateWrite(id, { refusal: null, ...(isSignedIn && { isAnonymous: false }) })
   }
 
   /** Resolves a version conflict in favour of this device, by dropping the version check. */

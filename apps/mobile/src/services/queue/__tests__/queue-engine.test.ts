@@ -13,8 +13,10 @@ import {
 } from '@/lib/queued-write'
 import { RequestError } from '@/lib/request-error'
 import { setServerUrl } from '@/lib/server-url'
+import { useQueueStore } from '@/store/draft-store'
 import { useSessionStore } from '@/store/session-store'
 import { callApi, requestEnvelope } from '../../api-client'
+import { retryWrite } from '../draft-queue'
 import { QueueEngine } from '../queue-engine'
 
 const PHOTO_PATH = require.resolve('../../../../assets/favicon.png')
@@ -256,4 +258,21 @@ test('a favourite of a listing that no longer exists is dropped', async () => {
   await device.setFavourite(randomUUID(), true)
   await device.sync()
   expect(device.state.writes).toEqual([])
+})
+
+test("a visitor's refused write is retried as the account that has signed in", async () => {
+  const id = randomUUID()
+  const write = {
+    id: randomUUID(),
+    acknowledgedCount: 0,
+    refusal: 'FORBIDDEN',
+    kind: 'listing',
+    recordId: id,
+    invalidates: [],
+    isAnonymous: true,
+    requests: [buildRequest(listingsApi.createListing, { body: { id } })],
+  }
+  useQueueStore.setState({ writes: [write] })
+  await retryWrite(write.id)
+  expect(await fetchListing(id)).toMatchObject({ id })
 })
