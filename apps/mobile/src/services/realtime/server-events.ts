@@ -1,7 +1,6 @@
 import { conversationsApi } from '@pulang/shared/contracts/conversations'
 import type { Endpoint } from '@pulang/shared/contracts/endpoint'
 import { notificationsApi, type NotificationCategory } from '@pulang/shared/contracts/notifications'
-import { ordersApi } from '@pulang/shared/contracts/orders'
 import { reportsApi } from '@pulang/shared/contracts/reports'
 import { sightingsApi } from '@pulang/shared/contracts/sightings'
 import type { ServerEvent } from '@pulang/shared/contracts/socket'
@@ -21,11 +20,11 @@ const NOTIFICATION_ENDPOINTS = [
   notificationsApi.listNotifications,
   notificationsApi.countUnreadNotifications,
 ]
-/** By notification category, the responses that such a notification makes stale. */
-const SUBJECT_ENDPOINTS: Partial<Record<NotificationCategory, Endpoint[]>> = {
-  lostFound: [reportsApi.listReports, reportsApi.listMatches, sightingsApi.listSightings],
-  orders: [ordersApi.getOrder, ordersApi.listOwnOrders],
-}
+const LOST_FOUND_ENDPOINTS = [
+  reportsApi.listReports,
+  reportsApi.listMatches,
+  sightingsApi.listSightings,
+]
 
 const staleEndpoints = new Set<Endpoint>()
 
@@ -51,6 +50,13 @@ export function refreshLiveData(): void {
   ])
 }
 
+/** Refetches what a notification may be about. */
+function refreshSubjects(category: NotificationCategory): void {
+  if (category === 'lostFound') scheduleInvalidation(LOST_FOUND_ENDPOINTS)
+  // These are rare and go to few users, so refetching everything is cheap.
+  if (category === 'account' || category === 'orders') void queryClient.invalidateQueries()
+}
+
 export function announceNotification(notification: Banner): void {
   const { openConversationId } = useChatActivityStore.getState()
   const isOnScreen = openConversationId && notification.path === buildChatPath(openConversationId)
@@ -70,7 +76,7 @@ export function applyServerEvent(event: ServerEvent): void {
       return scheduleInvalidation([...INBOX_ENDPOINTS, ...NOTIFICATION_ENDPOINTS])
     case 'notification.new':
       announceNotification(event.notification)
-      scheduleInvalidation(SUBJECT_ENDPOINTS[event.notification.category] ?? [])
+      refreshSubjects(event.notification.category)
       return scheduleInvalidation(NOTIFICATION_ENDPOINTS)
     case 'sync.required':
       return refreshLiveData()
