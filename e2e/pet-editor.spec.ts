@@ -1,11 +1,10 @@
 import { createDraft, publishListing } from '@pulang/backend/test/builders/listings'
 import { resolveFixturePath } from '@pulang/backend/test/builders/photos'
 import { GEORGE_TOWN } from '@pulang/backend/test/builders/points'
-import { getButton, getVisibleText } from './support/actions'
+import { getButton, getVisibleText, uploadFiles } from './support/actions'
 import { expect, test } from './support/fixtures'
 import {
   addPhotos,
-  chooseFiles,
   fetchOwnListings,
   fillListing,
   getNameField,
@@ -112,7 +111,7 @@ test('a HEIC photo that the browser cannot decode is sent as it is', async ({
   openApp,
 }) => {
   await openApp(PET_EDITOR_PATH, { user })
-  await chooseFiles(page, resolveFixturePath('solid.heic'))
+  await uploadFiles(page, 'Add photos', resolveFixturePath('solid.heic'))
   await expect(getButton(page, 'Photo 1 of 1').locator('img[src*="/media/"]')).toBeVisible()
 })
 

@@ -3,18 +3,12 @@ import { LISTING_DESCRIPTION } from '@pulang/backend/test/builders/listings'
 import { createSolidImage } from '@pulang/backend/test/builders/photos'
 import type { ApiClient } from '@pulang/dev-backend/api-client'
 import { listingsApi } from '@pulang/shared/contracts/listings'
-import { getButton } from './actions'
+import { getButton, uploadFiles } from './actions'
 
 export const PET_EDITOR_PATH = '/pet-editor'
 
 export function getNameField(page: Page) {
   return page.getByRole('textbox', { name: 'Name', exact: true })
-}
-
-export async function chooseFiles(page: Page, files: Parameters<Page['setInputFiles']>[1]) {
-  const chooserEvent = page.waitForEvent('filechooser')
-  await getButton(page, 'Add photos').click()
-  await (await chooserEvent).setFiles(files)
 }
 
 /** Adds one photo per width. Tests tell the photos apart by their widths. */
@@ -24,7 +18,7 @@ export async function addPhotos(page: Page, widths: number[]) {
     mimeType: 'image/jpeg',
     buffer: await createSolidImage(width).jpeg().toBuffer(),
   }))
-  await chooseFiles(page, await Promise.all(files))
+  await uploadFiles(page, 'Add photos', await Promise.all(files))
   await getButton(page, `Photo ${widths.length} of ${widths.length}`).waitFor()
 }
 
