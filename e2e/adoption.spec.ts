@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test'
 import { LISTING_DESCRIPTION } from '@pulang/backend/test/builders/listings'
 import { resolveFixturePath } from '@pulang/backend/test/builders/photos'
-import { getButton, getVisibleText, signInThroughPopup } from './support/actions'
+import { getButton, getVisibleText, signInThroughPopup, uploadFiles } from './support/actions'
 import { expect, test } from './support/fixtures'
-import { chooseFiles, getNameField } from './support/pet-editor'
+import { getNameField } from './support/pet-editor'
 
 /** The local push gateway logs each push that reaches the device. */
 function waitForPush(page: Page, title: string) {
@@ -24,7 +24,7 @@ test('a pet goes from a new listing to its adoption', async ({
     await rescuerPage.getByLabel('Your name').fill('Aina')
     await getButton(rescuerPage, 'Continue').click()
 
-    await chooseFiles(rescuerPage, resolveFixturePath('cat.jpg'))
+    await uploadFiles(rescuerPage, 'Add photos', resolveFixturePath('cat.jpg'))
     await getButton(rescuerPage, 'Photo 1 of 1').waitFor()
     await getNameField(rescuerPage).fill('Oyen')
     await rescuerPage.getByRole('radio', { name: 'Cat' }).click()
