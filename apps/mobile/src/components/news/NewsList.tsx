@@ -8,6 +8,8 @@ import { useColumnCount } from '../ui/screen-layout'
 import { ArticleRow, ArticleTile } from './ArticleCards'
 
 const MIN_COLUMN_WIDTH = 300
+const TILE_HEIGHT = 360
+const ROW_HEIGHT = 108
 
 /** A grid of tiles, or on a phone, one tile followed by rows. */
 export function NewsList(): JSX.Element {
@@ -20,7 +22,13 @@ export function NewsList(): JSX.Element {
     <QueryList
       query={query}
       columnCount={columnCount}
-      skeleton={<CardsSkeleton minColumnWidth={MIN_COLUMN_WIDTH} cardHeight={360} />}
+      skeleton={
+        <CardsSkeleton
+          minColumnWidth={MIN_COLUMN_WIDTH}
+          firstCardHeight={TILE_HEIGHT}
+          cardHeight={columnCount > 1 ? TILE_HEIGHT : ROW_HEIGHT}
+        />
+      }
       empty={{
         illustration: 'news',
         title: t('learn.news.emptyTitle'),

@@ -8,12 +8,14 @@ const ROW_COUNT = 4
 
 interface CardsSkeletonProps {
   readonly cardHeight: number
+  readonly firstCardHeight?: number
   /** As for `QueryList`. */
   readonly minColumnWidth?: number
 }
 
 export function CardsSkeleton({
   cardHeight,
+  firstCardHeight = cardHeight,
   minColumnWidth = Infinity,
 }: CardsSkeletonProps): JSX.Element {
   const columnCount = useColumnCount(minColumnWidth)
@@ -21,7 +23,11 @@ export function CardsSkeleton({
     <SkeletonGroup>
       <Grid columnCount={columnCount}>
         {Array.from({ length: ROW_COUNT * columnCount }, (_unused, index) => (
-          <Skeleton key={index} height={cardHeight} borderRadius={radii.card} />
+          <Skeleton
+            key={index}
+            height={index === 0 ? firstCardHeight : cardHeight}
+            borderRadius={radii.card}
+          />
         ))}
       </Grid>
     </SkeletonGroup>
