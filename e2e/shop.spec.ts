@@ -51,7 +51,7 @@ test('a purchase empties the cart and adds to the total raised', async ({
   await completePayment(page, 'Approve')
 
   await expect(getVisibleText(page, 'Thank you!')).toBeVisible()
-  await getButton(page, 'Browse the shop').click()
+  await getButton(page, 'Back').click()
   await expect(getVisibleText(page, 'RM12.50')).toBeVisible()
   await expect(getButton(page, 'Cart')).toBeVisible()
   expect(await getStock(user, product)).toBe(4)

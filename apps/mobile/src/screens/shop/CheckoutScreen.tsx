@@ -33,7 +33,11 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): JSX.Ele
 
   function startPayment(order: Order): void {
     openPaymentPage(order)
-    leaveWithoutPrompt(() => navigation.replace('Order', { id: order.id }))
+    // Payment empties the cart, so Back from the order must lead to the shop.
+    leaveWithoutPrompt(() => {
+      navigation.popTo('Shop')
+      navigation.push('Order', { id: order.id })
+    })
   }
 
   const submitOrder = handleSubmit(({ receiptEmail, ...shipping }) => {
