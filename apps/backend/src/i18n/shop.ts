@@ -3,7 +3,8 @@ import { createTranslator } from './translator'
 export const translateShop = createTranslator({
   en: {
     paidTitle: 'Payment received for order #{{number}}',
-    paidBody: 'Thank you. {{donation}} of your order goes to homeless animals.',
+    paidBody: 'Thank you.{{donationNote}}',
+    donationNote: ' {{donation}} goes to homeless animals.',
     paidWithoutStockTitle: 'Order #{{number}} is delayed',
     paidWithoutStockBody:
       'An item sold out before your payment arrived. We will restock it or refund you.',
@@ -14,17 +15,18 @@ export const translateShop = createTranslator({
     refundingTitle: 'Order #{{number}} was cancelled',
     refundingBody: 'We are sorry. We will refund your {{total}}.',
     receiptSubject: 'Your Pulang receipt for order #{{number}}',
-    receiptIntro: 'Thank you for order #{{number}}. {{donation}} of it goes to homeless animals.',
+    receiptIntro: 'Thank you for order #{{number}}.{{donationNote}}',
     receiptPayment:
       'Total paid: {{total}}\nPaid on: {{paidAt}} (Malaysia time)\nPayment reference: {{reference}}',
     receiptAddress: 'Deliver to:',
     receiptFooter: 'Follow your order: {{orderUrl}}\nQuestions? Write to {{contactEmail}}',
     receiptSms:
-      'Pulang: we received {{total}} for order #{{number}}. {{donation}} goes to animals. Your receipt is in the app under My orders.',
+      'Pulang: we received {{total}} for order #{{number}}.{{donationNote}} Your receipt is in the app under My orders.',
   },
   ms: {
     paidTitle: 'Bayaran pesanan #{{number}} diterima',
-    paidBody: 'Terima kasih. {{donation}} daripada pesanan anda disalurkan kepada haiwan terbiar.',
+    paidBody: 'Terima kasih.{{donationNote}}',
+    donationNote: ' {{donation}} disalurkan kepada haiwan terbiar.',
     paidWithoutStockTitle: 'Pesanan #{{number}} tertangguh',
     paidWithoutStockBody:
       'Ada barang yang habis sebelum bayaran anda tiba. Kami akan menambah stok atau memulangkan wang anda.',
@@ -35,18 +37,18 @@ export const translateShop = createTranslator({
     refundingTitle: 'Pesanan #{{number}} dibatalkan',
     refundingBody: 'Maaf. Kami akan memulangkan {{total}} anda.',
     receiptSubject: 'Resit Pulang untuk pesanan #{{number}}',
-    receiptIntro:
-      'Terima kasih atas pesanan #{{number}}. {{donation}} daripadanya disalurkan kepada haiwan terbiar.',
+    receiptIntro: 'Terima kasih atas pesanan #{{number}}.{{donationNote}}',
     receiptPayment:
       'Jumlah dibayar: {{total}}\nDibayar pada: {{paidAt}} (waktu Malaysia)\nRujukan bayaran: {{reference}}',
     receiptAddress: 'Hantar kepada:',
     receiptFooter: 'Ikuti pesanan anda: {{orderUrl}}\nAda soalan? Hubungi {{contactEmail}}',
     receiptSms:
-      'Pulang: {{total}} diterima untuk pesanan #{{number}}. {{donation}} disalurkan kepada haiwan. Resit ada dalam aplikasi, di Pesanan saya.',
+      'Pulang: {{total}} diterima untuk pesanan #{{number}}.{{donationNote}} Resit ada dalam aplikasi, di Pesanan saya.',
   },
   zh: {
     paidTitle: '已收到订单 #{{number}} 的付款',
-    paidBody: '谢谢你！这笔订单中的 {{donation}} 将用于帮助流浪动物。',
+    paidBody: '谢谢你！{{donationNote}}',
+    donationNote: '{{donation}} 将用于帮助流浪动物。',
     paidWithoutStockTitle: '订单 #{{number}} 将延迟发货',
     paidWithoutStockBody: '收到你的付款前，有商品已售完。我们会补货或退款给你。',
     shippedTitle: '订单 #{{number}} 已发货',
@@ -56,12 +58,11 @@ export const translateShop = createTranslator({
     refundingTitle: '订单 #{{number}} 已取消',
     refundingBody: '很抱歉，我们会退还 {{total}} 给你。',
     receiptSubject: 'Pulang 订单 #{{number}} 收据',
-    receiptIntro: '感谢你的订单 #{{number}}，其中 {{donation}} 将用于帮助流浪动物。',
+    receiptIntro: '感谢你的订单 #{{number}}。{{donationNote}}',
     receiptPayment:
       '已付总额：{{total}}\n付款时间：{{paidAt}}（马来西亚时间）\n付款编号：{{reference}}',
     receiptAddress: '收货地址：',
     receiptFooter: '查看订单：{{orderUrl}}\n如有疑问，请联系 {{contactEmail}}',
-    receiptSms:
-      'Pulang：已收到订单 #{{number}} 的 {{total}}，其中 {{donation}} 用于帮助动物。收据见“我的订单”。',
+    receiptSms: 'Pulang：已收到订单 #{{number}} 的 {{total}}。{{donationNote}}收据见“我的订单”。',
   },
 })

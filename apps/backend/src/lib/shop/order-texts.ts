@@ -13,11 +13,12 @@ export function formatOrderTime(timestamp: string | null): string {
   return timestamp ? format(timestamp, 'yyyy-MM-dd HH:mm', IN_MALAYSIA) : ''
 }
 
-function buildTextValues(order: Order): Record<string, string | number> {
+function buildTextValues(locale: Locale, order: Order): Record<string, string | number> {
+  const donation = formatRinggit(order.donationSen)
   return {
     number: order.number,
     total: formatRinggit(order.totalSen),
-    donation: formatRinggit(order.donationSen),
+    donationNote: order.donationSen > 0 ? translateShop(locale, 'donationNote', { donation }) : '',
     tracking: [order.courier, order.trackingNumber].filter(Boolean).join(' '),
     reference: order.paymentRef ?? '',
     paidAt: formatOrderTime(order.paidAt),
@@ -29,7 +30,7 @@ export function renderOrderNotification(
   order: Order,
   event: OrderEvent,
 ): { title: string; body: string } {
-  const values = buildTextValues(order)
+  const values = buildTextValues(locale, order)
   return {
     title: translateShop(locale, `${event}Title`, values),
     body: translateShop(locale, `${event}Body`, values),
@@ -37,7 +38,7 @@ export function renderOrderNotification(
 }
 
 export function renderSmsReceipt(locale: Locale, order: Order): string {
-  return translateShop(locale, 'receiptSms', buildTextValues(order))
+  return translateShop(locale, 'receiptSms', buildTextValues(locale, order))
 }
 
 export function renderMailReceipt(
@@ -46,7 +47,7 @@ export function renderMailReceipt(
   settings: Settings,
 ): { subject: string; text: string } {
   const values = {
-    ...buildTextValues(order),
+    ...buildTextValues(locale, order),
     orderUrl: `${settings.PUBLIC_URL}${buildOrderPath(order.id)}`,
     contactEmail: settings.CONTACT_EMAIL,
   }

@@ -246,6 +246,18 @@ describe('receipts', () => {
     ])
   })
 
+  test.for([
+    { donationSen: 1250, expectedNote: ' RM12.50 goes to homeless animals.' },
+    { donationSen: 0, expectedNote: '' },
+  ])(
+    'a donation of $donationSen sen adds the note $expectedNote',
+    async ({ donationSen, expectedNote }, { server, admin, user }) => {
+      const { number } = await createPaidOrder(user, await createProduct(admin, { donationSen }))
+      const [receipt] = await listReceipts(server, user.email)
+      expect(receipt.text).toContain(`Thank you for order #${number}.${expectedNote}\n`)
+    },
+  )
+
   test('a mobile account receives it by SMS', async ({ server, product }) => {
     await createPaidOrder(await signInByMobile(server, '+60121110001'), product)
     expect(await listReceipts(server, '+60121110001')).toMatchObject([{ channel: 'sms' }])

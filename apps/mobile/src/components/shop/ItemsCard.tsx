@@ -37,12 +37,14 @@ export function ItemsCard<Item extends OrderItem>({
           label={t('shop.total')}
           value={formatRinggit(totalSen)}
         />
-        <SummaryRow
-          variant="label"
-          tone="success"
-          label={t('shop.toAnimals')}
-          value={formatRinggit(donationSen)}
-        />
+        {donationSen > 0 && (
+          <SummaryRow
+            variant="label"
+            tone="success"
+            label={t('shop.toAnimals')}
+            value={formatRinggit(donationSen)}
+          />
+        )}
       </Column>
     </Card>
   )
