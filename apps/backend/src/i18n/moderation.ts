@@ -22,7 +22,7 @@ export const translateModeration = createTranslator({
     unverifyBody: 'If this is a mistake, write to {{contactEmail}}.',
     queueTitle: 'Something needs your review',
     queueBody: 'A new item is waiting in the Moderation Queue.',
-    queueHiddenBody: 'An item was hidden automatically, and stays hidden until it is reviewed.',
+    queueHiddenBody: 'A listing was hidden automatically, and stays hidden until it is reviewed.',
   },
   ms: {
     'reason.scam': 'Sebab: penipuan.',
@@ -45,7 +45,7 @@ export const translateModeration = createTranslator({
     unverifyBody: 'Jika ini satu kesilapan, hubungi {{contactEmail}}.',
     queueTitle: 'Ada yang perlu anda semak',
     queueBody: 'Item baharu sedang menunggu dalam Senarai Semakan.',
-    queueHiddenBody: 'Satu item disembunyikan secara automatik sehingga ia disemak.',
+    queueHiddenBody: 'Satu iklan disembunyikan secara automatik sehingga ia disemak.',
   },
   zh: {
     'reason.scam': '原因：诈骗。',
@@ -68,6 +68,6 @@ export const translateModeration = createTranslator({
     unverifyBody: '如有异议，请联系 {{contactEmail}}。',
     queueTitle: '有内容待你审核',
     queueBody: '审核队列中有新的举报。',
-    queueHiddenBody: '一条内容已自动隐藏，审核前不会显示。',
+    queueHiddenBody: '一条领养信息已自动隐藏，审核前不会显示。',
   },
 })

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Flag, NewFlag } from '@pulang/shared/contracts/flags'
-import { AUTO_HIDDEN_TYPES, FLAG_LIMITS } from '@pulang/shared/rules/moderation'
+import { FLAG_LIMITS } from '@pulang/shared/rules/moderation'
 import { subDays } from 'date-fns/subDays'
 import { insertAuditEntry } from '../db/audit-log'
 import type { Transaction } from '../db/database'
@@ -36,7 +36,7 @@ export class FlagService {
       const flagCount = await countFlagsSince(transaction, actor.id, subDays(now, 1))
       if (flagCount >= FLAG_LIMITS.maxDailyCount) throw new ApiError('FLAG_LIMIT_REACHED')
 
-      // An automatically hidden item still takes flags from those who had it on screen.
+      // An automatically hidden listing still takes flags from those who had it on screen.
       const { id: caseId, status } = await openCase(transaction, target, now)
       if (status !== 'open') throw new ApiError('NOT_FOUND')
       const flag = { ...input, id, caseId, reporterId: actor.id }
@@ -46,6 +46,10 @@ export class FlagService {
     })
   }
 
+  /**
+   * Only a listing is hidden automatically. A search for a lost pet cannot wait for a review, and
+   * its report may use the photos of the pet's showcase profile.
+   */
   private async escalateCase(
     transaction: Transaction,
     caseId: string,
@@ -54,7 +58,7 @@ export class FlagService {
     const reasons = await listOpenReasons(transaction, caseId)
     if (reasons.length === 1) return this.notifyModerators(transaction, target, 'queueBody')
     if (reasons.length < FLAG_LIMITS.autoHideCount || target.isHidden) return
-    if (!isHideable(target) || !AUTO_HIDDEN_TYPES.includes(target.targetType)) return
+    if (!isHideable(target) || target.targetType !== 'listing') return
 
     const reason = selectMainReason(reasons)
     await this.hiding.hideTarget(transaction, target, { reason, isAutomatic: true })

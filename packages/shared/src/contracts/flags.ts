@@ -33,7 +33,7 @@ export const flagsApi = {
   createFlag: defineEndpoint({
     method: 'post',
     path: '/flags',
-    summary: 'Flag an item or a conversation; three open flags hide a listing or showcase profile',
+    summary: 'Flag an item or a conversation; three open flags hide a listing',
     access: 'member',
     body: newFlagSchema,
     data: flagSchema,

@@ -19,9 +19,6 @@ export type CaseAction = (typeof CASE_ACTIONS)[number]
 
 export const FLAG_LIMITS = { autoHideCount: 3, maxDailyCount: 10, maxNoteLength: 500 } as const
 
-/** A report is never hidden automatically: a search for a lost pet cannot wait for a review. */
-export const AUTO_HIDDEN_TYPES: readonly HideableType[] = ['listing', 'showcase']
-
 export const STATUS_AFTER_ACTION = {
   hide: 'actioned',
   uphold: 'actioned',

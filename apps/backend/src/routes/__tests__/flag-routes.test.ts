@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { notificationsApi } from '@pulang/shared/contracts/notifications'
 import { FLAG_LIMITS } from '@pulang/shared/rules/moderation'
 import { expect } from 'vitest'
-import { createShowcase } from '../../../test/builders/assistant'
+import { createPublicShowcase, createShowcase } from '../../../test/builders/assistant'
 import { createConversation } from '../../../test/builders/chat'
 import { createDraft, publishListing } from '../../../test/builders/listings'
 import { createReport } from '../../../test/builders/reports'
@@ -82,10 +82,20 @@ test('three flags leave a lost pet report visible', async ({ server, user, moder
   expect(await getQueueCard(moderator, report)).toMatchObject({ isHidden: false })
 })
 
-test('three flags hide a showcase profile', async ({ server, user, moderator }) => {
+test('a flagged showcase profile joins the queue', async ({ user, stranger, moderator }) => {
   const showcase = await createShowcase(user, { isPublic: true })
+  await createFlag(stranger, showcase, { targetType: 'showcase' })
+  expect(await getQueueCard(moderator, showcase)).toMatchObject({ name: 'Kaya', reasons: ['scam'] })
+})
+
+test("three flags on a showcase profile leave its report's photo served", async ({
+  server,
+  user,
+}) => {
+  const showcase = await createPublicShowcase(user)
+  const { photos } = await createReport(user, { photoIds: showcase.photoIds })
   await createFlags(server, showcase, 3, { targetType: 'showcase' })
-  expect(await getQueueCard(moderator, showcase)).toMatchObject({ name: 'Kaya', isHidden: true })
+  expect((await fetch(photos[0].url, { method: 'HEAD' })).status).toBe(200)
 })
 
 test('moderators are notified of a new case', async ({ server, user, stranger }) => {
