@@ -44,14 +44,14 @@ CREATE FUNCTION build_filter_key(
       || coalesce(vaccinated::text, '') || '/' || coalesce(spayed::text, ''),
     '////');
 
--- A listing's keys: the first 3 to 8 letters of each word, each combination of the filters that it
--- meets, its day and its cell.
+-- A listing's keys: its words, their prefixes of 3 to 8 letters, each combination of the filters
+-- that it meets, its day and its cell.
 CREATE FUNCTION list_listing_keys(
   words tsvector, state text, species text, gender text, vaccinated boolean, spayed boolean,
   published_at timestamptz, lat double precision, lng double precision
 ) RETURNS text[] LANGUAGE sql IMMUTABLE COST 1000
-  RETURN ARRAY(
-    SELECT left(word, generate_series(least(length(word), 3), least(length(word), 8)))
+  RETURN tsvector_to_array(words) || ARRAY(
+    SELECT left(word, generate_series(3, least(length(word) - 1, 8))) || '*'
     FROM unnest(tsvector_to_array(words)) AS word
     UNION ALL
     SELECT build_filter_key(
@@ -62,18 +62,6 @@ CREATE FUNCTION list_listing_keys(
       CASE WHEN mask & 16 > 0 THEN spayed END)
     FROM generate_series(1, 31) AS mask
   ) || ARRAY[build_day_key(published_at), build_cell_key(lat, lng)];
-
--- The keys that every match of a search has. `words` is null for a search by filters alone. Text
--- without a word, such as "?", returns null, which matches nothing. PL/pgSQL keeps its plan between
--- searches, and an SQL function does not.
-CREATE FUNCTION list_search_keys(words tsvector, filter_key text) RETURNS text[]
-  LANGUAGE plpgsql IMMUTABLE AS $$
-BEGIN
-  IF words = '' THEN RETURN NULL; END IF;
-  RETURN array_remove(
-    ARRAY(SELECT left(word, 8) FROM unnest(tsvector_to_array(words)) AS word) || filter_key, NULL);
-END
-$$;
 
 -- Every search reads the whole pending list, so it is kept to 512 kB instead of 4 MB.
 CREATE INDEX listings_search_index ON listings USING gin ((list_listing_keys(

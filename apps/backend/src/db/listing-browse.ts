@@ -17,6 +17,9 @@ const FEW_MATCHES = 700
 const MANY_MATCHES = 6000
 /** How many pages of matches the leading days or cells should hold. */
 const LEADING_PAGE_COUNT = 2.5
+const MAX_LEADING_SHARE = 0.1
+/** The estimate ignores the age. All but one age band hold about this share of the pets. */
+const AGE_BAND_SHARE = 0.15
 /** A distant town's name is common overall but absent nearby, so a scan for text needs a bound. */
 const MAX_SCANNED_ROW_COUNT = 3000
 
@@ -46,12 +49,17 @@ function listCards(
 function buildLeadingMatches(options: BrowseOptions, searchText: string, matchCount: number): Sql {
   const { filters, order, now, rowCount } = options
   if (matchCount < MANY_MATCHES) {
-    const keys = order.buildLeadingKeys((LEADING_PAGE_COUNT * rowCount) / matchCount, filters.state)
+    const pageCount = (matchCount * (filters.ageBand ? AGE_BAND_SHARE : 1)) / rowCount
+    const keys = order.buildLeadingKeys(
+      Math.min(LEADING_PAGE_COUNT / pageCount, MAX_LEADING_SHARE),
+      filters.state,
+    )
     return order.addSortKey(buildIndexedMatches(filters, now, keys))
   }
   const condition = buildFilterCondition({ ...filters, q: undefined }, now)
-  const listings = order.buildIndexScan(condition, MAX_SCANNED_ROW_COUNT, filters.state)
-  return sql`SELECT * FROM (${listings}) AS listings WHERE ${buildTextCondition(searchText)}`
+  const scan = order.buildIndexScan(condition, MAX_SCANNED_ROW_COUNT, filters.state)
+  const listings = sql`SELECT *, ${buildTextCondition(searchText)} AS is_match FROM (${scan}) AS scan`
+  return sql`SELECT * FROM (${order.limitRows(listings, MAX_SCANNED_ROW_COUNT)}) AS scan WHERE is_match`
 }
 
 /** A state's name matches all of its pets and few others, and both cases are quick on their own. */

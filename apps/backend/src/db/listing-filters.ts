@@ -1,12 +1,20 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
 import { computeBirthDayRange } from '@pulang/shared/rules/age'
 import sql, { type Sql } from 'sql-template-tag'
-import { buildSearchQuery } from '../lib/listings/search-text'
+import { parseSearchText } from '../lib/listings/search-text'
 import { joinConditions } from './fragments'
 
-/** Without the subquery, a prepared statement would parse `searchText` again for each row. */
+const MIN_PREFIX_LENGTH = 3
+
+/** Every word must match by its stem, except that the last may be the start of a word instead. */
 export function buildTextCondition(searchText: string): Sql {
-  return sql`search_vector @@ (SELECT to_tsquery('pet_search', ${buildSearchQuery(searchText)}))`
+  const { finishedTokens, lastToken } = parseSearchText(searchText)
+  const prefix = lastToken.length >= MIN_PREFIX_LENGTH ? `${lastToken}:*` : lastToken
+  const lastQuery = sql`(to_tsquery('pet_search', ${lastToken}) || to_tsquery('simple', ${prefix}))`
+  const finishedQuery = sql`to_tsquery('pet_search', ${finishedTokens.join(' & ')})`
+  const query = finishedTokens.length > 0 ? sql`${finishedQuery} && ${lastQuery}` : lastQuery
+  // Without the subquery, a prepared statement would parse the tokens again for each row.
+  return sql`search_vector @@ (SELECT ${query})`
 }
 
 export function buildFilterCondition(filters: ListingFilters, now: Date): Sql {

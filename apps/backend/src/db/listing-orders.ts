@@ -8,8 +8,8 @@ import type { SortedCardRow } from './listing-cards'
 /** A sort order of available listings, from a cursor on. Its queries select `listings.*, sort_key`. */
 export interface ListingOrder {
   /**
-   * Selects the first `rowCount` or more listings that meet `condition`, by scanning an index in
-   * order. If `condition` requires a state, passing it as `state` shortens the scan.
+   * Selects the first `rowCount` listings that meet `condition`, and perhaps some later ones, from
+   * an index. If `condition` requires a state, passing it as `state` shortens the scan.
    */
   buildIndexScan: (condition: Sql, rowCount: number, state?: StateName) => Sql
   /** Selects the search keys of the first days or cells, which hold roughly `share` of the pets. */

@@ -1,6 +1,6 @@
 import type { ListingFilters } from '@pulang/shared/contracts/listings'
 import sql, { type Sql } from 'sql-template-tag'
-import { buildSearchQuery } from '../lib/listings/search-text'
+import { parseSearchText } from '../lib/listings/search-text'
 import type { Queryable } from './database'
 import { joinConditions } from './fragments'
 import { buildFilterCondition } from './listing-filters'
@@ -13,12 +13,19 @@ const LISTING_KEYS = sql`
 const IS_SAMPLED = sql`get_byte(uuid_send(id), 15) < 4`
 const LISTINGS_PER_SAMPLE = 64
 
+function buildStemKeys(tokens: string[]): Sql {
+  return sql`tsvector_to_array(to_tsvector('pet_search', ${tokens.join(' ')}))`
+}
+
 function buildKeyCondition({ q, state, species, gender, vaccinated, spayed }: ListingFilters): Sql {
-  return sql`
-    visible_status = 'available' AND ${LISTING_KEYS} @> (
-      SELECT list_search_keys(
-        to_tsvector('pet_search', ${q ? buildSearchQuery(q) : null}),
-        build_filter_key(${state}, ${species}, ${gender}, ${vaccinated}, ${spayed})))`
+  const { finishedTokens, lastToken } = parseSearchText(q ?? '')
+  const filterKey = sql`build_filter_key(${state}, ${species}, ${gender}, ${vaccinated}, ${spayed})`
+  const requiredKeys = sql`array_remove(${buildStemKeys(finishedTokens)} || ${filterKey}, NULL)`
+  const lastWordKeys = sql`${buildStemKeys([lastToken])} || (left(${lastToken}, 8) || '*')`
+  return joinConditions([
+    sql`visible_status = 'available' AND ${LISTING_KEYS} @> (SELECT ${requiredKeys})`,
+    q && sql`${LISTING_KEYS} && (SELECT ${lastWordKeys})`,
+  ])
 }
 
 /** Estimates the rows that `buildIndexedMatches` would read, and stops at `maxCount` or just above. */

@@ -5,7 +5,6 @@ import { translatePet } from '../../i18n/pets'
 import { STATE_ALIASES } from '../geo/state-names'
 
 const MAX_QUERY_TOKEN_COUNT = 12
-const MIN_PREFIX_LENGTH = 3
 
 const TERM_PATTERN = /\p{Script=Han}+|(?:(?!\p{Script=Han})[\p{L}\p{N}])+/gu
 const HAN_PATTERN = /\p{Script=Han}/u
@@ -58,9 +57,8 @@ export function buildSearchDocument(fields: ListingFields): string {
   return [...tokens, ...stateTerms.flatMap(listQueryTokens)].join(' ')
 }
 
-/** Returns the input of `to_tsquery`: all terms are required, and the last may be unfinished. */
-export function buildSearchQuery(text: string): string {
+/** Returns the tokens, of letters and digits only, that a listing must all have. */
+export function parseSearchText(text: string): { finishedTokens: string[]; lastToken: string } {
   const tokens = splitIntoTerms(text).flatMap(listQueryTokens).slice(0, MAX_QUERY_TOKEN_COUNT)
-  const query = tokens.join(' & ')
-  return (tokens.at(-1) ?? '').length >= MIN_PREFIX_LENGTH ? `${query}:*` : query
+  return { finishedTokens: tokens.slice(0, -1), lastToken: tokens.at(-1) ?? '' }
 }
