@@ -1,6 +1,7 @@
 import { executeStatement } from '@pulang/dev-backend/postgres'
 import { listingsApi } from '@pulang/shared/contracts/listings'
 import { runner } from 'node-pg-migrate'
+import sql from 'sql-template-tag'
 import { test as baseTest, expect } from 'vitest'
 import { KUALA_LUMPUR } from '../../../test/builders/points'
 import { createTestDatabase } from '../../../test/databases'
@@ -10,6 +11,12 @@ import { MIGRATIONS_DIRECTORY } from '../../paths'
 const RELEASE_0_1_MIGRATION_COUNT = 13
 
 const RELEASE_0_1_ROWS = `
+  INSERT INTO places (
+    id, source_ref, type, name, address, city, state, lat, lng, sort_point, services, search_words,
+    open_minutes)
+  SELECT gen_random_uuid(), source_ref, 'vet', source_ref, '', '', 'Johor', 1.5, 103.7, point(0, 0),
+    '{}', '{}', '{}'
+  FROM unnest(ARRAY['101.0', '1.02E+02', '103', '103.0', '1.10', 'osm:node/7']) AS source_ref;
   INSERT INTO users (auth_channel, auth_id, display_name, locale, created_at)
   VALUES ('mail', 'aina@example.com', 'Aina', 'en', now());
   INSERT INTO listings (
@@ -52,3 +59,16 @@ test.for([{}, { sort: 'nearest', ...KUALA_LUMPUR }, { q: 'oye' }, { q: 'Penang' 
     expect(page.data).toMatchObject([{ name: 'Oyen' }])
   },
 )
+
+test("the place references that 0.1.0 stored match the importer's", async ({ upgradedServer }) => {
+  const places = await upgradedServer.database.queryRows(sql`SELECT name, source_ref FROM places`)
+  // Each place is named after its original reference.
+  expect(Object.fromEntries(places.map(({ name, sourceRef }) => [name, sourceRef]))).toEqual({
+    '101.0': '101',
+    '1.02E+02': '102',
+    '103': '103',
+    '103.0': '103.0',
+    '1.10': '1.10',
+    'osm:node/7': 'osm:node/7',
+  })
+})
