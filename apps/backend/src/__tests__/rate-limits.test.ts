@@ -14,7 +14,7 @@ import { startTestServer, type TestServer } from '../../test/test-server'
 
 const RATE_LIMIT_SCALE = 0.005
 const ACCOUNT_REQUEST_LIMIT = 6
-const INVALID_TOKEN_LIMIT = 3
+const INVALID_TOKEN_LIMIT = 60
 const MAX_REQUEST_COUNT = 100
 
 /** Users sign in on `server`, so they reach `limitedServer` with their limits unused. */

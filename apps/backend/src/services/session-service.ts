@@ -20,7 +20,8 @@ import type { Actor, Context } from './context'
 
 const AUTHORIZATION_CODE_MINUTES = 5
 const ACTOR_CACHE = { max: 20_000, ttl: 5000 }
-const INVALID_TOKEN_RATE_LIMIT = { requestCount: 600, windowSeconds: 60 }
+// As high as an address's limit without a token: past it, valid tokens not seen yet are refused too.
+const INVALID_TOKEN_RATE_LIMIT = { requestCount: 12_000, windowSeconds: 60 }
 
 interface AuthenticationOptions {
   /** Saves a query on reads. Publishing `sessionsChanged` empties the cache. */
