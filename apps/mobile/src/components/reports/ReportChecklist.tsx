@@ -19,9 +19,10 @@ const STEPS = {
 interface ReportChecklistProps {
   readonly reportId: string
   readonly kind: ReportKind
+  readonly isDog: boolean
 }
 
-export function ReportChecklist({ reportId, kind }: ReportChecklistProps): JSX.Element {
+export function ReportChecklist({ reportId, kind, isDog }: ReportChecklistProps): JSX.Element {
   const { t } = useTranslation()
   const completedSteps = useChecklistStore((state) => state.completedSteps[reportId]) ?? []
   const steps = STEPS[kind]
@@ -51,7 +52,9 @@ export function ReportChecklist({ reportId, kind }: ReportChecklistProps): JSX.E
                 {t(`reports.checklist.${step}.title`)}
               </Text>
               <Text variant="small" tone="secondary">
-                {t(`reports.checklist.${step}.body`)}
+                {step === 'pound' && isDog
+                  ? t('reports.checklist.pound.dogBody')
+                  : t(`reports.checklist.${step}.body`)}
               </Text>
             </Column>
           </Touchable>

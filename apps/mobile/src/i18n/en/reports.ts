@@ -224,7 +224,9 @@ export const reports = {
     viewReport: 'View my report',
     pound: {
       title: 'Call the council pound today',
-      body: 'A dog caught by the council, licensed or not, may be put down in 1 to 3 days. Go in person if you can.',
+      body: 'An animal caught by the council may be put down within days, even if it has an owner. Go in person if you can.',
+      dogBody:
+        'A dog caught by the council, licensed or not, may be put down in 1 to 3 days. Go in person if you can.',
     },
     search: {
       title: 'Search close to home',

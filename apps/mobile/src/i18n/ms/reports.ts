@@ -231,7 +231,9 @@ export const reports = {
     viewReport: 'Lihat laporan saya',
     pound: {
       title: 'Hubungi pusat tahanan majlis hari ini',
-      body: 'Anjing yang ditangkap majlis, berlesen atau tidak, mungkin ditidurkan dalam 1 hingga 3 hari. Pergi sendiri jika boleh.',
+      body: 'Haiwan yang ditangkap majlis mungkin ditidurkan dalam beberapa hari, walaupun ada pemilik. Pergi sendiri jika boleh.',
+      dogBody:
+        'Anjing yang ditangkap majlis, berlesen atau tidak, mungkin ditidurkan dalam 1 hingga 3 hari. Pergi sendiri jika boleh.',
     },
     search: {
       title: 'Cari di sekitar rumah',

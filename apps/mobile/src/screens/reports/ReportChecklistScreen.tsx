@@ -41,7 +41,11 @@ export function ReportChecklistScreen({
           </ListGroup>
         </>
       )}
-      <ReportChecklist reportId={id} kind={report?.kind ?? (kind === 'found' ? 'found' : 'lost')} />
+      <ReportChecklist
+        reportId={id}
+        kind={report?.kind ?? (kind === 'found' ? 'found' : 'lost')}
+        isDog={report?.species === 'dog'}
+      />
       <NearestVetButton />
     </ScrollScreen>
   )
