@@ -9,11 +9,10 @@ import {
   type OwnListingsQuery,
 } from '@pulang/shared/contracts/listings'
 import {
-  canChangeStatus,
+  canChangeInBulk,
   checkCompleteness,
   isPublicStatus,
   LISTING_STATUSES,
-  type ListingStatus,
 } from '@pulang/shared/rules/listing-lifecycle'
 import { z } from 'zod'
 import type { Transaction } from '../db/database'
@@ -29,11 +28,6 @@ import { ANNOUNCE_MATCHES_JOB } from './match-service'
 const MATCH_BATCH_SIZE = 200
 
 const groupCursorSchema = z.tuple([z.enum(LISTING_STATUSES), timeCursorSchema])
-
-// "Select all, publish" must not release a pet that is reserved for someone.
-function canChangeInBulk(from: ListingStatus, to: BulkStatusChange['status']): boolean {
-  return to === 'available' ? from === 'draft' : canChangeStatus(from, to)
-}
 
 function countMissingRequirements(
   drafts: BulkStatusResult['incompleteDrafts'],

@@ -24,6 +24,11 @@ export function canChangeStatus(from: ListingStatus, to: LifecycleStatus): boole
   return NEXT_STATUSES[from].includes(to)
 }
 
+// "Select all, publish" must not release a pet that is reserved for someone.
+export function canChangeInBulk(from: ListingStatus, to: LifecycleStatus): boolean {
+  return to === 'available' ? from === 'draft' : canChangeStatus(from, to)
+}
+
 /** Whether users other than the owner may open the listing. */
 export function isPublicStatus(status: ListingStatus): boolean {
   return status === 'available' || status === 'reserved' || status === 'adopted'

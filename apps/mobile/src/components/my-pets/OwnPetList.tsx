@@ -43,7 +43,7 @@ export function OwnPetList({ filters, selector, header, empty }: OwnPetListProps
         listing={listing}
         isSelected={selector.isActive ? selector.isSelected(id) : undefined}
         onOpen={() => navigation.navigate(status === 'draft' ? 'PetEditor' : 'PetDetail', { id })}
-        onToggle={() => selector.toggleListing(id)}
+        onToggle={() => selector.toggleListing(listing)}
         onManage={() => setMenu({ listing, isOpen: true })}
       />
     )

@@ -17,14 +17,14 @@ type BulkStatus = BulkStatusChange['status']
 
 interface SelectionBarProps {
   readonly selector: ListingSelector
-  /** The number of drafts in the list; only drafts can be published. */
-  readonly draftCount: number
+  /** Only drafts can be published. */
+  readonly hasDrafts: boolean
   readonly onIncomplete: (result: BulkStatusResult) => void
 }
 
 export function SelectionBar({
   selector,
-  draftCount,
+  hasDrafts,
   onIncomplete,
 }: SelectionBarProps): JSX.Element {
   const { t } = useTranslation()
@@ -39,7 +39,7 @@ export function SelectionBar({
   }
 
   async function changeStatuses(status: BulkStatus): Promise<void> {
-    const count = status === 'available' ? Math.min(selectedCount, draftCount) : selectedCount
+    const count = selector.countChangeable(status)
     const isConfirmed = await requestConfirmation({
       title: t(`myPets.bulk.${status}.title`),
       message: t(status === 'archived' ? 'myPets.archiveBody' : 'myPets.bulk.publishBody'),
@@ -53,7 +53,7 @@ export function SelectionBar({
 
   function buildButtonProps(status: BulkStatus): Omit<ButtonProps, 'label'> {
     return {
-      disabled: selectedCount === 0 || bulkChange.isPending,
+      disabled: selector.countChangeable(status) === 0 || bulkChange.isPending,
       loading: bulkChange.isPending && bulkChange.variables.body.status === status,
       onPress: () => void changeStatuses(status),
     }
@@ -79,7 +79,7 @@ export function SelectionBar({
             label={t('myPets.actions.archive')}
             {...buildButtonProps('archived')}
           />
-          {draftCount > 0 && (
+          {hasDrafts && (
             <Button
               icon={Send}
               label={t('myPets.actions.publish')}

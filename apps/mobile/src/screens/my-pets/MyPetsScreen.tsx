@@ -31,7 +31,7 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
   const status = ownListingFiltersSchema.safeParse(route.params).data?.status
   const q = useDebouncedValue(searchText.trim() || undefined)
   const { data: counts = {} } = useOwnListingCounts(q)
-  const selector = useListingSelection({ status, q }, countGroup(counts, status))
+  const selector = useListingSelection({ status, q }, counts)
   useHardwareBack(selector.isActive, selector.endSelection)
   const isFiltered = status !== undefined || searchText !== '' || q !== undefined
   const hasListings = countGroup(counts, undefined) > 0
@@ -86,7 +86,7 @@ export function MyPetsScreen({ route, navigation }: ScreenProps<'MyPets'>): JSX.
   const footer = selector.isActive ? (
     <SelectionBar
       selector={selector}
-      draftCount={includesDrafts ? countGroup(counts, 'draft') : 0}
+      hasDrafts={includesDrafts && countGroup(counts, 'draft') > 0}
       onIncomplete={setBulkResult}
     />
   ) : (
