@@ -232,14 +232,11 @@ describe('maps', () => {
   })
 
   test('a Mapbox load error shows the list', async () => {
-    // React logs the error that the map's boundary catches.
-    const logError = jest.mocked(console.error).mockImplementationOnce(() => {})
     // The library's own mock lacks this constant.
     NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError'
     await openMap({ Canvas: MapboxCanvas })
     await screen.findByLabelText('Zoom in')
     fireEvent(screen.UNSAFE_getByType(MapView), 'mapLoadingError')
     expect(await screen.findByText('Comot')).toBeOnTheScreen()
-    logError.mockClear()
   })
 })
