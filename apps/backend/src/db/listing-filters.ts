@@ -10,8 +10,9 @@ const MIN_PREFIX_LENGTH = 3
 export function buildTextCondition(searchText: string): Sql {
   const { finishedTokens, lastToken } = parseSearchText(searchText)
   const prefix = lastToken.length >= MIN_PREFIX_LENGTH ? `${lastToken}:*` : lastToken
-  const lastQuery = sql`(to_tsquery('pet_search', ${lastToken}) || to_tsquery('simple', ${prefix}))`
-  const finishedQuery = sql`to_tsquery('pet_search', ${finishedTokens.join(' & ')})`
+  const lastQuery = sql`
+    (plainto_tsquery('pet_search', ${lastToken}) || to_tsquery('simple', ${prefix}))`
+  const finishedQuery = sql`plainto_tsquery('pet_search', ${finishedTokens.join(' ')})`
   const query = finishedTokens.length > 0 ? sql`${finishedQuery} && ${lastQuery}` : lastQuery
   // Without the subquery, a prepared statement would parse the tokens again for each row.
   return sql`search_vector @@ (SELECT ${query})`

@@ -16,7 +16,7 @@ const PETS = [
     name: 'Zoë',
     gender: 'female',
     vaccinated: false,
-    description: `一只亲人的橘猫。Has two kittens, Elsa and Maryam. Likes puppies. ${LISTING_DESCRIPTION}`,
+    description: `一只亲人的橘猫。Has two kittens, Elsa and Maryam. Likes puppies. Kennel 3e2a. ${LISTING_DESCRIPTION}`,
     ...KUALA_LUMPUR,
   },
 ]
@@ -54,6 +54,7 @@ test.for([
   [{ q: 'Els' }, ['Zoë']],
   [{ q: 'Mary' }, ['Zoë']],
   [{ q: 'puppy' }, ['Zoë']],
+  [{ q: '3E2A' }, ['Zoë']],
   [{ q: 'dogs' }, ['Will']],
   [{ q: 'kitten two' }, ['Zoë']],
   [{ q: 'kucing oren' }, ['Oyen']],
