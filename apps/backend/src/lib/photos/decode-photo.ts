@@ -42,10 +42,9 @@ async function openImage(content: Buffer, isHeic: boolean): Promise<Sharp> {
   return sharp(data, { raw: { width, height, channels: 4 } })
 }
 
-/** Runs the pipeline once, so that several encoders can share its pixels. */
+/** Runs the pipeline of `image` once, for several encoders to share. `image` keeps the resize step. */
 export async function shrinkToPixels(image: Sharp, maxEdge: number): Promise<Sharp> {
   const { data, info } = await image
-    .clone()
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
     .raw()
     .toBuffer({ resolveWithObject: true })

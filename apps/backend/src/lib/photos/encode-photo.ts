@@ -25,17 +25,21 @@ async function computePlaceholder(image: Sharp): Promise<string> {
 
 export async function encodePhoto(content: Buffer): Promise<EncodedPhoto> {
   const full = await decodePhoto(content)
-  const large = await shrinkToPixels(full, LARGE_EDGE)
-  const card = await shrinkToPixels(large, CARD_EDGE)
   const { width, height } = await full.metadata()
+  // Each size is encoded before it is shrunk, because a clone would copy its pixels.
+  const fullFile = await full.jpeg({ quality: 84, optimiseCoding: false }).toBuffer()
+  const large = await shrinkToPixels(full, LARGE_EDGE)
+  const largeFile = await large.webp({ quality: 74, effort: 1 }).toBuffer()
+  const card = await shrinkToPixels(large, CARD_EDGE)
+  const cardFile = await card.webp({ quality: 62, effort: 3 }).toBuffer()
   return {
     width,
     height,
     placeholder: await computePlaceholder(card),
     files: {
-      [PHOTO_FILE_NAMES.full]: await full.jpeg({ quality: 84, optimiseCoding: false }).toBuffer(),
-      [PHOTO_FILE_NAMES.large]: await large.webp({ quality: 74, effort: 1 }).toBuffer(),
-      [PHOTO_FILE_NAMES.card]: await card.webp({ quality: 62, effort: 3 }).toBuffer(),
+      [PHOTO_FILE_NAMES.full]: fullFile,
+      [PHOTO_FILE_NAMES.large]: largeFile,
+      [PHOTO_FILE_NAMES.card]: cardFile,
     },
   }
 }
