@@ -5,7 +5,6 @@ import type {
   ManagedArticle,
   ManagedArticleCard,
 } from '@pulang/shared/contracts/news'
-import { NEWS_LIMITS } from '@pulang/shared/rules/news'
 import sql, { type Sql } from 'sql-template-tag'
 import type { FeedEntry } from '../lib/news/parse-feed'
 import type { PageRange } from '../lib/pagination'
@@ -147,21 +146,4 @@ export async function importFeedEntries(
       body, "sourceUrl", "imageUrl", least("publishedAt", ${now})
     FROM ${entryRows}
     ON CONFLICT DO NOTHING`)
-}
-
-/**
- * Deletes a feed's articles beyond its newest `maxArticlesPerFeed`. Edited articles stay, and so do
- * those in `currentEntries`, which the next refresh would import again as new.
- */
-export async function pruneFeedArticles(
-  transaction: Transaction,
-  feedId: string,
-  currentEntries: FeedEntry[],
-): Promise<void> {
-  await transaction.execute(sql`
-    DELETE FROM news_articles
-    WHERE NOT is_edited AND entry_key <> ALL(${currentEntries.map(({ key }) => key)}) AND id IN (
-      SELECT id FROM news_articles WHERE feed_id = ${feedId}
-      ORDER BY published_at DESC, id DESC OFFSET ${NEWS_LIMITS.maxArticlesPerFeed}
-    )`)
 }

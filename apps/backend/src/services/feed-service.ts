@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Feed, FeedChanges, FeedFields } from '@pulang/shared/contracts/news'
 import { FEED_ERROR_CODES, NEWS_LIMITS, type FeedErrorCode } from '@pulang/shared/rules/news'
 import pLimit from 'p-limit'
-import { importFeedEntries, pruneFeedArticles, renameArticleSource } from '../db/articles'
+import { importFeedEntries, renameArticleSource } from '../db/articles'
 import type { Transaction } from '../db/database'
 import {
   deleteFeed,
@@ -124,7 +124,6 @@ export class FeedService {
     const feed = await findFeed(transaction, feedId)
     if (!feed) return
     await importFeedEntries(transaction, feed, update.entries, this.context.clock.now())
-    await pruneFeedArticles(transaction, feedId, update.entries)
     await updateFeedValidators(transaction, feedId, update.validators)
   }
 

@@ -4,7 +4,6 @@ export const NEWS_LIMITS = {
   maxExcerptLength: 160,
   maxBodyLength: 20_000,
   maxFeedCount: 50,
-  maxArticlesPerFeed: 100,
 } as const
 
 /** The reasons for which reading a feed can fail. */

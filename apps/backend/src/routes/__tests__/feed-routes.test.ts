@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { gzipSync } from 'node:zlib'
 import { feedsApi, newsApi } from '@pulang/shared/contracts/news'
-import { NEWS_LIMITS } from '@pulang/shared/rules/news'
-import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest'
+import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest'
 import { buildRss, LOOPBACK_FEEDS, startFeedServer } from '../../../test/builders/learn'
 import { startTestServer } from '../../../test/test-server'
 import { FeedClient, MAX_FEED_BYTES } from '../../lib/news/feed-client'
@@ -91,40 +90,6 @@ test.each([
   await admin.call(newsApi.updateArticle, { params: article, body })
   await refreshFeeds()
   expect(await listArticles()).toMatchObject(expectedArticles)
-})
-
-describe('pruning', () => {
-  const BATCH_SIZE = 25
-
-  /** Returns the feed's first article, after a full `maxArticlesPerFeed` of newer ones. */
-  async function overfillFeed({ changes = {}, remainingItems = [] as (typeof ITEM)[] } = {}) {
-    const publisher = await startPublisher(buildRss({ ...ITEM, pubDate: '01 Jan 2020 00:00 GMT' }))
-    const feed = await createFeed(publisher)
-    const [params] = await listArticles()
-    await admin.call(newsApi.updateArticle, { params, body: changes })
-    for (let count = 0; count < NEWS_LIMITS.maxArticlesPerFeed; count += BATCH_SIZE) {
-      const items = Array.from({ length: BATCH_SIZE }, () => ({ guid: randomUUID(), title: 'New' }))
-      publisher.xml = buildRss(...items, ...remainingItems)
-      await admin.call(feedsApi.refreshFeed, { params: feed })
-    }
-    return params
-  }
-
-  test("a feed's oldest article is deleted at the limit", async () => {
-    const params = await overfillFeed()
-    await expect(admin.call(newsApi.getArticle, { params })).rejects.toMatchObject({ status: 404 })
-    expect(await admin.call(feedsApi.listFeeds)).toMatchObject([
-      { articleCount: NEWS_LIMITS.maxArticlesPerFeed },
-    ])
-  })
-
-  test.each([
-    ['an admin edited it', { changes: { title: 'Edited' } }],
-    ['the feed still lists it', { remainingItems: [ITEM] }],
-  ])('an old article is kept if %s', async (_name, options) => {
-    const params = await overfillFeed(options)
-    expect(await admin.call(newsApi.getArticle, { params })).toMatchObject({ id: params.id })
-  })
 })
 
 test('an imported article cannot be deleted', async () => {
