@@ -1,7 +1,6 @@
 import { changeListingStatus, publishListing } from '@pulang/backend/test/builders/listings'
 import { uploadPhoto } from '@pulang/backend/test/builders/photos'
 import { GEORGE_TOWN } from '@pulang/backend/test/builders/points'
-import { favouritesApi } from '@pulang/shared/contracts/favourites'
 import { getButton, getVisibleText } from './support/actions'
 import { expect, test } from './support/fixtures'
 
@@ -26,8 +25,12 @@ test('check 8: an adopted favourite is shown greyed as adopted', async ({
 }) => {
   const { id } = await publishListing(stranger)
   await openApp('/', { user })
+  const cachedAsAvailable = page.waitForResponse(
+    async (response) =>
+      response.url().includes('/favourites?') && (await response.text()).includes(id),
+  )
   await getButton(page, 'Add Milo to favourites').click()
-  await expect.poll(() => user.call(favouritesApi.listFavouriteIds)).toEqual([id])
+  await cachedAsAvailable
 
   await changeListingStatus(stranger, id, 'adopted')
   await getButton(page, 'Favourites').click()

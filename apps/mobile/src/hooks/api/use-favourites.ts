@@ -9,26 +9,23 @@ import { callApi } from '@/services/api-client'
 import { usePendingPreview, useQueueSelector } from '../use-pending-writes'
 import { useApiPages, useApiQuery, type PagedQuery } from './use-api'
 
-const PAGE_SIZE = 50
+const FAVOURITES_INPUT = { query: { limit: 50 } }
 
 interface FavouritePreview {
   listing: ListingCard
   isFavourite: boolean
 }
 
-function useStoredFavourites(): PagedQuery<ListingCard> {
-  return useApiPages(favouritesApi.listFavourites, { query: { limit: PAGE_SIZE } })
-}
-
 /** Keeps favourites fetched, so they can be read offline even if their screen was never opened. */
 export function useFavouritesSync(): void {
   useApiQuery(favouritesApi.listFavouriteIds, {})
-  useStoredFavourites()
+  useApiPages(favouritesApi.listFavourites, FAVOURITES_INPUT)
 }
 
 /** The server's list with the queued changes applied. */
 export function useFavourites(): PagedQuery<ListingCard> {
-  const query = useStoredFavourites()
+  // Always refetched, since a pet may have been adopted after the background fetch.
+  const query = useApiPages(favouritesApi.listFavourites, FAVOURITES_INPUT, { staleTime: 0 })
   const previews = useQueueSelector((writes) =>
     writes.flatMap(({ kind, preview }) =>
       kind === 'favourite' ? (preview as FavouritePreview) : [],
