@@ -14,7 +14,8 @@ interface QueryOptions {
 }
 
 const CONNECTION_TIMEOUT_MS = 10_000
-const STATEMENT_TIMEOUT_MS = 30_000
+// The longest statement publishes the largest account's 50,000 pets, in about 45 seconds.
+const STATEMENT_TIMEOUT_MS = 120_000
 // JIT compilation takes longer than any query here, and the default page cost assumes a hard disk.
 // Past work_mem, a bitmap of search matches turns lossy, and every row's keys are computed again.
 const SESSION_OPTIONS = '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1 -c work_mem=16MB'

@@ -26,8 +26,8 @@ export async function sendRequest<Body>(
   try {
     const response = await axios<Body>({
       baseURL: getServerUrl(),
-      timeout: REQUEST_TIMEOUT_MS,
       ...config,
+      timeout: config.timeout ?? REQUEST_TIMEOUT_MS,
       headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
     })
     return response.data

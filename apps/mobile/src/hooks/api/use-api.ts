@@ -114,14 +114,15 @@ interface MutationOptions<E extends Endpoint> {
   onSuccess?: (result: EndpointResult<E>) => void
   /** Defaults to a toast. */
   onError?: (error: Error) => void
+  timeoutMs?: number
 }
 
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { invalidates = [], onSuccess, onError = showErrorToast }: MutationOptions<E> = {},
+  { invalidates = [], onSuccess, onError = showErrorToast, timeoutMs }: MutationOptions<E> = {},
 ): ApiMutation<E> {
   return useMutation({
-    mutationFn: (input: EndpointInput<E>) => callApi(endpoint, input),
+    mutationFn: (input: EndpointInput<E>) => callApi(endpoint, input, { timeout: timeoutMs }),
     onSuccess: (result) => {
       void invalidateEndpoints(invalidates)
       onSuccess?.(result)

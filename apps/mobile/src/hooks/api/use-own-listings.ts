@@ -39,8 +39,14 @@ export function useEnquirers(id: string): PagedQuery<Enquirer> {
   return useApiPages(listingsApi.listEnquirers, { params: { id }, query: {} }, { staleTime: 0 })
 }
 
+// Publishing takes about a second per thousand pets.
+const BULK_CHANGE_TIMEOUT_MS = 120_000
+
 export function useBulkStatusChange(): ApiMutation<typeof listingsApi.changeListingStatuses> {
-  return useApiMutation(listingsApi.changeListingStatuses, { invalidates: LISTING_READ_ENDPOINTS })
+  return useApiMutation(listingsApi.changeListingStatuses, {
+    invalidates: LISTING_READ_ENDPOINTS,
+    timeoutMs: BULK_CHANGE_TIMEOUT_MS,
+  })
 }
 
 export function useConfirmAvailability(): ApiMutation<typeof listingsApi.confirmAvailability> {
