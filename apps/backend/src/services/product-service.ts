@@ -117,6 +117,6 @@ export class ProductService {
 
   private toProduct(row: ProductRow): Product {
     const photo = addPhotoUrl(this.context.settings.PUBLIC_URL, row.photo)
-    return { ...row, photo, imageUrl: photo.url }
+    return Object.assign({}, row, { photo, imageUrl: photo.url })
   }
 }

@@ -4,5 +4,6 @@ export function addPhotoUrl<Row extends { key: string }>(
   publicUrl: string,
   row: Row,
 ): Row & { url: string } {
-  return { ...row, url: `${publicUrl}${buildPhotoPath(row.key, 'full')}` }
+  // Runs for each row of a list, and V8 is slow to add a key after a spread.
+  return Object.assign({}, row, { url: `${publicUrl}${buildPhotoPath(row.key, 'full')}` })
 }
